@@ -1,0 +1,37 @@
+import type {Unsubscribe} from './clientAdapters';
+
+export interface PickedFile {
+  name: string;
+  /** Null if the file provider does not report it. */
+  sizeBytes: number | null;
+  readBase64(): Promise<string>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+/** What scenes need from the device. Read it with `useDevice()`. */
+export interface DeviceAdapters {
+  /** Picks a CSV or XLSX file. Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Opens the share sheet on a phone and downloads in a browser. Cancelling is not an error. */
+  shareFile(file: OutgoingFile): Promise<void>;
+  copyText(text: string): Promise<void>;
+  /** BCP 47 tags, the most preferred first. */
+  getLanguageTags(): string[];
+  /** An IANA time zone name. */
+  getTimeZone(): string;
+  /** Keeps the screen on until the returned function is called. Calls may overlap. */
+  keepScreenAwake(): Unsubscribe;
+  /** Has a screen reader speak `message`. */
+  announceMessage(message: string): void;
+  /** Returns the sign-in link that opened the app, once, and clears its fragment from the address bar. */
+  takeInitialSignInLink(): Promise<string | null>;
+  /** Calls `listener` with each sign-in link that is opened while the app runs. */
+  subscribeToSignInLinks(listener: (url: string) => void): Unsubscribe;
+  /** True on a phone, where the user may enter the server's address. A browser uses its page's origin. */
+  canChangeServer: boolean;
+}

@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './decimals';
+export * from './languages';
+export * from './terms';

@@ -1,0 +1,55 @@
+import {TERMS} from '@chalkmark/terms';
+import type {en} from '../en';
+import type {Translation} from '../types';
+import {audit} from './audit';
+import {awards} from './awards';
+import {categories} from './categories';
+import {common} from './common';
+import {competitions} from './competitions';
+import {consoleMessages} from './console';
+import {errors} from './errors';
+import {exportsMessages} from './exports';
+import {hall} from './hall';
+import {judgeReport} from './judgeReport';
+import {markEntry} from './markEntry';
+import {markQueue} from './markQueue';
+import {panels} from './panels';
+import {paperEntry} from './paperEntry';
+import {passes} from './passes';
+import {progress} from './progress';
+import {rankings} from './rankings';
+import {schedule} from './schedule';
+import {scoreDetail} from './scoreDetail';
+import {settings} from './settings';
+import {signIn} from './signIn';
+import {startList} from './startList';
+import {startListImport} from './startListImport';
+import {teams} from './teams';
+
+export const de: Translation<typeof en> = {
+  audit,
+  awards,
+  categories,
+  common,
+  competitions,
+  console: consoleMessages,
+  errors,
+  exports: exportsMessages,
+  hall,
+  judgeReport,
+  markEntry,
+  markQueue,
+  panels,
+  paperEntry,
+  passes,
+  progress,
+  rankings,
+  schedule,
+  scoreDetail,
+  settings,
+  signIn,
+  startList,
+  startListImport,
+  teams,
+  terms: TERMS.de,
+};

@@ -1,0 +1,54 @@
+import type {EdgeInsets} from 'react-native-safe-area-context';
+import {
+  colors,
+  fonts,
+  fontSizes,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from './tokens';
+
+export type SizeClass = 'phone' | 'tablet' | 'desktop' | 'tv';
+
+export interface Viewport {
+  sizeClass: SizeClass;
+  isLandscape: boolean;
+  /** The window is under 700 high: a small phone, or any phone in landscape. */
+  isShort: boolean;
+  /** The system's font size multiplier. */
+  fontScale: number;
+  insets: EdgeInsets;
+}
+
+const tokens = {colors, fonts, fontSizes, radii, shadows, sizes, spacing};
+
+export type Theme = typeof tokens &
+  Viewport & {
+    isPhone: boolean;
+    /** The size class is desktop or tv. */
+    isWide: boolean;
+    /** The horizontal padding of a screen. */
+    gutter: number;
+  };
+
+export function getSizeClass(width: number): SizeClass {
+  if (width < 600) {
+    return 'phone';
+  }
+  if (width < 960) {
+    return 'tablet';
+  }
+  return width < 1440 ? 'desktop' : 'tv';
+}
+
+export function createTheme(viewport: Viewport): Theme {
+  const isPhone = viewport.sizeClass === 'phone';
+  return {
+    ...tokens,
+    ...viewport,
+    isPhone,
+    isWide: viewport.sizeClass === 'desktop' || viewport.sizeClass === 'tv',
+    gutter: isPhone ? spacing.md : spacing.xl,
+  };
+}

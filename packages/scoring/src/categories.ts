@@ -1,0 +1,5 @@
+import type {RouteTable} from './route';
+
+export const categoryErrors = {} as const;
+
+export const categoryRoutes = {} as const satisfies RouteTable;

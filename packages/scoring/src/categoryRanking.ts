@@ -1,0 +1,112 @@
+import {
+  computeTieValues,
+  createRow,
+  rankEntries,
+  type RankingEntry,
+} from './rankEntries';
+import type {RankingTable, RowStatus} from './rankingTypes';
+import type {RuleSet} from './ruleSet';
+import {
+  sumComponents,
+  type ApparatusResult,
+  type Competitor,
+  type Standing,
+} from './standing';
+import {TIE_BREAKS_BY_RULE} from './ties';
+
+function toRowStatus(
+  status: ApparatusResult['status'],
+  competitor: Competitor,
+): RowStatus {
+  if (status !== 'scored') {
+    return status;
+  }
+  return competitor.isGuest ? 'guest' : 'ranked';
+}
+
+function createApparatusEntry(
+  competitor: Competitor,
+  result: ApparatusResult,
+): RankingEntry {
+  const row = createRow(
+    competitor.id,
+    toRowStatus(result.status, competitor),
+    result.components,
+    result.isUnderReview,
+  );
+  if (result.attemptTotals.length > 1) {
+    row.attemptTotals = result.attemptTotals;
+  }
+  return {
+    row,
+    tieValues: computeTieValues(result.countingAttempts),
+    listOrder: competitor.startNo,
+  };
+}
+
+function getAllAroundStatus(
+  results: ApparatusResult[],
+  ruleSet: RuleSet,
+): ApparatusResult['status'] {
+  const statuses = results.map(result => result.status);
+  const hasMissedApparatus =
+    statuses.includes('didNotStart') || statuses.includes('didNotFinish');
+  if (
+    hasMissedApparatus &&
+    statuses.every(status => status === 'didNotStart')
+  ) {
+    return 'didNotStart';
+  }
+  if (hasMissedApparatus && ruleSet.missedApparatus === 'unranked') {
+    return results.some(result => result.isUnderReview)
+      ? 'incomplete'
+      : 'didNotFinish';
+  }
+  if (statuses.includes('scored')) {
+    return 'scored';
+  }
+  return hasMissedApparatus && !statuses.includes('incomplete')
+    ? 'didNotFinish'
+    : 'incomplete';
+}
+
+function createAllAroundEntry(
+  {competitor, allAroundResults}: Standing,
+  ruleSet: RuleSet,
+): RankingEntry {
+  const results = [...allAroundResults.values()];
+  const parts = results.flatMap(result => result.components ?? []);
+  const status = getAllAroundStatus(results, ruleSet);
+  const row = createRow(
+    competitor.id,
+    toRowStatus(status, competitor),
+    status === 'scored' ? sumComponents(parts) : null,
+    results.some(result => result.isUnderReview),
+  );
+  row.apparatusCount = parts.length;
+  return {
+    row,
+    tieValues: computeTieValues(parts),
+    listOrder: competitor.startNo,
+  };
+}
+
+/** Ranks a category on `apparatusId`, or in the all-around if it is null. */
+export function rankCategory(
+  standings: readonly Standing[],
+  ruleSet: RuleSet,
+  apparatusId: string | null,
+): RankingTable {
+  const tieBreaks = TIE_BREAKS_BY_RULE[ruleSet.tieRule];
+  if (apparatusId === null) {
+    const entries = standings.map(standing =>
+      createAllAroundEntry(standing, ruleSet),
+    );
+    return {apparatusId, rows: rankEntries(entries, tieBreaks.allAround)};
+  }
+  const entries = standings.flatMap(({competitor, apparatusResults}) => {
+    const result = apparatusResults.get(apparatusId);
+    return result ? createApparatusEntry(competitor, result) : [];
+  });
+  return {apparatusId, rows: rankEntries(entries, tieBreaks.apparatus)};
+}

@@ -22,6 +22,8 @@ export interface DeviceAdapters {
   copyText(text: string): Promise<void>;
   /** BCP 47 tags, the most preferred first. */
   getLanguageTags(): string[];
+  /** Declares the language of the app's text, so that a browser's screen reader pronounces it. */
+  setContentLanguage(languageTag: string): void;
   /** An IANA time zone name. */
   getTimeZone(): string;
   /** Keeps the screen on until the returned function is called. Calls may overlap. */

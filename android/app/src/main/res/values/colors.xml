@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#E53A42</color>
+</resources>

@@ -1,0 +1,39 @@
+import axios from 'axios';
+import type {ClientAdapters} from 'platform/clientAdapters';
+import type {DeviceAdapters} from 'platform/deviceAdapters';
+import {createAnnouncer} from './announcer';
+import {downloadFile, pickFile} from './files';
+import {lifecycle} from './lifecycle';
+import {profileSelection} from './profileSelection';
+import {createSignInLinks} from './signInLinks';
+import {createStorage, createTokenStorage} from './storage';
+import {keepScreenAwake} from './wakeLock';
+
+export function createClientAdapters(): ClientAdapters {
+  return {
+    storage: createStorage('data'),
+    tokenStorage: createTokenStorage(),
+    profileSelection,
+    lifecycle,
+    http: axios.create(),
+    openSocket: url => new WebSocket(url),
+    defaultServerUrl: location.origin,
+  };
+}
+
+export function createDeviceAdapters(): DeviceAdapters {
+  return {
+    pickFile,
+    shareFile: downloadFile,
+    copyText: text => navigator.clipboard.writeText(text),
+    getLanguageTags: () => [...navigator.languages],
+    setContentLanguage: languageTag => {
+      document.documentElement.lang = languageTag;
+    },
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    keepScreenAwake,
+    announceMessage: createAnnouncer(),
+    ...createSignInLinks(),
+    canChangeServer: false,
+  };
+}

@@ -1,0 +1,29 @@
+import {createRoot} from 'react-dom/client';
+import {config as configureZod} from 'zod';
+import {createClientAdapters, createDeviceAdapters} from './adapters';
+import {StartupNotice} from './StartupNotice';
+import {activatePendingUpdate} from './updates';
+
+const root = createRoot(document.getElementById('root')!);
+
+async function startApp(): Promise<void> {
+  if (await activatePendingUpdate()) {
+    location.reload();
+    return;
+  }
+  const device = createDeviceAdapters();
+  // zod reads `jitless` when a schema is defined, so the app is imported after it is set.
+  // Otherwise zod calls `new Function`, which the content security policy forbids.
+  configureZod({jitless: true});
+  const {App} = await import('../App');
+  root.render(<App clientAdapters={createClientAdapters()} device={device} />);
+}
+
+if (window.isSecureContext) {
+  startApp().catch((error: unknown) => {
+    root.render(<StartupNotice reason="startFailed" />);
+    reportError(error);
+  });
+} else {
+  root.render(<StartupNotice reason="insecureContext" />);
+}

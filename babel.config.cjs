@@ -1,11 +1,10 @@
-const path = require('node:path');
 const {compilerOptions} = require('./tsconfig.json');
 
 // tsconfig.json is the only list of absolute imports: "theme/*" becomes the alias "theme".
 const alias = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([pattern, [target]]) => [
     pattern.replace('/*', ''),
-    path.resolve(__dirname, target.replace('/*', '')),
+    target.replace('/*', ''),
   ]),
 );
 
@@ -16,7 +15,7 @@ module.exports = {
   overrides: [
     {
       exclude: filename => filename?.includes('node_modules') ?? false,
-      plugins: [['module-resolver', {alias}]],
+      plugins: [['module-resolver', {alias, cwd: __dirname}]],
     },
   ],
   env: {

@@ -12,4 +12,5 @@ export {
   type Translator,
 } from './createTranslator';
 export {I18nProvider, useTranslation} from './I18nProvider';
+export {isTranslationKey} from './isTranslationKey';
 export type {Translation} from './types';

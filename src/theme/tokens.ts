@@ -56,6 +56,7 @@ export const colors = {
   focusRing: '#FFFFFF',
   accent: '#C91D24',
   accentSoft: 'rgba(201, 29, 36, 0.16)',
+  accentMuted: '#4A0D11',
   accentBorder: 'rgba(255, 52, 52, 0.28)',
   accentText: '#F5575E',
   accentGradient: ['#650606', '#E21810', '#770707'],

@@ -13,6 +13,7 @@ export const common: Translation<typeof source> = {
   continue: 'Pokračovat',
   copied: 'Zkopírováno',
   copy: 'Kopírovat',
+  copyFailed: 'Nezkopírováno. Označte text ručně.',
   copyNamed: 'Kopírovat: %{label}',
   create: 'Vytvořit',
   delete: 'Smazat',
@@ -54,7 +55,6 @@ export const common: Translation<typeof source> = {
     placeholder: 'Vyberte datum',
     previousMonth: 'Předchozí měsíc',
     nextMonth: 'Další měsíc',
-    today: 'Dnes',
   },
   connection: {
     online: 'Připojeno',

@@ -13,6 +13,7 @@ export const common: Translation<typeof source> = {
   continue: 'Weiter',
   copied: 'Kopiert',
   copy: 'Kopieren',
+  copyFailed: 'Nicht kopiert. Markieren Sie den Text.',
   copyNamed: 'Kopieren: %{label}',
   create: 'Erstellen',
   delete: 'Löschen',
@@ -53,7 +54,6 @@ export const common: Translation<typeof source> = {
     placeholder: 'Datum wählen',
     previousMonth: 'Vorheriger Monat',
     nextMonth: 'Nächster Monat',
-    today: 'Heute',
   },
   connection: {
     online: 'Verbunden',

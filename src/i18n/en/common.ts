@@ -10,6 +10,7 @@ export const common = {
   continue: 'Continue',
   copied: 'Copied',
   copy: 'Copy',
+  copyFailed: 'Not copied. Select the text instead.',
   copyNamed: 'Copy: %{label}',
   create: 'Create',
   delete: 'Delete',
@@ -50,7 +51,6 @@ export const common = {
     placeholder: 'Choose a date',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    today: 'Today',
   },
   connection: {
     online: 'Connected',

@@ -1,0 +1,86 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon} from 'components/Icon';
+import {Logo} from 'components/Logo';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {useTranslation} from 'i18n';
+import {useStyles, useTheme} from 'theme';
+import {createStyles} from './styles';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Without it, the logo replaces the back button. */
+  onBack?: () => void;
+  /** IconButtons, an ActionMenu or a ConnectionDot. A phone fits two buttons and a dot. */
+  actions?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  actions,
+}: HeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const {isPhone, isWide} = useTheme();
+  const styles = useStyles(createStyles);
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(0);
+  // Sides of equal width centre the title. A phone needs that space for the title itself.
+  const sideStyle = isPhone
+    ? styles.compactSide
+    : {minWidth: Math.max(leadingWidth, actionsWidth)};
+  return (
+    <View style={styles.bar}>
+      <Row style={sideStyle}>
+        <View
+          style={styles.leading}
+          onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}>
+          {onBack ? (
+            <Touchable
+              aria-label={t('common.back')}
+              onPress={() => onBack()}
+              style={styles.backButton}>
+              <View style={styles.backShape} />
+              <Icon icon={ChevronLeft} size={24} />
+            </Touchable>
+          ) : (
+            <Logo size={34} hasWordmark={isWide} />
+          )}
+        </View>
+      </Row>
+      <View style={styles.titles}>
+        <Text
+          variant={isPhone ? 'subtitle' : 'title'}
+          headingLevel={1}
+          align="center"
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            tone="secondary"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <Row justify="flex-end" style={sideStyle}>
+        <Row
+          gap={isPhone ? 'none' : 'sm'}
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}>
+          {actions}
+        </Row>
+      </Row>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {TextTone} from 'components/Text';
+import {createToneStyles} from 'components/Text/styles';
+import type {IconComponent} from 'components/types';
+import {useStyles, useTheme} from 'theme';
+
+export interface IconProps {
+  icon: IconComponent;
+  tone?: TextTone;
+  size?: number;
+}
+
+/** A decorative icon in a text tone. Screen readers skip it. */
+export function Icon({
+  icon: Glyph,
+  tone = 'default',
+  size,
+}: IconProps): ReactElement {
+  const {sizes} = useTheme();
+  const toneStyles = useStyles(createToneStyles);
+  return (
+    <View aria-hidden>
+      <Glyph
+        color={toneStyles[tone].color}
+        size={size ?? sizes.icon}
+        strokeWidth={2.25}
+      />
+    </View>
+  );
+}

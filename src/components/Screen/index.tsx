@@ -1,0 +1,67 @@
+import type {ReactElement, ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {ScrollArea} from 'components/ScrollArea';
+import {useStyles} from 'theme';
+import {BackgroundGlow} from './BackgroundGlow';
+import {createStyles} from './styles';
+
+export interface ScreenProps {
+  children: ReactNode;
+  /** A Header, optionally followed by Banners. It does not scroll. */
+  header?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** The maximum width: 560, 880 (default), 1440 or unlimited. */
+  width?: 'form' | 'content' | 'wide' | 'full';
+  /** Use `fill` when the content scrolls itself (List, Table, TabLayout) or must not scroll. */
+  layout?: 'scroll' | 'fill';
+  /** Centres the content vertically. */
+  isCentered?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  width = 'content',
+  layout = 'scroll',
+  isCentered = false,
+  contentStyle,
+}: ScreenProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const columnStyle = [styles.column, styles[width]];
+  const bodyStyle = [
+    columnStyle,
+    styles.body,
+    isCentered && styles.centered,
+    contentStyle,
+  ];
+  return (
+    <View role="main" style={styles.screen}>
+      <BackgroundGlow />
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View style={styles.safeArea}>
+          {header ? (
+            <View style={[columnStyle, styles.header]}>{header}</View>
+          ) : null}
+          {layout === 'scroll' ? (
+            <ScrollArea contentContainerStyle={bodyStyle}>
+              {children}
+            </ScrollArea>
+          ) : (
+            <View style={[styles.fill, bodyStyle]}>{children}</View>
+          )}
+          {footer ? (
+            <View style={[columnStyle, styles.footer]}>{footer}</View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

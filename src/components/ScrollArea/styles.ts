@@ -1,0 +1,8 @@
+import {StyleSheet} from 'react-native';
+import type {Theme} from 'theme';
+
+export const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    area: {flex: 1},
+    content: {flexGrow: 1, gap: spacing.lg, paddingBottom: spacing.xl},
+  });

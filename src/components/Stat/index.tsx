@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {Stack} from 'components/Stack';
+import {Text, type TextTone, type TextVariant} from 'components/Text';
+
+export interface StatProps {
+  label: string;
+  value: string | number;
+  tone?: TextTone;
+  variant?: TextVariant;
+  align?: 'left' | 'center' | 'right';
+  isFlexible?: boolean;
+}
+
+/** A figure under its label. */
+export function Stat({
+  label,
+  value,
+  tone,
+  variant = 'title',
+  align = 'left',
+  isFlexible,
+}: StatProps): ReactElement {
+  return (
+    <Stack accessible gap="none" isFlexible={isFlexible}>
+      <Text variant="overline" tone="secondary" align={align}>
+        {label}
+      </Text>
+      <Text variant={variant} tone={tone} align={align} isNumeric>
+        {value}
+      </Text>
+    </Stack>
+  );
+}

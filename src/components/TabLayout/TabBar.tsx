@@ -1,0 +1,73 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {ScrollView, View, type LayoutRectangle} from 'react-native';
+import {Badge} from 'components/Badge';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {useStyles, useTheme} from 'theme';
+import {createStyles} from './styles';
+import type {TabListProps} from './types';
+
+/** Keeps the selected tab centred, so that its neighbours show that the bar scrolls. */
+export function TabBar<Value extends string>({
+  label,
+  tabs,
+  value,
+  onChange,
+}: TabListProps<Value>): ReactElement {
+  const {sizes} = useTheme();
+  const styles = useStyles(createStyles);
+  const scrollRef = useRef<ScrollView>(null);
+  const [barWidth, setBarWidth] = useState(0);
+  const [centersByValue, setCentersByValue] = useState<Record<string, number>>(
+    {},
+  );
+  const scrollOffset = Math.max(0, (centersByValue[value] ?? 0) - barWidth / 2);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({x: scrollOffset});
+  }, [scrollOffset]);
+
+  function recordCenter(tabValue: Value, {x, width}: LayoutRectangle): void {
+    setCentersByValue(centers => ({...centers, [tabValue]: x + width / 2}));
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={event => setBarWidth(event.nativeEvent.layout.width)}
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}>
+      <View role="tablist" aria-label={label} style={styles.barTabs}>
+        {tabs.map(tab => {
+          const isSelected = tab.value === value;
+          return (
+            <Touchable
+              key={tab.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(tab.value)}
+              onLayout={event =>
+                recordCenter(tab.value, event.nativeEvent.layout)
+              }
+              style={styles.barTab}>
+              <Icon
+                icon={tab.icon}
+                tone={isSelected ? 'accent' : 'secondary'}
+                size={sizes.iconSmall}
+              />
+              <Text variant="label" tone={isSelected ? 'default' : 'secondary'}>
+                {tab.label}
+              </Text>
+              {tab.badgeCount ? <Badge count={tab.badgeCount} /> : null}
+              {isSelected && <View style={styles.indicator} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,47 @@
+import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import {useStyles} from 'theme';
+import {createStyles} from './styles';
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'children' | 'disabled' | 'onHoverIn' | 'onHoverOut' | 'style'
+> {
+  children?: ReactNode;
+  isDisabled?: boolean;
+  ref?: Ref<View>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control. Each platform draws the keyboard focus ring and handles Space and Enter according to `role`. */
+export function Touchable({
+  role = 'button',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      disabled={isDisabled}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({pressed}) => [
+        styles.target,
+        (isHovered || pressed) && !isDisabled && styles.highlighted,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    />
+  );
+}

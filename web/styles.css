@@ -57,7 +57,7 @@ body {
 
 :focus-visible {
   outline: 2px solid #ffffff;
-  outline-offset: 2px;
+  outline-offset: -2px;
 }
 
 .visually-hidden {

@@ -28,3 +28,6 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
   deactivateKeepAwake: jest.fn(),
 }));
+
+// React Native has a global WebSocket, and Node 20 does not.
+globalThis.WebSocket = require('ws');

@@ -1,0 +1,146 @@
+// Serves the production browser build with no API behind it.
+import {randomUUID} from 'node:crypto';
+import {appendFile, mkdtemp, rm} from 'node:fs/promises';
+import {execFileSync} from 'node:child_process';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {expect, test, type Page} from '@playwright/test';
+import express from 'express';
+import {startStaticServer} from './staticServer';
+
+const CONTENT_SECURITY_POLICY =
+  "default-src 'self'; style-src 'self' 'unsafe-inline'";
+
+let outputDirectory;
+let server;
+
+test.beforeAll(async () => {
+  outputDirectory = await mkdtemp(path.join(tmpdir(), 'chalkmark-web-'));
+  execFileSync('npm', ['run', 'build:web', '--', '--outDir', outputDirectory], {
+    env: {...process.env, NODE_ENV: 'production'},
+  });
+  const app = express();
+  app.use((_request, response, next) => {
+    response.set('Content-Security-Policy', CONTENT_SECURITY_POLICY);
+    next();
+  });
+  app.use('/app', express.static(outputDirectory));
+  app.use('/app', (_request, response) =>
+    response.sendFile('index.html', {root: outputDirectory}),
+  );
+  server = await startStaticServer(app);
+});
+
+test.afterAll(async () => {
+  server.close();
+  await rm(outputDirectory, {recursive: true});
+});
+
+test.use({serviceWorkers: 'allow'});
+
+async function waitForApp(page: Page) {
+  await expect(page.locator('#root > :not(.notice)').first()).toContainText(
+    /\w/,
+  );
+}
+
+async function openApp(page: Page) {
+  await page.goto(server.appUrl);
+  await waitForApp(page);
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+}
+
+function hasPendingUpdate(page: Page) {
+  return page.evaluate(
+    async () => (await navigator.serviceWorker.ready).waiting !== null,
+  );
+}
+
+async function deployUpdate(page: Page) {
+  await appendFile(path.join(outputDirectory, 'sw.js'), `\n// ${randomUUID()}`);
+  await page.evaluate(async () => {
+    await (await navigator.serviceWorker.ready).update();
+  });
+  await expect.poll(() => hasPendingUpdate(page)).toBe(true);
+}
+
+test('the app starts under a policy that forbids inline scripts and eval', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    globalThis.violations = [];
+    addEventListener('securitypolicyviolation', event =>
+      globalThis.violations.push(
+        `${event.violatedDirective} ${event.blockedURI}`,
+      ),
+    );
+  });
+
+  await openApp(page);
+
+  expect(await page.evaluate(() => globalThis.violations)).toEqual([]);
+});
+
+test('after one visit, any path opens offline with every font', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await context.setOffline(true);
+
+  await page.goto(`${server.appUrl}a/path/never/visited`);
+
+  await waitForApp(page);
+  const fontStatuses = await page.evaluate(() =>
+    Promise.all(
+      [...document.fonts].map(async font => (await font.load()).status),
+    ),
+  );
+  expect(fontStatuses).toEqual(['loaded', 'loaded', 'loaded', 'loaded']);
+});
+
+test('a reload of the only tab activates an update', async ({page}) => {
+  await openApp(page);
+  await deployUpdate(page);
+
+  await page.reload({waitUntil: 'commit'});
+  await waitForApp(page);
+
+  expect(await hasPendingUpdate(page)).toBe(false);
+});
+
+test("an update stays pending while a judge's tab is open", async ({
+  page,
+  context,
+}) => {
+  const judgeTab = await context.newPage();
+  await openApp(judgeTab);
+  const loadedAt = await judgeTab.evaluate(() => performance.timeOrigin);
+  await deployUpdate(judgeTab);
+
+  await openApp(page);
+
+  expect(await hasPendingUpdate(page)).toBe(true);
+  expect(await judgeTab.evaluate(() => performance.timeOrigin)).toBe(loadedAt);
+});
+
+test('plain HTTP from another device asks for the https address', async ({
+  page,
+}) => {
+  // Playwright answers for the host from the loopback server, so the origin is insecure.
+  await page.route('http://hall.test/**', async route => {
+    const {pathname} = new URL(route.request().url());
+    await route.fulfill({
+      response: await page.request.get(new URL(pathname, server.appUrl).href),
+    });
+  });
+
+  await page.goto('http://hall.test/app/');
+
+  await expect(
+    page.getByRole('heading', {name: 'A secure connection is needed'}),
+  ).toBeVisible();
+  await page.unrouteAll({behavior: 'wait'});
+});

@@ -26,9 +26,15 @@ export function createTextSchema(
     .regex(/^[^\p{Cc}\p{Cs}]*$/u);
 }
 
-/** Returns the key under which names that differ only in case, spacing or Unicode form are equal. */
+/** Returns the key under which names that differ only in case, spacing, typography or Unicode form are equal. */
 export function toNameKey(name: string): string {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return name
+    .normalize('NFKC')
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/[\u2018\u2019]/g, "'")
+    .toLowerCase();
 }
 
 /** A decimal string on the wire, such as "13.150", and integer thousandths in code. */

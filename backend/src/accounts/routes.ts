@@ -1,0 +1,4 @@
+import type {accountRoutes} from '@chalkmark/contract';
+import type {Handlers} from '../http/handlerTypes';
+
+export const accountHandlers: Handlers<typeof accountRoutes> = {};

@@ -1,0 +1,84 @@
+import {getTableName} from 'drizzle-orm';
+import {once} from 'es-toolkit';
+import pLimit from 'p-limit';
+import {RateLimiterPostgres} from 'rate-limiter-flexible';
+import type {PooledDatabase} from '../database/database';
+import {ApiError} from '../http/ApiError';
+import {
+  generateToken,
+  hashPassword,
+  hashToken,
+  verifyPassword,
+} from './secrets';
+import {rateLimits} from './tables';
+
+const MAX_FAILURE_COUNT = 10;
+const FAILURE_WINDOW_SECONDS = 5 * 60;
+/** Hashing is limited so that a burst of sign-ins leaves CPU for marks. */
+const HASH_CONCURRENCY = 2;
+const MAX_PENDING_COUNT = 2000;
+
+export interface PasswordAttempt {
+  /** The typed e-mail address, or competition code and selector, whether or not it exists. */
+  accountKey: string;
+  ipAddress: string;
+  password: string;
+}
+
+export interface PasswordVerifier {
+  /** Returns `account` if the password matches. An unknown account fails with the same error in the same time. */
+  verifyAttempt<Account extends {passwordHash: string | null}>(
+    attempt: PasswordAttempt,
+    account: Account | undefined,
+  ): Promise<Account>;
+}
+
+export function createPasswordVerifier(
+  database: PooledDatabase,
+): PasswordVerifier {
+  const failureLimiter = new RateLimiterPostgres({
+    storeClient: database.$client,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    keyPrefix: 'sign-in',
+    points: MAX_FAILURE_COUNT,
+    duration: FAILURE_WINDOW_SECONDS,
+  });
+  const limitConcurrency = pLimit(HASH_CONCURRENCY);
+  const getDummyHash = once(() => hashPassword(generateToken()));
+
+  return {
+    verifyAttempt: async ({accountKey, ipAddress, password}, account) => {
+      if (limitConcurrency.pendingCount >= MAX_PENDING_COUNT) {
+        throw new ApiError(
+          'TOO_MANY_REQUESTS',
+          `more than ${MAX_PENDING_COUNT} sign-ins are pending`,
+        );
+      }
+      return limitConcurrency(async () => {
+        // A whole hall shares one address and one viewer pass, so only failures count, per account and address.
+        const key = hashToken(`${accountKey} ${ipAddress}`);
+        const failures = await failureLimiter.get(key);
+        if (failures && failures.consumedPoints >= MAX_FAILURE_COUNT) {
+          throw new ApiError(
+            'TOO_MANY_REQUESTS',
+            `${MAX_FAILURE_COUNT} sign-ins failed within ${FAILURE_WINDOW_SECONDS} seconds`,
+          );
+        }
+        const isMatch = await verifyPassword(
+          account?.passwordHash ?? (await getDummyHash()),
+          password,
+        );
+        if (!account || !isMatch) {
+          await failureLimiter.penalty(key);
+          throw new ApiError(
+            'INVALID_CREDENTIALS',
+            'the credentials match no account',
+          );
+        }
+        return account;
+      });
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import type {Logger} from 'pino';
+import type {PasswordVerifier} from './auth/passwordVerifier';
+import type {Clock} from './clock';
+import type {PooledDatabase} from './database/database';
+import type {Mailer} from './mail/mailer';
+import type {ProgramCache} from './program/programCache';
+import type {RankingCache} from './rankings/rankingCache';
+import type {WorkerPool} from './workers/workerPool';
+
+/** The dependencies of one running server. */
+export interface ServerContext {
+  database: PooledDatabase;
+  clock: Clock;
+  /** Null if SMTP is not configured. */
+  mailer: Mailer | null;
+  logger: Logger;
+  passwordVerifier: PasswordVerifier;
+  programCache: ProgramCache;
+  rankingCache: RankingCache;
+  workerPool: WorkerPool;
+  fontsDirectory: string;
+  /** False while the connection that listens for events is down. */
+  isListening(): boolean;
+}

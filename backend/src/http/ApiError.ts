@@ -1,0 +1,36 @@
+import {
+  ERROR_STATUSES,
+  type ErrorBody,
+  type ErrorCode,
+} from '@chalkmark/contract';
+
+/** An expected failure. `message` is for developers and must hold no personal data. */
+export class ApiError extends Error {
+  readonly body: ErrorBody;
+  readonly status: number;
+
+  constructor(
+    code: ErrorCode,
+    message: string,
+    extra: Omit<ErrorBody, 'code' | 'message'> = {},
+  ) {
+    super(message);
+    this.body = {code, message, ...extra};
+    this.status = ERROR_STATUSES[code];
+  }
+}
+
+/** Returns `value`, or throws NOT_FOUND for the input named `field`. */
+export function requireFound<Value>(
+  value: Value | null | undefined,
+  field: string,
+): Value {
+  if (value === null || value === undefined) {
+    throw new ApiError(
+      'NOT_FOUND',
+      `${field} does not match an existing record`,
+      {field},
+    );
+  }
+  return value;
+}

@@ -1,0 +1,112 @@
+import type {Identity, IndexedProgram, LiveEvent} from '@chalkmark/contract';
+import {sql} from 'drizzle-orm';
+import {insertAuditEntry, type NewAuditEntry} from '../audit/insertAuditEntry';
+import {authenticateSession} from '../auth/authenticate';
+import type {Principal} from '../auth/principal';
+import type {ServerContext} from '../context';
+import type {Database} from '../database/database';
+import {runTransaction} from '../database/transaction';
+import {
+  notifyEvents,
+  type EventScope,
+  type ScopedEvent,
+} from '../live/notifications';
+import {loadProgramVersion} from './loadProgram';
+
+/** Who acts on which competition. `principal` is null if the server acts by itself. */
+export interface CompetitionScope {
+  principal: Principal | null;
+  competitionId: string;
+}
+
+/** Routines change under the shared lock. The set-up and access rights change under the exclusive lock. */
+export type LockMode = 'shared' | 'exclusive';
+
+export type AuditRecord = Omit<NewAuditEntry, 'competitionId' | 'at'>;
+
+export interface CompetitionTransaction {
+  database: Database;
+  /** The program as of the start of the transaction. */
+  program: IndexedProgram;
+  /** The actor, authenticated again under the lock. */
+  identity: Identity | null;
+  now: Date;
+  recordAudit(record: AuditRecord): void;
+  /** Sends `event` if and only if the transaction commits. */
+  publishEvent(event: LiveEvent, scope?: EventScope): void;
+  runAfterCommit(callback: () => void): void;
+}
+
+/** Returns the scope of a request on a route with a `competitionId` parameter. */
+export function getCompetitionScope(request: {
+  principal: Principal;
+  params: {competitionId: string};
+}): CompetitionScope {
+  return {
+    principal: request.principal,
+    competitionId: request.params.competitionId,
+  };
+}
+
+export async function lockCompetition(
+  database: Database,
+  competitionId: string,
+  lockMode: LockMode,
+): Promise<void> {
+  const lockKey = sql`hashtextextended(${competitionId}, 0)`;
+  await database.execute(
+    lockMode === 'shared'
+      ? sql`SELECT pg_advisory_xact_lock_shared(${lockKey})`
+      : sql`SELECT pg_advisory_xact_lock(${lockKey})`,
+  );
+}
+
+/** Runs `work` under the competition's lock, and commits its audit entries and events with it. */
+export async function runCompetitionTransaction<Result>(
+  context: ServerContext,
+  {principal, competitionId}: CompetitionScope,
+  lockMode: LockMode,
+  work: (transaction: CompetitionTransaction) => Promise<Result>,
+): Promise<Result> {
+  const auditRecords: AuditRecord[] = [];
+  const events: ScopedEvent[] = [];
+  const commitCallbacks: (() => void)[] = [];
+
+  const result = await runTransaction(context.database, async database => {
+    await lockCompetition(database, competitionId, lockMode);
+    const now = context.clock.getNow();
+    const [programVersion, currentPrincipal] = await Promise.all([
+      loadProgramVersion(database, competitionId),
+      principal && authenticateSession(database, principal.tokenHash, now),
+    ]);
+    const identity = currentPrincipal?.identity ?? null;
+    const workResult = await work({
+      database,
+      program: await context.programCache.getProgram(
+        database,
+        competitionId,
+        programVersion,
+      ),
+      identity,
+      now,
+      recordAudit: record => auditRecords.push(record),
+      publishEvent: (event, scope) => events.push({event, scope}),
+      runAfterCommit: callback => commitCallbacks.push(callback),
+    });
+    await Promise.all([
+      ...auditRecords.map(record =>
+        insertAuditEntry(database, {
+          actorId: identity?.id,
+          ...record,
+          competitionId,
+          at: now,
+        }),
+      ),
+      notifyEvents(database, competitionId, events),
+    ]);
+    return workResult;
+  });
+
+  commitCallbacks.forEach(callback => callback());
+  return result;
+}

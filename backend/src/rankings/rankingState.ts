@@ -1,0 +1,146 @@
+import type {Category, IndexedProgram, Ranking} from '@chalkmark/contract';
+import {
+  computeStanding,
+  isSameRoutine,
+  rankCategory,
+  rankTeams,
+  type KeyedRoutineResult,
+  type RankingTable,
+  type Standing,
+} from '@chalkmark/scoring';
+import {groupBy, uniq} from 'es-toolkit';
+import {requireFound} from '../http/ApiError';
+
+/** A ranking with the standings that it was computed from, keyed by gymnast id. It is never mutated. */
+export interface RankingState {
+  ranking: Ranking;
+  standings: ReadonlyMap<string, Standing>;
+}
+
+/** Lists the category `rankingId`, or the categories that the team ranking `rankingId` spans. */
+export function listRankingCategories(
+  program: IndexedProgram,
+  rankingId: string,
+): Category[] {
+  const category = program.categoriesById.get(rankingId);
+  if (category) {
+    return [category];
+  }
+  const {categoryIds} = requireFound(
+    program.teamRankingsById.get(rankingId),
+    'rankingId',
+  );
+  return program.categories.filter(({id}) => categoryIds.includes(id));
+}
+
+function computeTable(
+  program: IndexedProgram,
+  rankingId: string,
+  standings: readonly Standing[],
+  apparatusId: string | null,
+): RankingTable {
+  const category = program.categoriesById.get(rankingId);
+  if (category) {
+    return rankCategory(standings, category.ruleSet, apparatusId);
+  }
+  const categories = listRankingCategories(program, rankingId);
+  return rankTeams(standings, {
+    ...requireFound(program.teamRankingsById.get(rankingId), 'rankingId'),
+    apparatusIds: uniq(
+      categories.flatMap(({panels}) => panels.map(panel => panel.apparatusId)),
+    ),
+    tieRule: categories[0]?.ruleSet.tieRule ?? 'standard',
+  });
+}
+
+/** Computes a ranking from nothing. `scores` may include other categories' routines. */
+export function buildRankingState(
+  program: IndexedProgram,
+  rankingId: string,
+  scores: KeyedRoutineResult[],
+  version = 0,
+): RankingState {
+  const categoriesById = new Map(
+    listRankingCategories(program, rankingId).map(category => [
+      category.id,
+      category,
+    ]),
+  );
+  const gymnasts = program.gymnasts.filter(gymnast =>
+    categoriesById.has(gymnast.categoryId),
+  );
+  const gymnastIds = new Set(gymnasts.map(gymnast => gymnast.id));
+  const scoresByGymnastId = groupBy(
+    scores.filter(score => gymnastIds.has(score.gymnastId)),
+    score => score.gymnastId,
+  );
+  const standings = gymnasts.map(gymnast =>
+    computeStanding(
+      gymnast,
+      scoresByGymnastId[gymnast.id] ?? [],
+      requireFound(categoriesById.get(gymnast.categoryId), 'categoryId'),
+    ),
+  );
+  const apparatusIds =
+    program.categoriesById
+      .get(rankingId)
+      ?.panels.map(panel => panel.apparatusId) ?? [];
+  return {
+    standings: new Map(
+      standings.map(standing => [standing.competitor.id, standing]),
+    ),
+    ranking: {
+      rankingId,
+      programVersion: program.version,
+      version,
+      isWithheld: false,
+      tables: [null, ...apparatusIds].map(apparatusId =>
+        computeTable(program, rankingId, standings, apparatusId),
+      ),
+    },
+  };
+}
+
+/** Returns the next version of `state`. It recomputes only the standings and tables that `results` affect. */
+export function advanceRankingState(
+  program: IndexedProgram,
+  state: RankingState,
+  results: readonly KeyedRoutineResult[],
+): RankingState {
+  const {ranking} = state;
+  const standings = new Map(state.standings);
+  for (const result of results) {
+    const gymnast = requireFound(
+      program.gymnastsById.get(result.gymnastId),
+      'gymnastId',
+    );
+    const category = requireFound(
+      program.categoriesById.get(gymnast.categoryId),
+      'categoryId',
+    );
+    const otherRoutines =
+      standings
+        .get(gymnast.id)
+        ?.routines.filter(routine => !isSameRoutine(routine, result)) ?? [];
+    standings.set(
+      gymnast.id,
+      computeStanding(gymnast, [...otherRoutines, result], category),
+    );
+  }
+  const standingList = [...standings.values()];
+  const tables = ranking.tables.map(table =>
+    table.apparatusId === null ||
+    results.some(result => result.apparatusId === table.apparatusId)
+      ? computeTable(
+          program,
+          ranking.rankingId,
+          standingList,
+          table.apparatusId,
+        )
+      : table,
+  );
+  return {
+    standings,
+    ranking: {...ranking, version: ranking.version + 1, tables},
+  };
+}

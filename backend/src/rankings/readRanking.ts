@@ -1,0 +1,68 @@
+import type {IndexedProgram, Ranking, Role} from '@chalkmark/contract';
+import {eq, sql} from 'drizzle-orm';
+import type {ServerContext} from '../context';
+import type {Database} from '../database/database';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {readCompetition, readProgram} from '../program/readCompetition';
+import {listRankingCategories} from './rankingState';
+import {rankingVersions} from './tables';
+
+const selectVersion = definePreparedQuery(database =>
+  database
+    .select({version: rankingVersions.version})
+    .from(rankingVersions)
+    .where(eq(rankingVersions.rankingId, sql.placeholder('rankingId')))
+    .prepare('select_ranking_version'),
+);
+
+async function loadRankingVersion(
+  database: Database,
+  rankingId: string,
+): Promise<number> {
+  const [row] = await selectVersion(database).execute({rankingId});
+  return row?.version ?? 0;
+}
+
+function redactRanking(
+  ranking: Ranking,
+  program: IndexedProgram,
+  role: Role,
+): Ranking {
+  const isHeldBack = listRankingCategories(program, ranking.rankingId).some(
+    category => category.isHeldBack,
+  );
+  return isHeldBack && role !== 'admin'
+    ? {...ranking, isWithheld: true, tables: []}
+    : ranking;
+}
+
+export async function readRanking(
+  context: ServerContext,
+  competitionId: string,
+  rankingId: string,
+  role: Role,
+): Promise<Ranking> {
+  const currentProgram = await readProgram(context, competitionId);
+  const version = await loadRankingVersion(context.database, rankingId);
+  const cached = context.rankingCache.findState({
+    rankingId,
+    programVersion: currentProgram.version,
+    version,
+  });
+  if (cached) {
+    return redactRanking(cached.ranking, currentProgram, role);
+  }
+  return readCompetition(
+    context,
+    competitionId,
+    async ({database, program}) => {
+      const state = await context.rankingCache.getState(
+        database,
+        program,
+        rankingId,
+        await loadRankingVersion(database, rankingId),
+      );
+      return redactRanking(state.ranking, program, role);
+    },
+  );
+}

@@ -1,0 +1,4 @@
+import type {resultRoutes} from '@chalkmark/contract';
+import type {Handlers} from '../http/handlerTypes';
+
+export const resultHandlers: Handlers<typeof resultRoutes> = {};

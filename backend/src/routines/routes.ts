@@ -1,0 +1,16 @@
+import type {routineRoutes} from '@chalkmark/contract';
+import type {Handlers} from '../http/handlerTypes';
+import {readCompetition} from '../program/readCompetition';
+import {listApparatusRoutines, listLatestScores} from './listRoutines';
+import {loadScores} from './scoreRows';
+
+export const routineHandlers: Handlers<typeof routineRoutes> = {
+  listRoutines: ({params, principal}, context) =>
+    readCompetition(context, params.competitionId, snapshot =>
+      listApparatusRoutines(snapshot, principal.identity, params.apparatusId),
+    ),
+  listScores: ({params}, context) =>
+    loadScores(context.database, params.competitionId),
+  listLatestScores: ({params}, context) =>
+    listLatestScores(context.database, params.competitionId),
+};

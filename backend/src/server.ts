@@ -1,0 +1,107 @@
+import type {RequestHandler} from 'express';
+import {once} from 'node:events';
+import type {Server} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import type {Logger} from 'pino';
+import {createPasswordVerifier} from './auth/passwordVerifier';
+import type {Clock} from './clock';
+import type {ServerContext} from './context';
+import {openDatabase} from './database/database';
+import {migrateDatabase} from './database/migrate';
+import {createApp} from './http/app';
+import {NotificationListener} from './live/NotificationListener';
+import {attachSocketServer} from './live/socketServer';
+import {SubscriptionHub} from './live/SubscriptionHub';
+import type {Mailer} from './mail/mailer';
+import {createProgramCache} from './program/programCache';
+import {createRankingCache} from './rankings/rankingCache';
+import {createWorkerPool} from './workers/workerPool';
+
+const SHUTDOWN_TIMEOUT_MS = 5000;
+
+/** Files that the server reads at run time. They differ between a checkout and the production build. */
+export interface ResourcePaths {
+  migrationsDirectory: string;
+  fontsDirectory: string;
+  workerFile: string;
+}
+
+export interface ServerOptions {
+  /** An HTTP or HTTPS server that is not yet listening. */
+  httpServer: Server;
+  host: string;
+  port: number;
+  databaseUrl: string;
+  clock: Clock;
+  mailer: Mailer | null;
+  logger: Logger;
+  paths: ResourcePaths;
+  webHandler: RequestHandler;
+}
+
+export interface RunningServer {
+  context: ServerContext;
+  port: number;
+  /** Closes sockets with code 1001, lets requests finish and then disconnects from the database. */
+  close(): Promise<void>;
+}
+
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const forceTimer = setTimeout(
+    () => httpServer.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(forceTimer);
+}
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const {httpServer, databaseUrl, logger, paths} = options;
+  await migrateDatabase(databaseUrl, paths.migrationsDirectory);
+
+  const database = openDatabase(databaseUrl, logger);
+  const listener = new NotificationListener(databaseUrl, logger);
+  const context: ServerContext = {
+    database,
+    clock: options.clock,
+    mailer: options.mailer,
+    logger,
+    passwordVerifier: createPasswordVerifier(database),
+    programCache: createProgramCache(),
+    rankingCache: createRankingCache(),
+    workerPool: createWorkerPool(paths.workerFile),
+    fontsDirectory: paths.fontsDirectory,
+    isListening: () => listener.isConnected,
+  };
+
+  const hub = new SubscriptionHub(context);
+  listener.on('notification', notification =>
+    hub.handleNotification(notification),
+  );
+  // Events are lost while the listener is down. Clients refetch when they reconnect.
+  listener.on('disconnect', () => hub.disconnectAll());
+  await listener.start();
+
+  const socketServer = attachSocketServer(httpServer, hub);
+  httpServer.on('request', createApp(context, options.webHandler));
+  await once(httpServer.listen(options.port, options.host), 'listening');
+
+  return {
+    context,
+    port: (httpServer.address() as AddressInfo).port,
+    close: async () => {
+      socketServer.close();
+      await closeHttpServer(httpServer);
+      await Promise.all([
+        hub.close(),
+        listener.stop(),
+        context.workerPool.close(),
+      ]);
+      await database.$client.end();
+    },
+  };
+}

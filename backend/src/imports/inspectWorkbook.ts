@@ -91,13 +91,14 @@ export function assertGridSize(xmlEntries: Iterable<Buffer>): void {
 
 /** Formatting whole columns leaves empty rows, as far down as row 1,048,576. */
 export function removeTrailingEmptyRows(xml: Buffer): Buffer {
+  const endOffset = xml.lastIndexOf('</sheetData>');
+  // Matches the value tags <v> and <is> with any namespace prefix.
   const lastValueOffset = Math.max(
-    xml.lastIndexOf('</v>'),
-    xml.lastIndexOf('</is>'),
+    xml.lastIndexOf('v>', endOffset),
+    xml.lastIndexOf('is>', endOffset),
   );
   const lastKeptTag = lastValueOffset < 0 ? '<sheetData>' : '</row>';
   const tagOffset = xml.indexOf(lastKeptTag, Math.max(lastValueOffset, 0));
-  const endOffset = xml.lastIndexOf('</sheetData>');
   if (tagOffset < 0 || endOffset < tagOffset) {
     return xml;
   }

@@ -110,6 +110,8 @@ export const radii = {sm: 8, md: 12, lg: 18, xl: 24, pill: 999} as const;
 
 export const sizes = {
   touchTarget: 44,
+  /** The focus ring is drawn inside a control, where a scrolling parent cannot clip it. */
+  focusRingOffset: -2,
   control: 50,
   keypadKey: 64,
   iconSmall: 16,

@@ -41,6 +41,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
+      hoverStyle={variant === 'primary' ? styles.hoveredPrimary : undefined}
       {...touchableProps}
       onPress={isLoading ? undefined : () => onPress()}
       style={[

@@ -32,6 +32,8 @@ export const createStyles = ({
       borderColor: colors.accentBorder,
       boxShadow: shadows.accent,
     },
+    // Brightening the gradient would take the label's contrast below 4.5.
+    hoveredPrimary: {filter: 'brightness(0.9)'},
     secondary: {
       backgroundColor: colors.surfaceRaised,
       borderColor: colors.borderStrong,

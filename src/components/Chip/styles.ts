@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import type {Theme} from 'theme';
 
-export const createStyles = ({colors, spacing, radii}: Theme) =>
+export const createStyles = ({colors, isPhone, spacing, radii}: Theme) =>
   StyleSheet.create({
     chip: {
       flexDirection: 'row',
@@ -9,7 +9,7 @@ export const createStyles = ({colors, spacing, radii}: Theme) =>
       justifyContent: 'center',
       gap: 6,
       maxWidth: '100%',
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: isPhone ? spacing.md : spacing.lg,
       paddingVertical: spacing.xs,
       borderRadius: radii.xl,
       borderWidth: 1,

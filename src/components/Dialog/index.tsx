@@ -4,12 +4,12 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button, type ButtonProps} from 'components/Button';
+import {FormScrollView} from 'components/FormScrollView';
 import {IconButton} from 'components/IconButton';
 import {SlideIn} from 'components/SlideIn';
 import {Text} from 'components/Text';
@@ -145,12 +145,9 @@ export function Dialog({
               />
             </View>
             {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-            <ScrollView
-              indicatorStyle="white"
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}>
+            <FormScrollView contentContainerStyle={styles.body}>
               {children}
-            </ScrollView>
+            </FormScrollView>
             {isConfirmingDiscard && (
               <DiscardPrompt
                 onDiscard={closeDialog}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useScrollIntoView} from 'components/FormScrollView';
 import {Icon} from 'components/Icon';
 import {LiveRegion} from 'components/LiveRegion';
 import {Text} from 'components/Text';
@@ -34,8 +35,9 @@ export function Field({
   const {t} = useTranslation();
   const {sizes} = useTheme();
   const styles = useStyles(createStyles);
+  const fieldRef = useScrollIntoView(Boolean(error));
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       {!isLabelHidden && (
         <Text variant="label" tone="neutral">
           {label}

@@ -13,6 +13,7 @@ export const createStyles = ({colors, spacing, radii, sizes}: Theme) =>
       borderRadius: radii.md,
       borderWidth: 1,
       borderColor: colors.borderControl,
+      outlineOffset: sizes.focusRingOffset,
       backgroundColor: colors.surfaceSunken,
     },
     invalidBox: {borderColor: colors.status.danger.text},

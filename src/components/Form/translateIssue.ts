@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import {isTranslationKey, type Translate} from 'i18n';
 
 function isBlank(input: unknown): boolean {
@@ -57,15 +57,18 @@ function translateTooBig(issue: z.core.$ZodIssueTooBig, t: Translate): string {
   );
 }
 
-function translateInvalidFormat(format: string, t: Translate): string {
-  switch (format) {
-    case 'email':
-      return t('common.validation.invalidEmail');
-    case 'date':
-      return t('common.validation.invalidDate');
-    default:
-      return t('common.validation.invalidFormat');
+function translateInvalidFormat(
+  {format, pattern}: z.core.$ZodIssueInvalidStringFormat,
+  t: Translate,
+): string {
+  if (format === 'email' || pattern === String(z.regexes.email)) {
+    return t('common.validation.invalidEmail');
   }
+  return t(
+    format === 'date'
+      ? 'common.validation.invalidDate'
+      : 'common.validation.invalidFormat',
+  );
 }
 
 /** Turns `issue`, from a parse with `reportInput`, into a sentence. */
@@ -85,7 +88,7 @@ export function translateIssue(issue: z.core.$ZodIssue, t: Translate): string {
     case 'too_big':
       return translateTooBig(issue, t);
     case 'invalid_format':
-      return translateInvalidFormat(issue.format, t);
+      return translateInvalidFormat(issue, t);
     case 'invalid_type':
       return t(
         typeof issue.input === 'number'

@@ -10,6 +10,8 @@ import {useTranslation} from 'i18n';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 
+const LONG_TITLE_LENGTH = 20;
+
 export interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -60,7 +62,10 @@ export function Header({
           align="center"
           numberOfLines={subtitle ? 1 : 2}
           maxFontSizeMultiplier={1.5}
-          style={styles.title}>
+          style={[
+            styles.title,
+            isPhone && title.length > LONG_TITLE_LENGTH && styles.longTitle,
+          ]}>
           {title}
         </Text>
         {subtitle ? (

@@ -3,6 +3,7 @@ import type {Theme} from 'theme';
 
 export const createStyles = ({
   colors,
+  fontSizes,
   spacing,
   radii,
   sizes,
@@ -44,6 +45,7 @@ export const createStyles = ({
       backgroundColor: colors.accentSoft,
       transform: [{skewX: '-16deg'}],
     },
+    longTitle: {fontSize: fontSizes.body},
     titles: {flex: 1},
     title: {lineHeight: isPhone ? 23 : 28},
   });

@@ -54,25 +54,33 @@ export function ListRow({
   style,
   testID,
 }: ListRowProps): ReactElement {
-  const {colors} = useTheme();
+  const {colors, isPhone} = useTheme();
   const styles = useStyles(createStyles);
+  // On a phone the title takes the full width, and `trailing` shares the subtitle's line.
+  const isStacked = isPhone && Boolean(subtitle);
+  const titleText = (
+    <Text variant="strong" tone={isMuted ? 'secondary' : 'default'}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       {leading}
-      <View style={styles.body}>
-        <View style={styles.titles}>
-          <Text variant="strong" tone={isMuted ? 'secondary' : 'default'}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="secondary">
-              {subtitle}
-            </Text>
-          ) : null}
-          {children ? <View style={styles.details}>{children}</View> : null}
+      <View style={styles.texts}>
+        {isStacked && titleText}
+        <View style={styles.body}>
+          <View style={styles.titles}>
+            {!isStacked && titleText}
+            {subtitle ? (
+              <Text variant="caption" tone="secondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailing ? <Row canWrap>{trailing}</Row> : null}
         </View>
-        {trailing ? <Row canWrap>{trailing}</Row> : null}
+        {children ? <View style={styles.details}>{children}</View> : null}
       </View>
     </>
   );

@@ -1,7 +1,13 @@
 import {StyleSheet} from 'react-native';
 import type {Theme} from 'theme';
 
-export const createStyles = ({colors, fontScale, spacing, radii}: Theme) =>
+export const createStyles = ({
+  colors,
+  isPhone,
+  fontScale,
+  spacing,
+  radii,
+}: Theme) =>
   StyleSheet.create({
     row: {flexDirection: 'row', borderRadius: radii.lg},
     card: {
@@ -19,15 +25,20 @@ export const createStyles = ({colors, fontScale, spacing, radii}: Theme) =>
       padding: spacing.md,
       borderRadius: radii.lg,
     },
+    texts: {flex: 1},
     body: {
-      flex: 1,
+      justifyContent: 'flex-end',
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.sm,
       rowGap: spacing.xs,
     },
-    titles: {flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale},
+    titles: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: isPhone ? 'auto' : 160 * fontScale,
+    },
     details: {gap: spacing.xs, paddingTop: spacing.xs},
     actions: {paddingRight: spacing.sm},
   });

@@ -1,24 +1,21 @@
-import type {ReactElement, Ref} from 'react';
-import {ScrollView, type ScrollViewProps} from 'react-native';
+import type {ReactElement} from 'react';
+import {
+  FormScrollView,
+  type FormScrollViewProps,
+} from 'components/FormScrollView';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
-
-export interface ScrollAreaProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
-}
 
 /** A scrolling column that fills its parent, such as the content of a tab. */
 export function ScrollArea({
   contentContainerStyle,
   style,
   ...scrollProps
-}: ScrollAreaProps): ReactElement {
+}: FormScrollViewProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={0}
-      indicatorStyle="white"
-      keyboardShouldPersistTaps="handled"
       {...scrollProps}
       style={[styles.area, style]}
       contentContainerStyle={[styles.content, contentContainerStyle]}

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import type {Theme} from 'theme';
 
-export const createStyles = ({spacing}: Theme) =>
+export const createStyles = ({sizes, spacing}: Theme) =>
   StyleSheet.create({
-    area: {flex: 1},
+    area: {flex: 1, outlineOffset: sizes.focusRingOffset},
     content: {flexGrow: 1, gap: spacing.lg, paddingBottom: spacing.xl},
   });

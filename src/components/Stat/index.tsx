@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {Stack} from 'components/Stack';
 import {Text, type TextTone, type TextVariant} from 'components/Text';
+import {useStyles} from 'theme';
+import {createStyles} from './styles';
 
 export interface StatProps {
   label: string;
@@ -20,8 +22,9 @@ export function Stat({
   align = 'left',
   isFlexible,
 }: StatProps): ReactElement {
+  const styles = useStyles(createStyles);
   return (
-    <Stack accessible gap="none" isFlexible={isFlexible}>
+    <Stack accessible gap="none" style={isFlexible && styles.flexible}>
       <Text variant="overline" tone="secondary" align={align}>
         {label}
       </Text>

@@ -14,6 +14,7 @@ export interface TouchableProps extends Omit<
   'children' | 'disabled' | 'onHoverIn' | 'onHoverOut' | 'style'
 > {
   children?: ReactNode;
+  hoverStyle?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +24,7 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   role = 'button',
   isDisabled = false,
+  hoverStyle,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
@@ -39,6 +41,7 @@ export function Touchable({
         styles.target,
         (isHovered || pressed) && !isDisabled && styles.highlighted,
         style,
+        isHovered && !isDisabled && (hoverStyle ?? styles.hovered),
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}

@@ -110,6 +110,8 @@ export const common: Translation<typeof source> = {
     invalidDate: 'Vyberte platné datum.',
     invalidFormat: 'Zkontrolujte, zda tu není překlep.',
     invalid: 'Tato hodnota není povolena.',
+    outOfRange: 'Známka je mimo povolený rozsah.',
+    offStep: 'Známka neodpovídá povolenému kroku.',
     duplicate: 'Tato hodnota se už používá.',
     endBeforeStart: 'Poslední den nemůže být před prvním dnem.',
   },

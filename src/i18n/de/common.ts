@@ -106,6 +106,8 @@ export const common: Translation<typeof source> = {
     invalidDate: 'Wählen Sie ein gültiges Datum.',
     invalidFormat: 'Prüfen Sie die Eingabe auf Tippfehler.',
     invalid: 'Dieser Wert ist nicht zulässig.',
+    outOfRange: 'Die Wertung liegt außerhalb des zulässigen Bereichs.',
+    offStep: 'Die Wertung entspricht nicht der zulässigen Abstufung.',
     duplicate: 'Dieser Wert wird bereits verwendet.',
     endBeforeStart: 'Der letzte Tag darf nicht vor dem ersten liegen.',
   },

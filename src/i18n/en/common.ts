@@ -102,6 +102,8 @@ export const common = {
     invalidDate: 'Choose a valid date.',
     invalidFormat: 'Check this for typing mistakes.',
     invalid: 'This value is not allowed.',
+    outOfRange: 'This mark is outside the allowed range.',
+    offStep: 'This mark is not on an allowed step.',
     duplicate: 'This is already in use.',
     endBeforeStart: 'The last day cannot be before the first day.',
   },

@@ -1,3 +1,3 @@
-// The entry point of the worker threads. Each export is a task that takes one cloneable argument.
+// Each export is a task that takes one cloneable argument.
 export * from '../exports/workerTasks';
 export * from '../imports/workerTasks';

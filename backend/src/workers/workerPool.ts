@@ -5,14 +5,14 @@ type Tasks = typeof tasks;
 
 /** Runs CPU-heavy work off the thread that accepts marks. A thrown error loses its class, so tasks return their failures. */
 export interface WorkerPool {
-  runTask<Name extends keyof Tasks & string>(
+  runTask<Name extends keyof Tasks>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   close(): Promise<void>;
 }
 
-/** `workerFile` is a module that exports the tasks in `./tasks`. */
+/** `workerFile` is the runnable form of `./worker`. */
 export function createWorkerPool(workerFile: string): WorkerPool {
   const pool = new Piscina({
     filename: workerFile,
@@ -21,7 +21,7 @@ export function createWorkerPool(workerFile: string): WorkerPool {
     idleTimeout: 30_000,
   });
   return {
-    runTask: (name, input) => pool.run(input, {name}),
+    runTask: (name, input) => pool.run({name, input}),
     close: () => pool.destroy(),
   };
 }

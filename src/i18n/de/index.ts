@@ -21,6 +21,7 @@ import {rankings} from './rankings';
 import {schedule} from './schedule';
 import {scoreDetail} from './scoreDetail';
 import {settings} from './settings';
+import {shared} from './shared';
 import {signIn} from './signIn';
 import {startList} from './startList';
 import {startListImport} from './startListImport';
@@ -47,6 +48,7 @@ export const de: Translation<typeof en> = {
   schedule,
   scoreDetail,
   settings,
+  shared,
   signIn,
   startList,
   startListImport,

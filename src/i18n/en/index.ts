@@ -19,6 +19,7 @@ import {rankings} from './rankings';
 import {schedule} from './schedule';
 import {scoreDetail} from './scoreDetail';
 import {settings} from './settings';
+import {shared} from './shared';
 import {signIn} from './signIn';
 import {startList} from './startList';
 import {startListImport} from './startListImport';
@@ -45,6 +46,7 @@ export const en = {
   schedule,
   scoreDetail,
   settings,
+  shared,
   signIn,
   startList,
   startListImport,

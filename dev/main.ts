@@ -1,0 +1,44 @@
+import {createServer} from 'node:http';
+import path from 'node:path';
+import {pino} from 'pino';
+import {createServer as createViteServer} from 'vite';
+import {systemClock} from '../backend/src/clock';
+import {startServer} from '../backend/src/server';
+import {prepareDevDatabase} from './localDatabase';
+import {seedSampleData} from './sample/seedSampleData';
+import {PROJECT_DIRECTORY, SOURCE_RESOURCE_PATHS} from './sourcePaths';
+
+async function startDevServer(): Promise<void> {
+  const databaseUrl = await prepareDevDatabase();
+  const httpServer = createServer();
+  const vite = await createViteServer({
+    configFile: path.join(PROJECT_DIRECTORY, 'web/vite.config.ts'),
+    configLoader: 'native',
+    server: {middlewareMode: true, hmr: {server: httpServer}},
+  });
+  const server = await startServer({
+    httpServer,
+    host: process.env.HOST || '127.0.0.1',
+    port: Number(process.env.PORT || 3000),
+    databaseUrl,
+    clock: systemClock,
+    mailer: {
+      sendMail: async ({to, subject, text}) =>
+        console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
+    },
+    logger: pino({level: 'warn'}),
+    paths: SOURCE_RESOURCE_PATHS,
+    webHandler: (request, response, next) =>
+      request.path.startsWith('/app')
+        ? vite.middlewares(request, response, next)
+        : next(),
+  });
+  const serverUrl = `http://localhost:${server.port}`;
+  const logins = await seedSampleData(server.context, serverUrl);
+  console.log(`\nChalkmark is running at ${serverUrl}/app/\n\n${logins}\n`);
+}
+
+await startDevServer().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

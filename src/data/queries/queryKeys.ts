@@ -1,0 +1,15 @@
+/** Every query under this prefix is refetched after a reconnect and after a change to the set-up. */
+export function getCompetitionKey(
+  competitionId: string,
+  ...parts: unknown[]
+): unknown[] {
+  return ['competition', competitionId, ...parts];
+}
+
+/** Every query under this prefix is also refetched after a `dashboard.changed` event. */
+export function getDashboardKey(
+  competitionId: string,
+  ...parts: unknown[]
+): unknown[] {
+  return getCompetitionKey(competitionId, 'dashboard', ...parts);
+}

@@ -1,0 +1,4 @@
+import type {exportsErrors as source} from '../../en/errors/exports';
+import type {Translation} from '../../types';
+
+export const exportsErrors: Translation<typeof source> = {};

@@ -1,0 +1,3 @@
+export function AccountCodeScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AccountDeletionScene(): null {
+  return null;
+}

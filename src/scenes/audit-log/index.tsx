@@ -1,0 +1,3 @@
+export function AuditLogScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AwardsScene(): null {
+  return null;
+}

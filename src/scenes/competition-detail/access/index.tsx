@@ -1,0 +1,3 @@
+export function AccessTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CompetitionDetailScene(): null {
+  return null;
+}

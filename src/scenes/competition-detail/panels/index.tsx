@@ -1,0 +1,3 @@
+export function PanelsTab(): null {
+  return null;
+}

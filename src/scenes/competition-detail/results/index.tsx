@@ -1,0 +1,3 @@
+export function ResultsTab(): null {
+  return null;
+}

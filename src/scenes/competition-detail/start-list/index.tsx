@@ -1,0 +1,3 @@
+export function StartListTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CompetitionListScene(): null {
+  return null;
+}

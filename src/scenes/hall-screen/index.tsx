@@ -1,0 +1,3 @@
+export function HallScreenScene(): null {
+  return null;
+}

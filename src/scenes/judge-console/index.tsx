@@ -1,0 +1,3 @@
+export function JudgeConsoleScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JudgeReportScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MarkEntryScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MarkQueueScene(): null {
+  return null;
+}

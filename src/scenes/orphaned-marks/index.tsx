@@ -1,0 +1,3 @@
+export function OrphanedMarksScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PaperEntryScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RankingsScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScheduleScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScoreDetailScene(): null {
+  return null;
+}

@@ -1,0 +1,73 @@
+import type {IndexedProgram} from '@chalkmark/contract';
+import {useQuery} from '@tanstack/react-query';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {Header} from 'components/Header';
+import {Screen} from 'components/Screen';
+import {createLiveQueries, type LiveQueries} from 'data/queries/liveQueries';
+import {useTranslation} from 'i18n';
+import {useClient} from 'services/ClientProvider';
+import {QueryFallback} from './QueryFallback';
+import {SettingsButton} from './SettingsButton';
+import {useGoBack} from './useGoBack';
+
+const ProgramContext = createContext<IndexedProgram | null>(null);
+
+function useCompetitionQueries(competitionId: string): LiveQueries {
+  const {repositories} = useClient();
+  return useMemo(
+    () => createLiveQueries(repositories, competitionId),
+    [repositories, competitionId],
+  );
+}
+
+/** Loads a competition's program, keeps it live, and renders `children` once it is there. */
+export function ProgramProvider({
+  competitionId,
+  children,
+}: PropsWithChildren<{competitionId: string}>): ReactElement {
+  const {t} = useTranslation();
+  const {session} = useClient();
+  const goBack = useGoBack();
+  const query = useQuery(useCompetitionQueries(competitionId).program);
+  useEffect(
+    () => session.subscribeToCompetition(competitionId),
+    [session, competitionId],
+  );
+
+  if (!query.data) {
+    return (
+      <Screen
+        header={
+          <Header
+            title={t('common.appName')}
+            onBack={goBack}
+            actions={<SettingsButton />}
+          />
+        }>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  return <ProgramContext value={query.data}>{children}</ProgramContext>;
+}
+
+/** Returns the set-up of the scene's competition. */
+export function useProgram(): IndexedProgram {
+  const program = useContext(ProgramContext);
+  if (!program) {
+    throw new Error('useProgram requires a scene with a competition');
+  }
+  return program;
+}
+
+/** Returns the live queries of the scene's competition, for `useQuery`. */
+export function useLiveQueries(): LiveQueries {
+  return useCompetitionQueries(useProgram().competition.id);
+}

@@ -1,0 +1,3 @@
+export function SignInScene(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StartListImportScene(): null {
+  return null;
+}

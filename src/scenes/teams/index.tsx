@@ -1,0 +1,3 @@
+export function TeamsScene(): null {
+  return null;
+}

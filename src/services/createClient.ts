@@ -1,0 +1,54 @@
+import type {QueryClient} from '@tanstack/react-query';
+import {createQueryClient} from 'data/queries/createQueryClient';
+import {QueryPatcher} from 'data/queries/QueryPatcher';
+import {PersistentStore} from 'data/redux/PersistentStore';
+import type {AppStore} from 'data/redux/store';
+import type {ClientAdapters} from 'platform/clientAdapters';
+import {
+  createRepositories,
+  type Repositories,
+} from 'repositories/createRepositories';
+import {MarkQueue} from './MarkQueue';
+import type {ServiceContext} from './serviceContext';
+import {SessionService} from './SessionService';
+import {DEFAULT_TIMINGS, type Timings} from './timings';
+
+export interface Client {
+  store: AppStore;
+  queryClient: QueryClient;
+  repositories: Repositories;
+  session: SessionService;
+  markQueue: MarkQueue;
+}
+
+/** Wires one independent client. Start it with `session.restore()`. */
+export function createClient(
+  adapters: ClientAdapters,
+  timings: Timings = DEFAULT_TIMINGS,
+): Client {
+  const persistentStore = new PersistentStore(adapters.storage);
+  const {store} = persistentStore;
+  const queryClient = createQueryClient();
+  const repositories = createRepositories({
+    http: adapters.http,
+    getEndpoint: () => session.getEndpoint(),
+    onUnauthorized: (token, error) => session.expireToken(token, error.code),
+  });
+  const context: ServiceContext = {
+    adapters,
+    timings,
+    store,
+    persistentStore,
+    queryClient,
+    queryPatcher: new QueryPatcher(queryClient),
+    repositories,
+  };
+  const session: SessionService = new SessionService(context);
+  return {
+    store,
+    queryClient,
+    repositories,
+    session,
+    markQueue: new MarkQueue(context),
+  };
+}

@@ -1,6 +1,7 @@
 // Defines crypto.getRandomValues, which uuid needs. It must be the first import.
 import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {createClientAdapters, createDeviceAdapters} from 'platform/native';
 import {App} from './App';
 import appConfig from './app.json';
@@ -10,7 +11,11 @@ function createRootComponent() {
   const clientAdapters = createClientAdapters(appConfig.serverUrl);
   const device = createDeviceAdapters();
   return function Root() {
-    return <App clientAdapters={clientAdapters} device={device} />;
+    return (
+      <GestureHandlerRootView>
+        <App clientAdapters={clientAdapters} device={device} />
+      </GestureHandlerRootView>
+    );
   };
 }
 

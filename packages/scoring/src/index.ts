@@ -4,6 +4,7 @@ export * from './fields';
 export * from './limits';
 export * from './rankingPatch';
 export * from './rankingTypes';
+export * from './rotationProgress';
 export * from './rotations';
 export * from './routine';
 export * from './routineTypes';

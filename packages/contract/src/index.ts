@@ -27,3 +27,4 @@ export * from './routines';
 export * from './ruleImpact';
 export * from './schedule';
 export * from './teams';
+export * from './unfinishedRoutines';

@@ -1,4 +1,7 @@
 import type {resultsErrors as source} from '../../en/errors/results';
 import type {Translation} from '../../types';
 
-export const resultsErrors: Translation<typeof source> = {};
+export const resultsErrors: Translation<typeof source> = {
+  CATEGORY_UNFINISHED:
+    'Einige Übungen dieser Kategorie sind noch offen oder in Prüfung. Schließen Sie sie zuerst ab oder markieren Sie sie als nicht angetreten.',
+};

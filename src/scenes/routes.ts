@@ -22,7 +22,7 @@ interface CompetitionParams {
 
 export type SceneParams = {
   SignIn: undefined;
-  AccountCode: undefined;
+  AccountCode: {step?: 'request' | 'redeem'} | undefined;
   OrphanedMarks: undefined;
   Settings: undefined;
   AccountDeletion: undefined;

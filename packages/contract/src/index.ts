@@ -26,5 +26,6 @@ export * from './routes';
 export * from './routines';
 export * from './ruleImpact';
 export * from './schedule';
+export * from './signInLinks';
 export * from './teams';
 export * from './unfinishedRoutines';

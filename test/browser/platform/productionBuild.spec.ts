@@ -39,9 +39,7 @@ test.afterAll(async () => {
 test.use({serviceWorkers: 'allow'});
 
 async function waitForApp(page: Page) {
-  await expect(page.locator('#root > :not(.notice)').first()).toContainText(
-    /\w/,
-  );
+  await expect(page.locator('#root > :not(.notice)').first()).toBeVisible();
 }
 
 async function openApp(page: Page) {

@@ -33,7 +33,7 @@ export const ROUTINE_PLACEHOLDERS = createPlaceholders(
 /** Selects the rows of `table` that belong to the routine `key`. */
 export function matchRoutine(
   table: Record<keyof RoutineKey, Column>,
-  key: RoutineKey | Record<keyof RoutineKey, Placeholder>,
+  key: RoutineKey | Record<keyof RoutineKey, Placeholder | Column>,
 ): SQL | undefined {
   return and(
     eq(table.gymnastId, key.gymnastId),

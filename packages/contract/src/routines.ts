@@ -49,7 +49,7 @@ export const routineScoreSchema = routineKeySchema.extend({
   updatedAt: timestampSchema,
 });
 
-const fieldEntrySchema = z.object({
+export const fieldEntrySchema = z.object({
   /** A mark is accepted only if it names the current revision. */
   revision: versionSchema,
   state: z.enum(FIELD_STATES),

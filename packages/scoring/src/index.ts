@@ -1,6 +1,7 @@
 export * from './categoryRanking';
 export * from './decimal';
 export * from './fields';
+export * from './judgeStatistics';
 export * from './limits';
 export * from './rankingPatch';
 export * from './rankingTypes';
@@ -10,6 +11,7 @@ export * from './routine';
 export * from './routineTypes';
 export * from './ruleSet';
 export * from './score';
+export * from './skippedRoutines';
 export * from './standing';
 export * from './teamRanking';
 export * from './ties';

@@ -78,6 +78,11 @@ export function computeESpread(
   return Math.max(...countingValues) - Math.min(...countingValues);
 }
 
+export function computeEDeduction({counting}: EMarkSelection): Thousandths {
+  // Only a mean of three has a remainder. Rounding the deduction up truncates the E score.
+  return Math.ceil(sum(counting.map(mark => mark.value)) / counting.length);
+}
+
 /** Computes a routine's score. Returns null unless `values` holds every field in `panelFields`. */
 export function computeScore(
   values: MarkValues,
@@ -90,10 +95,7 @@ export function computeScore(
   if (!selection || dScore === undefined || nsPenalty === undefined) {
     return null;
   }
-  // Only a mean of three has a remainder. Rounding the deduction up truncates the E score.
-  const eDeduction = Math.ceil(
-    sum(selection.counting.map(mark => mark.value)) / selection.counting.length,
-  );
+  const eDeduction = computeEDeduction(selection);
   const eScore = MAX_E_SCORE - eDeduction;
   return {
     eDeduction,

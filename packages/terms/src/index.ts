@@ -1,3 +1,4 @@
+export * from './audit';
 export * from './dates';
 export * from './decimals';
 export * from './languages';

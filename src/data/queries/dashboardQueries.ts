@@ -1,0 +1,34 @@
+import type {Dashboard, RoutineDetail} from '@chalkmark/contract';
+import {formatRoutineKey, type RoutineKey} from '@chalkmark/scoring';
+import {keepPreviousData, type UseQueryOptions} from '@tanstack/react-query';
+import type {Repositories} from 'repositories/createRepositories';
+import {getCompetitionKey, getDashboardKey} from './queryKeys';
+
+export function createDashboardQuery(
+  {dashboard}: Repositories,
+  competitionId: string,
+): UseQueryOptions<Dashboard> {
+  return {
+    queryKey: getDashboardKey(competitionId, 'openItems'),
+    queryFn: ({signal}) =>
+      dashboard.getDashboard({params: {competitionId}, signal}),
+  };
+}
+
+/** `version` is the live routine's, so the detail is fetched again after each change to it. */
+export function createRoutineDetailQuery(
+  {dashboard}: Repositories,
+  params: RoutineKey & {competitionId: string},
+  version: number,
+): UseQueryOptions<RoutineDetail> {
+  return {
+    queryKey: getCompetitionKey(
+      params.competitionId,
+      'routineDetail',
+      formatRoutineKey(params),
+      version,
+    ),
+    queryFn: ({signal}) => dashboard.getRoutineDetail({params, signal}),
+    placeholderData: keepPreviousData,
+  };
+}

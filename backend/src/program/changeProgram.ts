@@ -18,6 +18,12 @@ export interface ProgramChangeScope extends CompetitionScope {
   isAllowedWhenClosed?: boolean;
 }
 
+export function assertNotClosed({competition}: IndexedProgram): void {
+  if (competition.status === 'closed') {
+    throw new ApiError('COMPETITION_READ_ONLY', 'the competition is closed');
+  }
+}
+
 /**
  * The one way to change a competition's set-up. `work` writes its rows and audit entries. This function then
  * protects final results, rescores routines, requires a reason where one is due, and tells every client to refetch.
@@ -33,14 +39,8 @@ export function changeProgram(
     'exclusive',
     async transaction => {
       const {database, program: programBefore} = transaction;
-      if (
-        programBefore.competition.status === 'closed' &&
-        !scope.isAllowedWhenClosed
-      ) {
-        throw new ApiError(
-          'COMPETITION_READ_ONLY',
-          'the competition is closed',
-        );
+      if (!scope.isAllowedWhenClosed) {
+        assertNotClosed(programBefore);
       }
       await work(transaction);
 

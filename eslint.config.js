@@ -192,7 +192,7 @@ export default [
   },
   {
     // Playwright fixtures call `use`, which is not React's hook.
-    files: ['test/browser/**/*.ts'],
+    files: ['test/{browser,support}/**/*.ts'],
     rules: {'react-hooks/rules-of-hooks': 'off'},
   },
 ];

@@ -87,6 +87,10 @@ async function claimDevice(
       );
     }
     await endSessions(database, pass.id, tokenHash);
+    await database
+      .update(accessPasses)
+      .set({deviceReplacedAt: now})
+      .where(eq(accessPasses.id, pass.id));
     transaction.recordAudit({
       action: 'passDeviceReplaced',
       actorId: pass.id,

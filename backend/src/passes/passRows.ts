@@ -42,6 +42,7 @@ async function selectPasses(
     ]),
     validity: getValidity(pass.validDays, localDate),
     isOnline: !pass.revoked && isPassOnline(presence, now),
+    deviceReplacedAt: pass.deviceReplacedAt?.toISOString() ?? null,
     lastContactAt: presence?.lastContactAt.toISOString() ?? null,
   }));
 }

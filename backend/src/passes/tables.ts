@@ -36,6 +36,7 @@ export const accessPasses = pgTable(
     validDays: date().array().notNull(),
     revoked: boolean().notNull().default(false),
     deviceId: uuid(),
+    deviceReplacedAt: timestamp(WITH_TIME_ZONE),
     createdAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
   },
   table => [

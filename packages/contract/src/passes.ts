@@ -76,6 +76,8 @@ const passSchema = z.object({
   isOnline: z.boolean(),
   /** Null if the pass has never connected. */
   lastContactAt: timestampSchema.nullable(),
+  /** When a sign-in on another device last ended the pass's session. */
+  deviceReplacedAt: timestampSchema.nullable(),
 });
 
 /** The only response that holds the password. The server keeps just its hash. */

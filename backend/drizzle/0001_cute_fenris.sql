@@ -1,0 +1,1 @@
+ALTER TABLE "access_passes" ADD COLUMN "device_replaced_at" timestamp with time zone;

@@ -4,6 +4,7 @@ export * from './audit';
 export * from './auditActions';
 export * from './auth';
 export * from './categories';
+export * from './clubTeams';
 export * from './competitions';
 export * from './corrections';
 export * from './dashboard';

@@ -1,8 +1,15 @@
-import {groupBy, range, uniq} from 'es-toolkit';
+import {groupBy, difference, uniq} from 'es-toolkit';
+import {
+  createCircuitLookup,
+  findMainCircuit,
+  type CircuitLookup,
+  type ScheduledCategory,
+} from './circuits';
+import {assignSlots, rotateLeft, type Slot} from './squadSlots';
 
 interface ScheduledSquad {
   id: string;
-  /** Null takes the next free slot: an apparatus if one is free, otherwise a rest slot. */
+  /** Null takes a free slot: an apparatus if one is free, otherwise a rest slot. */
   firstApparatusId: string | null;
 }
 
@@ -17,11 +24,6 @@ interface ScheduledGymnast {
   id: string;
   categoryId: string;
   squadId: string | null;
-}
-
-interface ScheduledCategory {
-  id: string;
-  panels: readonly {apparatusId: string}[];
 }
 
 /** `gymnasts` are in start order, and each category's `panels` in apparatus order. */
@@ -43,9 +45,6 @@ export interface Rotation {
   gymnastIds: string[];
 }
 
-/** An apparatus id, or null for a rest slot. */
-type Slot = string | null;
-
 /** Lists the apparatus that any of `gymnasts` competes on, in apparatus order. */
 export function listCircuit(
   categories: readonly ScheduledCategory[],
@@ -59,44 +58,13 @@ export function listCircuit(
   );
 }
 
-function rotateLeft<T>(items: readonly T[], offset: number): T[] {
-  const index = items.length > 0 ? offset % items.length : 0;
-  return [...items.slice(index), ...items.slice(0, index)];
-}
-
-/** Returns the slot sequence of each squad. `squads` share `circuit`. */
-function assignSlots(
-  squads: readonly ScheduledSquad[],
-  circuit: readonly string[],
-): Slot[][] {
-  const slots: Slot[] = range(Math.max(circuit.length, squads.length)).map(
-    index => circuit[index] ?? null,
-  );
-  const chosenIndexes = squads.map(squad =>
-    circuit.indexOf(squad.firstApparatusId ?? ''),
-  );
-  const freeIndexes = range(slots.length).filter(
-    index => !chosenIndexes.includes(index),
-  );
-  return chosenIndexes.map(index =>
-    rotateLeft(slots, index >= 0 ? index : (freeIndexes.shift() ?? 0)),
-  );
-}
-
 function buildSquadRotations(
-  schedule: Schedule,
   round: ScheduledRound | null,
   members: readonly ScheduledGymnast[],
   slots: readonly Slot[],
+  getCircuit: CircuitLookup,
 ): Rotation[] {
   return slots.map((apparatusId, index) => {
-    const categoryIds = new Set(
-      schedule.categories
-        .filter(category =>
-          category.panels.some(panel => panel.apparatusId === apparatusId),
-        )
-        .map(category => category.id),
-    );
     const visitedCount = slots
       .slice(0, index)
       .filter(slot => slot !== null).length;
@@ -109,37 +77,42 @@ function buildSquadRotations(
         members,
         round?.isStartOrderRotated ? visitedCount : 0,
       )
-        .filter(gymnast => categoryIds.has(gymnast.categoryId))
+        .filter(
+          gymnast =>
+            apparatusId !== null &&
+            getCircuit(gymnast).apparatusIds.includes(apparatusId),
+        )
         .map(gymnast => gymnast.id),
     };
   });
 }
 
+/** A squad follows the apparatus of most of its members. Apparatus that only the others use come after those. */
 function buildRoundRotations(
-  schedule: Schedule,
   round: ScheduledRound,
   membersBySquadId: Record<string, ScheduledGymnast[]>,
+  getCircuit: CircuitLookup,
 ): Rotation[] {
-  const squads = round.squads.flatMap(squad => {
-    const members = membersBySquadId[squad.id];
-    return members
-      ? {...squad, members, circuit: listCircuit(schedule.categories, members)}
-      : [];
+  const squads = round.squads.map(({id, firstApparatusId}) => {
+    const members = membersBySquadId[id] ?? [];
+    return {
+      firstApparatusId,
+      members,
+      circuit: findMainCircuit(members, getCircuit),
+    };
   });
-  // Squads rotate among those with the same apparatus, so women's and men's squads can share a round.
-  const groups = Object.values(
-    groupBy(squads, squad => [...squad.circuit].sort().join()),
-  );
-  return groups
-    .flatMap(group => {
-      const slotSequences = assignSlots(group, group[0]?.circuit ?? []);
-      return group.flatMap((squad, index) =>
-        buildSquadRotations(
-          schedule,
-          round,
-          squad.members,
-          slotSequences[index] ?? [],
-        ),
+  const slotSequences = assignSlots(squads);
+  return squads
+    .flatMap(({members}, index) => {
+      const slots = members.length > 0 ? (slotSequences[index] ?? []) : [];
+      const apparatusIds = uniq(
+        members.flatMap(member => getCircuit(member).apparatusIds),
+      );
+      return buildSquadRotations(
+        round,
+        members,
+        [...slots, ...difference(apparatusIds, slots)],
+        getCircuit,
       );
     })
     .sort((a, b) => a.number - b.number);
@@ -147,6 +120,7 @@ function buildRoundRotations(
 
 /** Lists every rotation by round and number. Gymnasts with no squad come last, as one squad in plain start order. */
 export function buildRotations(schedule: Schedule): Rotation[] {
+  const getCircuit = createCircuitLookup(schedule.categories);
   const membersBySquadId = groupBy(
     schedule.gymnasts,
     gymnast => gymnast.squadId ?? '',
@@ -154,13 +128,25 @@ export function buildRotations(schedule: Schedule): Rotation[] {
   const unassignedGymnasts = membersBySquadId[''] ?? [];
   return [
     ...schedule.rounds.flatMap(round =>
-      buildRoundRotations(schedule, round, membersBySquadId),
+      buildRoundRotations(round, membersBySquadId, getCircuit),
     ),
     ...buildSquadRotations(
-      schedule,
       null,
       unassignedGymnasts,
       listCircuit(schedule.categories, unassignedGymnasts),
+      getCircuit,
     ),
   ];
+}
+
+/** Lists each group of `rotations` that puts two or more squads on one apparatus at once. */
+export function listRotationConflicts(
+  rotations: readonly Rotation[],
+): Rotation[][] {
+  return Object.values(
+    groupBy(
+      rotations.filter(rotation => rotation.apparatusId !== null),
+      ({roundId, number, apparatusId}) => `${roundId}/${number}/${apparatusId}`,
+    ),
+  ).filter(group => group.length > 1);
 }

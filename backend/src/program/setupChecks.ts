@@ -1,0 +1,64 @@
+import {
+  toNameKey,
+  type Category,
+  type IndexedProgram,
+} from '@chalkmark/contract';
+import {uniq} from 'es-toolkit';
+import {ApiError, requireFound} from '../http/ApiError';
+
+interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+/** Throws NAME_TAKEN if one of `siblings`, other than `record` itself, has the name of `record`. */
+export function assertNameAvailable(
+  siblings: readonly NamedRecord[],
+  record: {id?: string; name: string},
+  field = 'name',
+): void {
+  const nameKey = toNameKey(record.name);
+  if (
+    siblings.some(
+      ({id, name}) => id !== record.id && toNameKey(name) === nameKey,
+    )
+  ) {
+    throw new ApiError('NAME_TAKEN', `${field} is already in use`, {
+      field,
+      details: {name: record.name},
+    });
+  }
+}
+
+export function assertWithinLimit(
+  count: number,
+  limit: number,
+  subject: string,
+): void {
+  if (count > limit) {
+    throw new ApiError(
+      'LIMIT_REACHED',
+      `the limit of ${limit} ${subject} is reached`,
+      {details: {limit}},
+    );
+  }
+}
+
+/** Returns the record of each distinct id, or throws NOT_FOUND for the input named `field`. */
+export function requireAllFound<Value>(
+  recordsById: ReadonlyMap<string, Value>,
+  ids: readonly string[],
+  field: string,
+): Value[] {
+  return uniq(ids).map(id => requireFound(recordsById.get(id), field));
+}
+
+/** Returns every category if `categoryIds` is undefined. */
+export function requireCategories(
+  program: IndexedProgram,
+  categoryIds: readonly string[] | undefined,
+): Category[] {
+  return categoryIds
+    ? requireAllFound(program.categoriesById, categoryIds, 'categoryIds')
+    : program.categories;
+}

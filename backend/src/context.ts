@@ -1,4 +1,5 @@
 import type {Logger} from 'pino';
+import type {AccountThrottles} from './accounts/accountThrottles';
 import type {PasswordVerifier} from './auth/passwordVerifier';
 import type {Clock} from './clock';
 import type {PooledDatabase} from './database/database';
@@ -13,8 +14,11 @@ export interface ServerContext {
   clock: Clock;
   /** Null if SMTP is not configured. */
   mailer: Mailer | null;
+  /** The origin that users open. Mails link to it if it is set. */
+  publicUrl?: string | null;
   logger: Logger;
   passwordVerifier: PasswordVerifier;
+  accountThrottles: AccountThrottles;
   programCache: ProgramCache;
   rankingCache: RankingCache;
   workerPool: WorkerPool;

@@ -3,11 +3,13 @@ import {once} from 'node:events';
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {Logger} from 'pino';
+import {createAccountThrottles} from './accounts/accountThrottles';
 import {createPasswordVerifier} from './auth/passwordVerifier';
 import type {Clock} from './clock';
 import type {ServerContext} from './context';
 import {openDatabase} from './database/database';
 import {migrateDatabase} from './database/migrate';
+import {startCleanupJob} from './deletion/cleanupJob';
 import {createApp} from './http/app';
 import {NotificationListener} from './live/NotificationListener';
 import {attachSocketServer} from './live/socketServer';
@@ -34,6 +36,7 @@ export interface ServerOptions {
   databaseUrl: string;
   clock: Clock;
   mailer: Mailer | null;
+  publicUrl?: string | null;
   logger: Logger;
   paths: ResourcePaths;
   webHandler: RequestHandler;
@@ -69,8 +72,10 @@ export async function startServer(
     database,
     clock: options.clock,
     mailer: options.mailer,
+    publicUrl: options.publicUrl,
     logger,
     passwordVerifier: createPasswordVerifier(database),
+    accountThrottles: createAccountThrottles(database),
     programCache: createProgramCache(),
     rankingCache: createRankingCache(),
     workerPool: createWorkerPool(paths.workerFile),
@@ -89,6 +94,7 @@ export async function startServer(
   const socketServer = attachSocketServer(httpServer, hub);
   httpServer.on('request', createApp(context, options.webHandler));
   await once(httpServer.listen(options.port, options.host), 'listening');
+  const cleanupJob = startCleanupJob(context);
 
   return {
     context,
@@ -97,6 +103,7 @@ export async function startServer(
       socketServer.close();
       await closeHttpServer(httpServer);
       await Promise.all([
+        cleanupJob.stop(),
         hub.close(),
         listener.stop(),
         context.workerPool.close(),

@@ -1,16 +1,14 @@
-import {getTableName} from 'drizzle-orm';
 import {once} from 'es-toolkit';
 import pLimit from 'p-limit';
-import {RateLimiterPostgres} from 'rate-limiter-flexible';
 import type {PooledDatabase} from '../database/database';
 import {ApiError} from '../http/ApiError';
+import {createRateLimiter} from './rateLimiter';
 import {
   generateToken,
   hashPassword,
   hashToken,
   verifyPassword,
 } from './secrets';
-import {rateLimits} from './tables';
 
 const MAX_FAILURE_COUNT = 10;
 const FAILURE_WINDOW_SECONDS = 5 * 60;
@@ -36,11 +34,7 @@ export interface PasswordVerifier {
 export function createPasswordVerifier(
   database: PooledDatabase,
 ): PasswordVerifier {
-  const failureLimiter = new RateLimiterPostgres({
-    storeClient: database.$client,
-    storeType: 'pool',
-    tableName: getTableName(rateLimits),
-    tableCreated: true,
+  const failureLimiter = createRateLimiter(database, {
     keyPrefix: 'sign-in',
     points: MAX_FAILURE_COUNT,
     duration: FAILURE_WINDOW_SECONDS,

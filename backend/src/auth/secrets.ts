@@ -8,6 +8,7 @@ const GROUP_LENGTH = 5;
 const SELECTOR_LENGTH = 5;
 const PASS_SECRET_LENGTH = 10;
 const ADMIN_PASSWORD_LENGTH = 20;
+const ACCOUNT_CODE_LENGTH = 15;
 
 export function generateCode(length: number): string {
   return Array.from({length}, () => ALPHABET[randomInt(ALPHABET.length)]).join(
@@ -27,6 +28,10 @@ export function generatePassPassword(): string {
 
 export function generateAdminPassword(): string {
   return generateGroupedCode(ADMIN_PASSWORD_LENGTH);
+}
+
+export function generateAccountCode(): string {
+  return generateGroupedCode(ACCOUNT_CODE_LENGTH);
 }
 
 /** Codes and passwords ignore case, white space and dashes. */

@@ -1,6 +1,6 @@
 import type {SignInResponse} from '@chalkmark/contract';
 import dayjs from 'dayjs';
-import {and, eq, ne, or} from 'drizzle-orm';
+import {and, eq, lte, ne, or} from 'drizzle-orm';
 import type {Database} from '../database/database';
 import {notifyAccessChanged} from '../live/notifications';
 import {authenticateSession} from './authenticate';
@@ -19,13 +19,11 @@ export async function createSession(
 ): Promise<SignInResponse> {
   const token = generateToken();
   const tokenHash = hashToken(token);
-  await database
-    .insert(sessions)
-    .values({
-      ...owner,
-      tokenHash,
-      expiresAt: dayjs(now).add(SESSION_DURATION_DAYS, 'day').toDate(),
-    });
+  await database.insert(sessions).values({
+    ...owner,
+    tokenHash,
+    expiresAt: dayjs(now).add(SESSION_DURATION_DAYS, 'day').toDate(),
+  });
   const {identity} = await authenticateSession(database, tokenHash, now);
   return {token, identity};
 }
@@ -53,4 +51,11 @@ export async function endSession(
 ): Promise<void> {
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
   await notifyAccessChanged(database, tokenHash);
+}
+
+export async function deleteExpiredSessions(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database.delete(sessions).where(lte(sessions.expiresAt, now));
 }

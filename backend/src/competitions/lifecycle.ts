@@ -5,6 +5,7 @@ import {
 } from '@chalkmark/contract';
 import {eq} from 'drizzle-orm';
 import type {ServerContext} from '../context';
+import {anonymiseCompetition} from '../deletion/anonymiseCompetition';
 import {ApiError} from '../http/ApiError';
 import {notifyAccessChanged} from '../live/notifications';
 import {changeProgram} from '../program/changeProgram';
@@ -68,6 +69,9 @@ export function closeCompetition(
       throw new ApiError('COMPETITION_NOT_STARTED', 'a draft cannot be closed');
     }
     await setStatus(transaction, 'closed', {action: 'competitionClosed'});
+    if (competition.isAnonymisationPending) {
+      await anonymiseCompetition(transaction);
+    }
     await notifyAccessChanged(transaction.database, competition.id);
   });
 }

@@ -34,3 +34,14 @@ export function requireFound<Value>(
   }
   return value;
 }
+
+/** Returns a rejection handler that ignores an ApiError with one of `codes` and rethrows any other error. */
+export function ignoreApiErrors(
+  ...codes: ErrorCode[]
+): (error: unknown) => void {
+  return error => {
+    if (!(error instanceof ApiError && codes.includes(error.body.code))) {
+      throw error;
+    }
+  };
+}

@@ -5,7 +5,6 @@ import {authErrors} from './auth';
 import {categoryErrors} from './categories';
 import {competitionErrors} from './competitions';
 import {correctionErrors} from './corrections';
-import {deletionErrors} from './deletion';
 import {exportErrors} from './exports';
 import {gymnastErrors} from './gymnasts';
 import {importErrors} from './imports';
@@ -40,7 +39,6 @@ export const ERROR_STATUSES = {
   ...categoryErrors,
   ...competitionErrors,
   ...correctionErrors,
-  ...deletionErrors,
   ...exportErrors,
   ...gymnastErrors,
   ...importErrors,

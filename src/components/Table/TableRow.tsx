@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -16,15 +16,18 @@ export interface RowOptions<Item> {
   getRowTone?: (item: Item) => StatusTone | undefined;
   /** Draws a row's plain cells in the secondary tone. */
   isRowMuted?: (item: Item) => boolean;
+  /** A full-width cell under a row's other cells, for the columns that do not fit a phone. */
+  renderDetail?: (item: Item) => ReactNode;
 }
 
-export function TableRow<Item>({
+function BodyRow<Item>({
   item,
   index,
   columns,
   onRowPress,
   getRowTone,
   isRowMuted,
+  renderDetail,
 }: RowOptions<Item> & {item: Item; index: number}): ReactElement {
   const {colors, fontScale} = useTheme();
   const styles = useStyles(createStyles);
@@ -52,9 +55,21 @@ export function TableRow<Item>({
       </View>
     );
   });
+  const detail = renderDetail?.(item);
+  if (detail) {
+    cells.push(
+      <View key="detail" role="cell" style={styles.detail}>
+        {detail}
+      </View>,
+    );
+  }
   const rowProps = {
     'aria-rowindex': index + FIRST_BODY_ROW_INDEX,
-    style: [styles.row, tone && {backgroundColor: colors.status[tone].fill}],
+    style: [
+      styles.row,
+      detail ? styles.wrapping : null,
+      tone && {backgroundColor: colors.status[tone].fill},
+    ],
   };
   return onRowPress ? (
     <Touchable role="row" {...rowProps} onPress={() => onRowPress(item)}>
@@ -66,3 +81,6 @@ export function TableRow<Item>({
     </View>
   );
 }
+
+/** Renders again only if its item, its index or an option changes identity. */
+export const TableRow = memo(BodyRow) as typeof BodyRow;

@@ -1,5 +1,5 @@
 import {sumBy} from 'es-toolkit';
-import {useState, type ReactElement} from 'react';
+import {Fragment, useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {List} from 'components/List';
 import {Text} from 'components/Text';
@@ -17,6 +17,8 @@ export interface TableProps<Item> extends RowOptions<Item> {
   keyExtractor: (item: Item, index: number) => string;
   /** `fill` takes the parent's height and virtualises the rows. `plain` draws all rows, for a short table in a scrolling page. */
   layout?: 'fill' | 'plain';
+  /** Returns the heading to draw above a row that starts a section. */
+  getSectionTitle?: (index: number) => string | undefined;
   /** Full-width content after the last row. */
   footer?: ReactElement | null;
   /** Called near the end of a `fill` table. */
@@ -29,6 +31,7 @@ export function Table<Item>({
   data,
   keyExtractor,
   layout = 'fill',
+  getSectionTitle,
   footer,
   onEndReached,
   ...rowOptions
@@ -47,6 +50,28 @@ export function Table<Item>({
       </View>
     </View>
   );
+
+  function renderRow(item: Item, index: number): ReactElement {
+    const sectionTitle = getSectionTitle?.(index);
+    return (
+      <>
+        {sectionTitle ? (
+          <View role="row">
+            <View
+              role="cell"
+              aria-colspan={columns.length}
+              style={styles.sectionTitle}>
+              <Text variant="overline" tone="secondary">
+                {sectionTitle}
+              </Text>
+            </View>
+          </View>
+        ) : null}
+        <TableRow item={item} index={index} {...rowOptions} />
+      </>
+    );
+  }
+
   return (
     <View style={[styles.frame, layout === 'fill' && styles.fill]}>
       <ScrollView
@@ -85,9 +110,7 @@ export function Table<Item>({
               role="rowgroup"
               data={data}
               keyExtractor={keyExtractor}
-              renderItem={({item, index}) => (
-                <TableRow item={item} index={index} {...rowOptions} />
-              )}
+              renderItem={({item, index}) => renderRow(item, index)}
               ItemSeparatorComponent={null}
               ListFooterComponent={footerRow}
               contentContainerStyle={undefined}
@@ -96,12 +119,9 @@ export function Table<Item>({
           ) : (
             <View role="rowgroup">
               {data.map((item, index) => (
-                <TableRow
-                  key={keyExtractor(item, index)}
-                  item={item}
-                  index={index}
-                  {...rowOptions}
-                />
+                <Fragment key={keyExtractor(item, index)}>
+                  {renderRow(item, index)}
+                </Fragment>
               ))}
               {footerRow}
             </View>

@@ -29,6 +29,13 @@ export const createStyles = ({colors, gutter, radii, sizes, spacing}: Theme) =>
       borderTopColor: colors.divider,
     },
     cell: {justifyContent: 'center', padding: 6},
+    wrapping: {flexWrap: 'wrap'},
+    detail: {width: '100%', paddingHorizontal: 6, paddingBottom: spacing.sm},
+    sectionTitle: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.surfaceRaised,
+    },
     footer: {
       padding: spacing.md,
       borderTopWidth: 1,

@@ -1,4 +1,18 @@
 import type {awards as source} from '../en/awards';
 import type {Translation} from '../types';
 
-export const awards: Translation<typeof source> = {};
+export const awards: Translation<typeof source> = {
+  title: 'Siegerehrung',
+  startFrom: 'Beginnen mit',
+  startRank: 'Mit Platz %{rank} beginnen',
+  rank: 'Platz %{rank}',
+  shared: 'Geteilter Platz',
+  nextRank: 'Weiter: Platz %{rank}',
+  previousRank: 'Vorheriger Platz',
+  keyboardHint: 'Die Pfeiltasten wechseln ebenfalls den Platz.',
+  provisional: 'Die Ergebnisse sind vorläufig. Plätze können sich noch ändern.',
+  empty: {
+    title: 'Noch keine Platzierungen',
+    message: 'Kommen Sie zurück, sobald Übungen gewertet sind.',
+  },
+};

@@ -1,4 +1,12 @@
 import type {hall as source} from '../en/hall';
 import type {Translation} from '../types';
 
-export const hall: Translation<typeof source> = {};
+export const hall: Translation<typeof source> = {
+  title: 'Hallenanzeige',
+  leave: 'Hallenanzeige verlassen',
+  latestScores: 'Neueste Wertungen',
+  noScore: 'Noch keine Wertung',
+  noRankings: 'Die Rangliste erscheint mit der ersten Wertung',
+  rank: 'Platz %{rank}',
+  page: 'Seite %{number} von %{pageCount}',
+};

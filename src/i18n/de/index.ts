@@ -18,6 +18,7 @@ import {paperEntry} from './paperEntry';
 import {passes} from './passes';
 import {progress} from './progress';
 import {rankings} from './rankings';
+import {results} from './results';
 import {schedule} from './schedule';
 import {scoreDetail} from './scoreDetail';
 import {settings} from './settings';
@@ -45,6 +46,7 @@ export const de: Translation<typeof en> = {
   passes,
   progress,
   rankings,
+  results,
   schedule,
   scoreDetail,
   settings,

@@ -1,1 +1,15 @@
-export const awards = {};
+export const awards = {
+  title: 'Awards',
+  startFrom: 'Start from',
+  startRank: 'Start from place %{rank}',
+  rank: 'Place %{rank}',
+  shared: 'Shared place',
+  nextRank: 'Next: place %{rank}',
+  previousRank: 'Previous place',
+  keyboardHint: 'The arrow keys step through the places too.',
+  provisional: 'These results are not final. Places can still change.',
+  empty: {
+    title: 'Nobody has a place yet',
+    message: 'Come back once routines have been scored.',
+  },
+};

@@ -16,6 +16,7 @@ import {paperEntry} from './paperEntry';
 import {passes} from './passes';
 import {progress} from './progress';
 import {rankings} from './rankings';
+import {results} from './results';
 import {schedule} from './schedule';
 import {scoreDetail} from './scoreDetail';
 import {settings} from './settings';
@@ -43,6 +44,7 @@ export const en = {
   passes,
   progress,
   rankings,
+  results,
   schedule,
   scoreDetail,
   settings,

@@ -1,3 +1,159 @@
-export function RankingsScene(): null {
-  return null;
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Tv from 'lucide-react-native/icons/tv';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
+import {IconButton} from 'components/IconButton';
+import {Row} from 'components/Row';
+import {Screen} from 'components/Screen';
+import {Select} from 'components/Select';
+import {StatusPill} from 'components/StatusPill';
+import {useTranslation} from 'i18n';
+import type {SceneProps} from 'scenes/routes';
+import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {ApparatusPicker} from 'scenes/shared/rankings/ApparatusPicker';
+import type {RankingScope} from 'scenes/shared/rankings/rankingScopes';
+import {SettingsButton} from 'scenes/shared/SettingsButton';
+import {useStyles, useTheme} from 'theme';
+import {CategoryTable} from './CategoryTable';
+import {createStyles} from './styles';
+import {TeamList} from './TeamList';
+import {
+  useRankingsViewModel,
+  type RankingsViewModel,
+} from './useRankingsViewModel';
+
+interface RankingProps {
+  model: RankingsViewModel;
+  scope: RankingScope;
+}
+
+function RankingPickers({model, scope}: RankingProps): ReactElement {
+  const {t} = useTranslation();
+  const {isLandscape, isPhone} = useTheme();
+  const styles = useStyles(createStyles);
+  const isSingleRow = isLandscape && !isPhone;
+  const apparatusPicker = (
+    <ApparatusPicker
+      scope={scope}
+      value={model.apparatusId}
+      onChange={model.selectApparatus}
+    />
+  );
+  return (
+    <>
+      <Row gap="md">
+        <Select
+          label={t('terms.columns.category')}
+          isLabelHidden
+          options={model.scopes.map(({id, name, teamRanking}) => ({
+            value: id,
+            label: name,
+            hint: teamRanking ? t('rankings.teamRanking') : undefined,
+          }))}
+          value={scope.id}
+          onChange={model.selectRanking}
+          style={styles.rankingPicker}
+        />
+        {isSingleRow && (
+          <View style={styles.apparatusPicker}>{apparatusPicker}</View>
+        )}
+        <StatusPill status={model.isFinal ? 'final' : 'provisional'} />
+      </Row>
+      {!isSingleRow && apparatusPicker}
+    </>
+  );
+}
+
+function RankingContent({model, scope}: RankingProps): ReactElement {
+  const {t} = useTranslation();
+  const {apparatusId, query, rows} = model;
+  if (model.isWithheld) {
+    return (
+      <EmptyState
+        icon={EyeOff}
+        tone="gold"
+        title={t('rankings.withheld.title')}
+        message={t('rankings.withheld.message')}
+      />
+    );
+  }
+  if (!query.data) {
+    return <QueryFallback query={query} />;
+  }
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon={Trophy}
+        title={t(
+          scope.teamRanking ? 'rankings.noTeams' : 'rankings.noGymnasts',
+        )}
+        message={t('rankings.chooseAnother')}
+      />
+    );
+  }
+  return (
+    <>
+      {scope.isHeldBack && (
+        <Banner icon={EyeOff} message={t('rankings.withheld.adminNotice')} />
+      )}
+      {scope.teamRanking ? (
+        <TeamList key={scope.id} teamRanking={scope.teamRanking} rows={rows} />
+      ) : (
+        <CategoryTable
+          key={`${scope.id}/${apparatusId}`}
+          scope={scope}
+          apparatusId={apparatusId}
+          rows={rows}
+        />
+      )}
+    </>
+  );
+}
+
+export function RankingsScene(props: SceneProps<'Rankings'>): ReactElement {
+  const {t} = useTranslation();
+  const {isWide} = useTheme();
+  const model = useRankingsViewModel(props);
+  const HallScreenButton = isWide ? Button : IconButton;
+  return (
+    <Screen
+      layout="fill"
+      width="wide"
+      header={
+        <LiveHeader
+          title={t('rankings.title')}
+          subtitle={model.competitionName}
+          actions={
+            <>
+              {model.canOpenHallScreen && (
+                <HallScreenButton
+                  icon={Tv}
+                  label={t('hall.title')}
+                  onPress={model.openHallScreen}
+                />
+              )}
+              <SettingsButton />
+            </>
+          }
+        />
+      }>
+      {model.scope ? (
+        <>
+          <RankingPickers model={model} scope={model.scope} />
+          <RankingContent model={model} scope={model.scope} />
+        </>
+      ) : (
+        <EmptyState
+          icon={Trophy}
+          title={t('rankings.empty.title')}
+          message={t('rankings.empty.message')}
+        />
+      )}
+    </Screen>
+  );
 }

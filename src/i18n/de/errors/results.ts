@@ -3,5 +3,5 @@ import type {Translation} from '../../types';
 
 export const resultsErrors: Translation<typeof source> = {
   CATEGORY_UNFINISHED:
-    'Einige Übungen dieser Kategorie sind noch offen oder in Prüfung. Schließen Sie sie zuerst ab oder markieren Sie sie als nicht angetreten.',
+    'Einige Übungen dieser Wettkampfklasse sind noch offen oder in Prüfung. Schließen Sie sie zuerst ab oder markieren Sie sie als nicht angetreten.',
 };

@@ -1,0 +1,78 @@
+import type {
+  Category,
+  IndexedProgram,
+  Program,
+  Ranking,
+  TeamRanking,
+} from '@chalkmark/contract';
+import type {RankingRow} from '@chalkmark/scoring';
+
+const NO_ROWS: RankingRow[] = [];
+
+/** What one ranking covers: a category, or the categories of a team ranking. */
+export interface RankingScope {
+  id: string;
+  name: string;
+  categories: Category[];
+  /** Null for a category's own ranking. */
+  teamRanking: TeamRanking | null;
+  /** The apparatus that have a table of their own. Empty for a team ranking. */
+  apparatusIds: string[];
+  isHeldBack: boolean;
+}
+
+/** Lists the categories, then the team rankings. */
+export function listRankingScopes(program: Program): RankingScope[] {
+  return [
+    ...program.categories.map(category => ({
+      id: category.id,
+      name: category.name,
+      categories: [category],
+      teamRanking: null,
+      apparatusIds: category.panels.map(panel => panel.apparatusId),
+      isHeldBack: category.isHeldBack,
+    })),
+    ...program.teamRankings.map(teamRanking => {
+      const categories = program.categories.filter(({id}) =>
+        teamRanking.categoryIds.includes(id),
+      );
+      return {
+        id: teamRanking.id,
+        name: teamRanking.name,
+        categories,
+        teamRanking,
+        apparatusIds: [],
+        isHeldBack: categories.some(category => category.isHeldBack),
+      };
+    }),
+  ];
+}
+
+/** `apparatusId` is null for the all-around and for teams. */
+export function getTableRows(
+  ranking: Ranking | undefined,
+  apparatusId: string | null,
+): RankingRow[] {
+  return (
+    ranking?.tables.find(table => table.apparatusId === apparatusId)?.rows ??
+    NO_ROWS
+  );
+}
+
+/** A ranking is final once its categories are, or once the competition is closed with no row left open. */
+export function isRankingFinal(
+  program: IndexedProgram,
+  {categories}: RankingScope,
+  ranking: Ranking | undefined,
+): boolean {
+  if (categories.length > 0 && categories.every(({isFinal}) => isFinal)) {
+    return true;
+  }
+  return (
+    program.competition.status === 'closed' &&
+    ranking !== undefined &&
+    ranking.tables.every(({rows}) =>
+      rows.every(row => row.status !== 'incomplete' && !row.isUnderReview),
+    )
+  );
+}

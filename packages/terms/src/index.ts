@@ -2,4 +2,5 @@ export * from './audit';
 export * from './dates';
 export * from './decimals';
 export * from './languages';
+export * from './rules';
 export * from './terms';

@@ -1,4 +1,6 @@
 import type {exportsErrors as source} from '../../en/errors/exports';
 import type {Translation} from '../../types';
 
-export const exportsErrors: Translation<typeof source> = {};
+export const exportsErrors: Translation<typeof source> = {
+  NOTHING_TO_EXPORT: 'Für diese Auswahl gibt es noch nichts zu exportieren.',
+};

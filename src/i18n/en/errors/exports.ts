@@ -1,1 +1,3 @@
-export const exportsErrors = {};
+export const exportsErrors = {
+  NOTHING_TO_EXPORT: 'There is nothing to export for this selection yet.',
+};

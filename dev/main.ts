@@ -1,3 +1,4 @@
+import express from 'express';
 import {createServer} from 'node:http';
 import path from 'node:path';
 import {pino} from 'pino';
@@ -28,10 +29,11 @@ async function startDevServer(): Promise<void> {
     },
     logger: pino({level: 'warn'}),
     paths: SOURCE_RESOURCE_PATHS,
-    webHandler: (request, response, next) =>
-      request.path.startsWith('/app')
-        ? vite.middlewares(request, response, next)
-        : next(),
+    webHandler: express.Router().get(/^\/app/, (request, response, next) => {
+      // Hot reload injects inline scripts and styles.
+      response.removeHeader('content-security-policy');
+      vite.middlewares(request, response, next);
+    }),
   });
   const serverUrl = `http://localhost:${server.port}`;
   const logins = await seedSampleData(server.context, serverUrl);

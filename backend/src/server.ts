@@ -1,4 +1,3 @@
-import type {RequestHandler} from 'express';
 import {once} from 'node:events';
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
@@ -6,11 +5,12 @@ import type {Logger} from 'pino';
 import {createAccountThrottles} from './accounts/accountThrottles';
 import {createPasswordVerifier} from './auth/passwordVerifier';
 import type {Clock} from './clock';
+import {ConfigError} from './config';
 import type {ServerContext} from './context';
 import {openDatabase} from './database/database';
 import {migrateDatabase} from './database/migrate';
 import {startCleanupJob} from './deletion/cleanupJob';
-import {createApp} from './http/app';
+import {createApp, type AppOptions} from './http/app';
 import {NotificationListener} from './live/NotificationListener';
 import {attachSocketServer} from './live/socketServer';
 import {SubscriptionHub} from './live/SubscriptionHub';
@@ -20,6 +20,10 @@ import {createRankingCache} from './rankings/rankingCache';
 import {createWorkerPool} from './workers/workerPool';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
+/** Longer than the gap between two routines, so that a judge's next mark needs no new TLS handshake. */
+const KEEP_ALIVE_TIMEOUT_MS = 180_000;
+/** A whole hall reconnects at once after an outage. */
+const CONNECTION_BACKLOG = 4096;
 
 /** Files that the server reads at run time. They differ between a checkout and the production build. */
 export interface ResourcePaths {
@@ -28,7 +32,7 @@ export interface ResourcePaths {
   workerFile: string;
 }
 
-export interface ServerOptions {
+export interface ServerOptions extends AppOptions {
   /** An HTTP or HTTPS server that is not yet listening. */
   httpServer: Server;
   host: string;
@@ -39,7 +43,6 @@ export interface ServerOptions {
   publicUrl?: string | null;
   logger: Logger;
   paths: ResourcePaths;
-  webHandler: RequestHandler;
 }
 
 export interface RunningServer {
@@ -92,8 +95,20 @@ export async function startServer(
   await listener.start();
 
   const socketServer = attachSocketServer(httpServer, hub);
-  httpServer.on('request', createApp(context, options.webHandler));
-  await once(httpServer.listen(options.port, options.host), 'listening');
+  httpServer.on('request', createApp(context, options));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  await once(
+    httpServer.listen({
+      port: options.port,
+      host: options.host,
+      backlog: CONNECTION_BACKLOG,
+    }),
+    'listening',
+  ).catch((error: Error) => {
+    throw new ConfigError(
+      `HOST and PORT must name a free address on this machine (${error.message}).`,
+    );
+  });
   const cleanupJob = startCleanupJob(context);
 
   return {

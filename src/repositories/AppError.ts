@@ -13,6 +13,7 @@ const RETRYABLE_CODES: AppErrorCode[] = [
   'OFFLINE',
   'TOO_MANY_REQUESTS',
   'INTERNAL_ERROR',
+  'SERVICE_UNAVAILABLE',
 ];
 
 export class AppError extends Error {

@@ -1,28 +1,20 @@
 import {
   DEFAULT_MAX_BODY_BYTES,
-  FILE_NAME_HEADER,
-  fileResponseSchema,
   idSchema,
   routes,
-  type FileContent,
   type RouteDefinition,
   type RouteName,
 } from '@chalkmark/contract';
-import express, {
-  type Request,
-  type RequestHandler,
-  type Response,
-  type Router,
-} from 'express';
+import express, {type Request, type RequestHandler, type Router} from 'express';
 import {promisify} from 'node:util';
-import * as z from 'zod';
+import type * as z from 'zod';
 import {authenticateToken} from '../auth/authenticate';
 import {assertCompetitionAccess, assertRole} from '../auth/authorize';
 import type {Principal} from '../auth/principal';
 import type {ServerContext} from '../context';
-import {memoizeByIdentity} from '../database/memoizeByIdentity';
 import {ApiError} from './ApiError';
 import {handlers} from './handlers';
+import {createResultSender} from './sendResult';
 
 type UntypedHandler = (
   request: object,
@@ -64,14 +56,6 @@ async function authorizeRequest(
   return principal;
 }
 
-function sendFile(response: Response, file: FileContent): void {
-  response
-    .attachment(file.name)
-    .set(FILE_NAME_HEADER, encodeURIComponent(file.name))
-    .type(file.mimeType)
-    .send(file.bytes);
-}
-
 function createRouteHandler(
   context: ServerContext,
   route: RouteDefinition,
@@ -80,10 +64,7 @@ function createRouteHandler(
   const readJsonBody = promisify(
     express.json({limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES}),
   );
-  // A handler that returns a cached object, such as a program or a ranking, has it serialised once.
-  const serializeResult = memoizeByIdentity((result: object) =>
-    Buffer.from(JSON.stringify(z.encode(route.response, result))),
-  );
+  const sendResult = createResultSender(route);
 
   return async (request, response) => {
     // The body is read after authorisation, so only a signed-in user can make the server parse a large one.
@@ -102,12 +83,7 @@ function createRouteHandler(
       },
       context,
     );
-    response.set('cache-control', 'no-store');
-    if (route.response === fileResponseSchema) {
-      sendFile(response, result as FileContent);
-    } else {
-      response.type('json').send(serializeResult(result));
-    }
+    await sendResult(response.set('cache-control', 'no-store'), result);
   };
 }
 

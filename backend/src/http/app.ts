@@ -3,16 +3,29 @@ import type {ServerContext} from '../context';
 import {ApiError} from './ApiError';
 import {createApiRouter} from './apiRouter';
 import {createErrorHandler} from './errorHandler';
+import {createRequestLogger} from './requestLogger';
+import {createSecurityHeaders} from './securityHeaders';
 
-/** `webHandler` serves the browser app under /app/. */
+export interface AppOptions {
+  /** Serves the browser app under /app/. */
+  webHandler: RequestHandler;
+  /** The addresses or subnets whose X-Forwarded-For header is trusted. By default none is. */
+  trustedProxies?: string[];
+}
+
 export function createApp(
   context: ServerContext,
-  webHandler: RequestHandler,
+  {webHandler, trustedProxies = []}: AppOptions,
 ): Express {
   const app = express();
   app.disable('x-powered-by');
   app.disable('etag');
-  app.use(createApiRouter(context));
+  app.set('trust proxy', trustedProxies);
+  app.use(
+    createRequestLogger(context.logger),
+    createSecurityHeaders(),
+    createApiRouter(context),
+  );
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use(webHandler);
   app.use(() => {

@@ -4,6 +4,7 @@ import type {Logger} from 'pino';
 import * as z from 'zod';
 import {describeError} from '../describeError';
 import {ApiError} from './ApiError';
+import {REQUEST_ID_HEADER} from './requestLogger';
 
 /** Express and its body parser report a malformed request as an error with a 4xx `status`. */
 const clientErrorSchema = z.object({
@@ -40,7 +41,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     let apiError = toApiError(error);
     if (!apiError) {
-      logger.error(describeError(error), 'request failed');
+      logger.error(
+        {requestId: response.get(REQUEST_ID_HEADER), ...describeError(error)},
+        'request failed',
+      );
       apiError = new ApiError(
         'INTERNAL_ERROR',
         'the server could not complete the request',

@@ -1,4 +1,5 @@
 import express, {type RequestHandler} from 'express';
+import serveCompressed from 'express-static-gzip';
 import path from 'node:path';
 
 /** Serves the built browser app in `webDirectory`. Every other path under /app/ is a screen's deep link. */
@@ -6,9 +7,9 @@ export function createStaticWebHandler(webDirectory: string): RequestHandler {
   const router = express.Router();
   router.use(
     '/app/assets',
-    express.static(path.join(webDirectory, 'assets'), {
-      immutable: true,
-      maxAge: '1y',
+    serveCompressed(path.join(webDirectory, 'assets'), {
+      index: false,
+      serveStatic: {immutable: true, maxAge: '1y'},
     }),
     (_request, _response, next) => next('router'),
   );

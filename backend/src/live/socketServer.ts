@@ -6,14 +6,16 @@ import {
   type SubscribeMessage,
 } from '@chalkmark/contract';
 import {attempt} from 'es-toolkit';
-import type {Server} from 'node:http';
+import type {IncomingMessage, Server} from 'node:http';
 import {WebSocketServer, type RawData, type WebSocket} from 'ws';
 import {hashToken} from '../auth/secrets';
 import {sendMessage, serializeMessage} from './sendMessage';
 import type {SubscriptionHub} from './SubscriptionHub';
 
 const MAX_MESSAGE_BYTES = 1024;
-const SUBSCRIBE_TIMEOUT_MS = 15_000;
+/** Pings and pongs per heartbeat interval. The only other frame that a client may send is one subscribe message. */
+const MAX_CONTROL_FRAME_COUNT = 20;
+const SUBSCRIBE_TIMEOUT_MS = 10_000;
 const CLOSE_TIMEOUT_MS = 1000;
 const CLOSE_CODE_GOING_AWAY = 1001;
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
@@ -32,15 +34,24 @@ function parseSubscribeMessage(data: RawData): SubscribeMessage | null {
 
 function handleConnection(socket: WebSocket, hub: SubscriptionHub): void {
   let hasSubscribed = false;
+  let controlFrameCount = 0;
   // Until the socket subscribes, a pong does not extend this timer.
   let silenceTimer = setTimeout(() => socket.terminate(), SUBSCRIBE_TIMEOUT_MS);
   const heartbeatTimer = setInterval(() => {
+    controlFrameCount = 0;
     hub.recheckExpiry(socket);
     // Browsers answer a ping but do not expose it, so the client's own timeout needs a message.
     socket.ping();
     sendMessage(socket, HEARTBEAT_MESSAGE);
   }, HEARTBEAT_INTERVAL_MS);
 
+  function countControlFrame(): void {
+    if (++controlFrameCount > MAX_CONTROL_FRAME_COUNT) {
+      socket.terminate();
+    }
+  }
+
+  socket.on('ping', countControlFrame).on('pong', countControlFrame);
   socket.on('message', data => {
     const message = hasSubscribed ? null : parseSubscribeMessage(data);
     if (!message) {
@@ -62,6 +73,15 @@ function handleConnection(socket: WebSocket, hub: SubscriptionHub): void {
   });
 }
 
+/** A browser always sends its page's origin, which must be this server. Other clients may omit it. */
+function hasAllowedOrigin({headers: {origin, host}}: IncomingMessage): boolean {
+  return (
+    origin === undefined ||
+    origin === `https://${host}` ||
+    origin === `http://${host}`
+  );
+}
+
 export function attachSocketServer(
   httpServer: Server,
   hub: SubscriptionHub,
@@ -70,6 +90,7 @@ export function attachSocketServer(
     noServer: true,
     path: SOCKET_PATH,
     maxPayload: MAX_MESSAGE_BYTES,
+    verifyClient: ({req}, accept) => accept(hasAllowedOrigin(req), 403),
   });
   httpServer.on('upgrade', (request, connection, head) => {
     // Another listener, such as a bundler's hot reload, may own other paths.

@@ -28,6 +28,7 @@ export const commonErrors = {
   BODY_TOO_LARGE: 413,
   TOO_MANY_REQUESTS: 429,
   INTERNAL_ERROR: 500,
+  SERVICE_UNAVAILABLE: 503,
 } as const;
 
 /** The HTTP status of each error code. */

@@ -22,6 +22,7 @@ export const coreErrors: Translation<typeof source> = {
   TOO_MANY_REQUESTS:
     'Příliš mnoho pokusů. Počkejte několik minut a zkuste to znovu.',
   INTERNAL_ERROR: 'Něco se pokazilo. Zkuste to za chvíli znovu.',
+  SERVICE_UNAVAILABLE: 'Server teď není dostupný. Zkuste to za chvíli znovu.',
   INVALID_CREDENTIALS:
     'Přihlašovací údaje nejsou správné. Zkontrolujte je a zkuste to znovu.',
   SESSION_ENDED: 'Vaše přihlášení skončilo. Přihlaste se znovu.',

@@ -29,6 +29,8 @@ export const coreErrors: Translation<typeof source> = {
     'Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es erneut.',
   INTERNAL_ERROR:
     'Etwas ist schiefgelaufen. Versuchen Sie es gleich noch einmal.',
+  SERVICE_UNAVAILABLE:
+    'Der Server ist gerade nicht verfügbar. Versuchen Sie es gleich noch einmal.',
   INVALID_CREDENTIALS:
     'Die Anmeldedaten stimmen nicht. Prüfen Sie sie und versuchen Sie es erneut.',
   SESSION_ENDED: 'Ihre Anmeldung ist beendet. Melden Sie sich erneut an.',

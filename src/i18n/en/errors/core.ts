@@ -19,6 +19,8 @@ export const coreErrors = {
   BODY_TOO_LARGE: 'This is too large to send.',
   TOO_MANY_REQUESTS: 'Too many tries. Wait a few minutes and try again.',
   INTERNAL_ERROR: 'Something went wrong. Try again in a moment.',
+  SERVICE_UNAVAILABLE:
+    'The server is not available right now. Try again in a moment.',
   INVALID_CREDENTIALS:
     'These sign-in details are not right. Check them and try again.',
   SESSION_ENDED: 'Your sign-in has ended. Sign in again.',

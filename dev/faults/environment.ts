@@ -1,0 +1,144 @@
+import type {IndexedProgram} from '@chalkmark/contract';
+import {FIELDS} from '@chalkmark/scoring';
+import {QueryObserver} from '@tanstack/react-query';
+import {noop, range} from 'es-toolkit';
+import {pino} from 'pino';
+import {createLiveQueries} from 'data/queries/liveQueries';
+import {
+  openDatabase,
+  type PooledDatabase,
+} from '../../backend/src/database/database';
+import {signInAdminClient} from '../apiClient';
+import {FakeDevice} from '../fakes/FakeDevice';
+import {insertClub} from '../fixtures/insertClub';
+import {insertCompetition} from '../fixtures/insertCompetition';
+import {insertPass, type PassOptions} from '../fixtures/insertPass';
+import {createScratchDatabase} from '../localDatabase';
+import type {SeededRandom} from '../SeededRandom';
+import {
+  createTemporaryBuild,
+  startServerProcess,
+  type ServerProcess,
+} from '../serverProcess';
+import {FaultProxy} from './FaultProxy';
+import {SimulatedJudge} from './SimulatedJudge';
+
+const APPARATUS_NAMES = ['Vault', 'Uneven bars', 'Beam', 'Floor'];
+const CATEGORY_NAMES = ['Junior', 'Senior'];
+const JUDGE_COUNT = APPARATUS_NAMES.length * FIELDS.length;
+const SCREEN_COUNT = 10;
+const REQUEST_TIMEOUT_MS = 3000;
+const STORAGE_WRITE_DELAY_MS = 15;
+
+export interface FaultEnvironment {
+  databaseUrl: string;
+  database: PooledDatabase;
+  program: IndexedProgram;
+  adminToken: string | null;
+  servers: ServerProcess[];
+  startServer(): Promise<ServerProcess>;
+  proxy: FaultProxy;
+  judges: SimulatedJudge[];
+  screens: FakeDevice[];
+  close(): Promise<void>;
+}
+
+function observeRankings({client}: FakeDevice, program: IndexedProgram): void {
+  const queries = createLiveQueries(
+    client.repositories,
+    program.competition.id,
+  );
+  for (const {id} of program.categories) {
+    new QueryObserver(client.queryClient, queries.getRanking(id)).subscribe(
+      noop,
+    );
+  }
+}
+
+/** Starts two production servers on one scratch database, and signs in judges who have `fieldCount` fields to fill between them. */
+export async function startFaultEnvironment(
+  random: SeededRandom,
+  fieldCount: number,
+): Promise<FaultEnvironment> {
+  const [build, scratchDatabase] = await Promise.all([
+    createTemporaryBuild(),
+    createScratchDatabase(),
+  ]);
+  const startServer = (): Promise<ServerProcess> =>
+    startServerProcess(['server.js'], {
+      cwd: build.directory,
+      env: {DATABASE_URL: scratchDatabase.url},
+    });
+  const servers = await Promise.all([startServer(), startServer()]);
+  const proxy = new FaultProxy(
+    () => servers.map(server => server.port),
+    random.fork(),
+  );
+  const proxyUrl = await proxy.listen();
+
+  const database = openDatabase(scratchDatabase.url, pino({level: 'silent'}));
+  const club = await insertClub(database);
+  const program = await insertCompetition(database, club, {
+    apparatusNames: APPARATUS_NAMES,
+    categoryNames: CATEGORY_NAMES,
+    gymnastsPerCategory: Math.ceil(
+      fieldCount / JUDGE_COUNT / CATEGORY_NAMES.length,
+    ),
+  });
+
+  async function signInDevice(passOptions: PassOptions): Promise<FakeDevice> {
+    const device = new FakeDevice(proxyUrl, {
+      requestTimeoutMs: REQUEST_TIMEOUT_MS,
+    });
+    const client = await device.launchApp();
+    await client.session.signInPass(
+      await insertPass(database, program, passOptions),
+    );
+    device.writeDelayMs = STORAGE_WRITE_DELAY_MS;
+    return device;
+  }
+
+  const seats = program.apparatus.flatMap(({id: apparatusId}) =>
+    FIELDS.map(field => ({apparatusId, field, seatRandom: random.fork()})),
+  );
+  const judges = await Promise.all(
+    seats.map(async ({apparatusId, field, seatRandom}, seatIndex) => {
+      const gymnasts = program.gymnasts.filter(
+        (_gymnast, index) => index * JUDGE_COUNT + seatIndex < fieldCount,
+      );
+      const device = await signInDevice({apparatusId, fields: [field]});
+      return new SimulatedJudge(
+        device,
+        {competitionId: program.competition.id, apparatusId, field, gymnasts},
+        seatRandom,
+      );
+    }),
+  );
+  const screens = await Promise.all(
+    range(SCREEN_COUNT).map(() => signInDevice({role: 'viewer'})),
+  );
+  screens.forEach(screen => observeRankings(screen, program));
+
+  return {
+    databaseUrl: scratchDatabase.url,
+    database,
+    program,
+    adminToken: (await signInAdminClient(proxyUrl, club.admin)).token,
+    servers,
+    startServer,
+    proxy,
+    judges,
+    screens,
+    close: async () => {
+      [...judges.map(judge => judge.device), ...screens].forEach(device =>
+        device.killApp(),
+      );
+      proxy.close();
+      await Promise.all([
+        ...servers.map(server => server.stop()),
+        database.$client.end(),
+      ]);
+      await Promise.all([scratchDatabase.drop(), build.remove()]);
+    },
+  };
+}

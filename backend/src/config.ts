@@ -14,6 +14,8 @@ export interface Config {
   /** The addresses or subnets whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   smtp: {url: string; from: string} | null;
+  /** The origin that e-mails link to. */
+  publicUrl: string | null;
   logLevel: string;
 }
 
@@ -62,6 +64,13 @@ const environmentSchema = z.object({
   MAIL_FROM: z
     .string()
     .includes('@', 'must contain an e-mail address')
+    .optional(),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be an address such as https://scores.example.org',
+    })
+    .transform(url => new URL(url).origin)
     .optional(),
   LOG_LEVEL: z
     .enum(
@@ -138,6 +147,7 @@ export function parseConfig(variables: NodeJS.ProcessEnv): Config {
     tls,
     trustedProxies: environment.TRUSTED_PROXY,
     smtp: smtpUrl && from ? {url: smtpUrl, from} : null,
+    publicUrl: environment.PUBLIC_URL ?? null,
     logLevel: environment.LOG_LEVEL,
   };
 }

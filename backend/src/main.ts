@@ -3,10 +3,10 @@ import https from 'node:https';
 import {pino} from 'pino';
 import {getBuildPaths} from './buildPaths';
 import {systemClock} from './clock';
-import {ConfigError, loadConfig} from './config';
-import {describeError} from './describeError';
+import {loadConfig} from './config';
 import {createStaticWebHandler} from './http/staticWebHandler';
 import {createSmtpMailer} from './mail/smtpMailer';
+import {runEntry} from './runEntry';
 import {startServer} from './server';
 
 async function runServer(): Promise<void> {
@@ -23,6 +23,7 @@ async function runServer(): Promise<void> {
     databaseUrl: config.databaseUrl,
     clock: systemClock,
     mailer: config.smtp && createSmtpMailer(config.smtp.url, config.smtp.from),
+    publicUrl: config.publicUrl,
     logger,
     paths,
     webHandler: createStaticWebHandler(paths.webDirectory),
@@ -39,12 +40,4 @@ async function runServer(): Promise<void> {
   await server.close();
 }
 
-try {
-  await runServer();
-  process.exit(0);
-} catch (error) {
-  console.error(
-    error instanceof ConfigError ? error.message : describeError(error).stack,
-  );
-  process.exit(1);
-}
+await runEntry(runServer);

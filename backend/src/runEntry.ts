@@ -1,0 +1,18 @@
+import {ConfigError} from './config';
+import {describeError} from './describeError';
+import {ApiError} from './http/ApiError';
+
+/** Runs `main` and ends the process. An expected failure prints one sentence instead of a stack. */
+export async function runEntry(main: () => Promise<unknown>): Promise<never> {
+  try {
+    await main();
+    process.exit(0);
+  } catch (error) {
+    console.error(
+      error instanceof ConfigError || error instanceof ApiError
+        ? error.message
+        : describeError(error).stack,
+    );
+    process.exit(1);
+  }
+}

@@ -28,6 +28,8 @@ export interface DeviceAdapters {
   getTimeZone(): string;
   /** Keeps the screen on until the returned function is called. Calls may overlap. */
   keepScreenAwake(): Unsubscribe;
+  /** Calls `listener` with the `key` of each key press outside inputs and dialogs. Only a browser reports them. */
+  subscribeToKeyPresses?(listener: (key: string) => void): Unsubscribe;
   /** Has a screen reader speak `message`. */
   announceMessage(message: string): void;
   /** Returns the sign-in link that opened the app, once, and clears its fragment from the address bar. */

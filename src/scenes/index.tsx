@@ -29,6 +29,11 @@ export function Scenes(): ReactElement | null {
   const isRestoring = useAppSelector(
     state => state.session.status === 'restoring',
   );
+  const isHallScreenRestored = useAppSelector(
+    state =>
+      identity?.role === 'viewer' &&
+      state.preferences.hallScreenIdentityId === identity.id,
+  );
   const navigationTheme = useMemo(
     () => ({
       ...DarkTheme,
@@ -48,6 +53,7 @@ export function Scenes(): ReactElement | null {
         <Stack.Navigator
           // A link that needs a sign-in opens after it.
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          initialRouteName={isHallScreenRestored ? 'HallScreen' : undefined}
           screenOptions={{headerShown: false}}
           screenLayout={renderSceneLayout}>
           {SCENES_BY_ROLE[identity?.role ?? 'signedOut'].map(name => (
@@ -57,7 +63,8 @@ export function Scenes(): ReactElement | null {
               navigationKey={identity?.id}
               component={SCENE_COMPONENTS[name] as ComponentType}
               initialParams={
-                name === 'Rankings' && identity?.role === 'viewer'
+                (name === 'Rankings' || name === 'HallScreen') &&
+                identity?.role === 'viewer'
                   ? {competitionId: identity.competitionId}
                   : undefined
               }

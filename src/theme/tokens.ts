@@ -89,6 +89,10 @@ export const fontSizes = {
   display: 40,
   score: 72,
   scoreLarge: 96,
+  hallDetail: 26,
+  hallLabel: 32,
+  hallName: 48,
+  hallFigure: 64,
   hallScore: 112,
   hallScoreLarge: 160,
 } as const;

@@ -3,6 +3,7 @@ import type {ClientAdapters} from 'platform/clientAdapters';
 import type {DeviceAdapters} from 'platform/deviceAdapters';
 import {createAnnouncer} from './announcer';
 import {downloadFile, pickFile} from './files';
+import {subscribeToKeyPresses} from './keyboard';
 import {lifecycle} from './lifecycle';
 import {profileSelection} from './profileSelection';
 import {createSignInLinks} from './signInLinks';
@@ -34,6 +35,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     keepScreenAwake,
     announceMessage: createAnnouncer(),
     ...createSignInLinks(),
+    subscribeToKeyPresses,
     canChangeServer: false,
   };
 }

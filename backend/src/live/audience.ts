@@ -44,7 +44,12 @@ export function projectEvent(
         ? event
         : null;
     case 'ranking.changed':
-      return scope?.isPublic ? event : null;
+      if (!scope?.isPublic) {
+        return null;
+      }
+      return isViewer && scope.hasHiddenMembers
+        ? {...event, tables: null}
+        : event;
     case 'program.changed':
       return event;
     default:

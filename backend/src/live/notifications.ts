@@ -17,6 +17,8 @@ export interface EventScope {
   categoryId: string | null;
   /** Whether viewers may receive the event. */
   isPublic: boolean;
+  /** The changed team rows list a hidden gymnast, so viewers refetch the redacted ranking instead. */
+  hasHiddenMembers?: boolean;
 }
 
 export interface ScopedEvent<Event = LiveEvent> {

@@ -4,6 +4,7 @@ import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {readCompetition, readProgram} from '../program/readCompetition';
+import {omitHiddenMembers} from './hiddenMembers';
 import {listRankingCategories} from './rankingState';
 import {rankingVersions} from './tables';
 
@@ -31,9 +32,10 @@ function redactRanking(
   const isHeldBack = listRankingCategories(program, ranking.rankingId).some(
     category => category.isHeldBack,
   );
-  return isHeldBack && role !== 'admin'
-    ? {...ranking, isWithheld: true, tables: []}
-    : ranking;
+  if (isHeldBack && role !== 'admin') {
+    return {...ranking, isWithheld: true, tables: []};
+  }
+  return role === 'viewer' ? omitHiddenMembers(program, ranking) : ranking;
 }
 
 export async function readRanking(

@@ -9,6 +9,7 @@ import {
 } from '../database/preparedQuery';
 import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
+import {hasHiddenMembers} from './hiddenMembers';
 import type {RankingCache} from './rankingCache';
 import {
   advanceRankingState,
@@ -109,19 +110,18 @@ export async function updateRankings(
       before,
       rowResults.map(({result}) => result),
     );
-    transaction.publishEvent(
-      createRankingEvent(
-        before,
-        after,
-        new Set(rowResults.map(({rowId}) => rowId)),
-      ),
-      {
-        categoryId: null,
-        isPublic: !listRankingCategories(program, rankingId).some(
-          category => category.isHeldBack,
-        ),
-      },
+    const event = createRankingEvent(
+      before,
+      after,
+      new Set(rowResults.map(({rowId}) => rowId)),
     );
+    transaction.publishEvent(event, {
+      hasHiddenMembers: hasHiddenMembers(program, event),
+      categoryId: null,
+      isPublic: !listRankingCategories(program, rankingId).some(
+        category => category.isHeldBack,
+      ),
+    });
     transaction.runAfterCommit(() => cache.storeState(after));
   }
 }

@@ -8,6 +8,8 @@ interface Preferences {
   /** Null uses the entry's default server. */
   serverUrl: string | null;
   deviceId: string;
+  /** The identity whose hall screen was open when the app last ran. */
+  hallScreenIdentityId: string | null;
 }
 
 export const preferencesSlice = createSlice({
@@ -16,10 +18,17 @@ export const preferencesSlice = createSlice({
     language: null,
     serverUrl: null,
     deviceId: generateUuid(),
+    hallScreenIdentityId: null,
   }),
   reducers: {
     setLanguage: (state, {payload}: PayloadAction<Language | null>) => {
       state.language = payload;
+    },
+    setHallScreenIdentityId: (
+      state,
+      {payload}: PayloadAction<string | null>,
+    ) => {
+      state.hallScreenIdentityId = payload;
     },
     setServerUrl: (state, {payload}: PayloadAction<string | null>) => {
       state.serverUrl = payload;
@@ -27,4 +36,5 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const {setLanguage, setServerUrl} = preferencesSlice.actions;
+export const {setHallScreenIdentityId, setLanguage, setServerUrl} =
+  preferencesSlice.actions;

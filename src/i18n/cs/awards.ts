@@ -6,6 +6,7 @@ export const awards: Translation<typeof source> = {
   startFrom: 'Začít od',
   startRank: 'Začít od %{rank}. místa',
   rank: '%{rank}. místo',
+  hidden: 'Skryto před diváky: %{name}',
   shared: 'Dělené místo',
   nextRank: 'Dále: %{rank}. místo',
   previousRank: 'Předchozí místo',

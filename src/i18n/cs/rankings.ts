@@ -33,6 +33,7 @@ export const rankings: Translation<typeof source> = {
       other:
         'Na každém nářadí se počítá %{count} nejlepších známek. Ostatní jsou přeškrtnuté.',
     },
+    hiddenMembers: 'Součty zahrnují i závodníky, kteří nejsou uvedeni.',
     dropped: '%{total}, nezapočítává se',
     penalty: 'Srážka družstva −%{penalty}',
   },

@@ -14,7 +14,6 @@ export const results: Translation<typeof source> = {
     label: 'Skrýt až do vyhlášení',
     hint: 'Diváci nevidí známky, pořadí ani součty družstev.',
     release: 'Zveřejnit výsledky',
-    released: 'Diváci už výsledky vidí.',
   },
   unfinished: {
     title: 'Výsledky zatím nelze uzavřít',

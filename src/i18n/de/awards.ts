@@ -6,6 +6,7 @@ export const awards: Translation<typeof source> = {
   startFrom: 'Beginnen mit',
   startRank: 'Mit Platz %{rank} beginnen',
   rank: 'Platz %{rank}',
+  hidden: 'Auf Anzeigen verborgen: %{name}',
   shared: 'Geteilter Platz',
   nextRank: 'Weiter: Platz %{rank}',
   previousRank: 'Vorheriger Platz',

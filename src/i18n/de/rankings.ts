@@ -33,6 +33,7 @@ export const rankings: Translation<typeof source> = {
       other:
         'Pro Gerät zählen die besten %{count} Wertungen. Die übrigen sind durchgestrichen.',
     },
+    hiddenMembers: 'Die Summen enthalten auch nicht aufgeführte Mitglieder.',
     dropped: '%{total}, Streichwertung',
     penalty: 'Mannschaftsabzug −%{penalty}',
   },

@@ -15,7 +15,6 @@ export const results: Translation<typeof source> = {
     label: 'Bis zur Siegerehrung zurückhalten',
     hint: 'Anzeigen zeigen keine Wertungen, Plätze oder Mannschaftssummen.',
     release: 'Ergebnisse freigeben',
-    released: 'Die Ergebnisse sind jetzt freigegeben.',
   },
   unfinished: {
     title: 'Abschluss noch nicht möglich',

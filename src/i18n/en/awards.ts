@@ -3,6 +3,7 @@ export const awards = {
   startFrom: 'Start from',
   startRank: 'Start from place %{rank}',
   rank: 'Place %{rank}',
+  hidden: 'Hidden from viewers: %{name}',
   shared: 'Shared place',
   nextRank: 'Next: place %{rank}',
   previousRank: 'Previous place',

@@ -29,6 +29,7 @@ export const rankings = {
       other:
         'The best %{count} totals on each apparatus count. The others are struck through.',
     },
+    hiddenMembers: 'The sums include gymnasts who are not listed.',
     dropped: '%{total}, does not count',
     penalty: 'Team penalty −%{penalty}',
   },

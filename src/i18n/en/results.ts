@@ -11,7 +11,6 @@ export const results = {
     label: 'Hold back until the awards',
     hint: 'Viewers see no totals, places or team sums.',
     release: 'Release results',
-    released: 'Viewers can see the results now.',
   },
   unfinished: {
     title: 'Not ready to be final',

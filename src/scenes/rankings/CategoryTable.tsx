@@ -1,15 +1,15 @@
+import type {Category} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
 import type {ReactElement} from 'react';
 import {Table} from 'components/Table';
 import {useTranslation} from 'i18n';
-import type {RankingScope} from 'scenes/shared/rankings/rankingScopes';
 import {useTheme, type StatusTone} from 'theme';
 import {ScoreBreakdown} from './cells';
+import {RulesInForce} from './RulesInForce';
 import {useRankingColumns} from './useRankingColumns';
 
 interface CategoryTableProps {
-  scope: RankingScope;
-  apparatusId: string | null;
+  category: Category;
   rows: RankingRow[];
 }
 
@@ -27,13 +27,12 @@ function renderBreakdown(row: RankingRow): ReactElement | null {
 }
 
 export function CategoryTable({
-  scope,
-  apparatusId,
+  category,
   rows,
 }: CategoryTableProps): ReactElement {
   const {t} = useTranslation();
   const {isPhone} = useTheme();
-  const columns = useRankingColumns(scope.apparatusIds.length);
+  const columns = useRankingColumns(category.panels.length);
   const firstUnscoredIndex = rows.findIndex(isUnscored);
   const sectionTitle = t(
     rows[firstUnscoredIndex]?.status === 'incomplete'
@@ -42,7 +41,7 @@ export function CategoryTable({
   );
   return (
     <Table
-      label={scope.name}
+      label={category.name}
       data={rows}
       keyExtractor={row => row.id}
       columns={columns}
@@ -52,6 +51,7 @@ export function CategoryTable({
       getSectionTitle={index =>
         index === firstUnscoredIndex ? sectionTitle : undefined
       }
+      footer={<RulesInForce category={category} />}
     />
   );
 }

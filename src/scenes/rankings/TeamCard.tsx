@@ -1,5 +1,5 @@
 import type {RankingRow, TeamApparatusResult} from '@chalkmark/scoring';
-import {sortBy, uniq} from 'es-toolkit';
+import {sortBy, sumBy, uniq} from 'es-toolkit';
 import {memo, type PropsWithChildren, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
@@ -128,6 +128,13 @@ function TeamGrid({
   );
 }
 
+/** A viewer does not receive hidden members, but their totals count. */
+function hasUnlistedTotal({total, members}: TeamApparatusResult): boolean {
+  return (
+    total > sumBy(members, member => (member.isCounted ? member.total : 0))
+  );
+}
+
 interface TeamCardProps {
   row: RankingRow;
   hasDetails: boolean;
@@ -170,6 +177,11 @@ export const TeamCard = memo(
         </Row>
         {hasDetails && isScored && row.teamResults && (
           <TeamGrid label={name} results={row.teamResults} />
+        )}
+        {hasDetails && row.teamResults?.some(hasUnlistedTotal) && (
+          <Text variant="caption" tone="secondary">
+            {t('rankings.team.hiddenMembers')}
+          </Text>
         )}
       </Card>
     );

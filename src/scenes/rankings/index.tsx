@@ -101,13 +101,13 @@ function RankingContent({model, scope}: RankingProps): ReactElement {
       {scope.isHeldBack && (
         <Banner icon={EyeOff} message={t('rankings.withheld.adminNotice')} />
       )}
-      {scope.teamRanking ? (
+      {scope.teamRanking && (
         <TeamList key={scope.id} teamRanking={scope.teamRanking} rows={rows} />
-      ) : (
+      )}
+      {scope.category && (
         <CategoryTable
           key={`${scope.id}/${apparatusId}`}
-          scope={scope}
-          apparatusId={apparatusId}
+          category={scope.category}
           rows={rows}
         />
       )}

@@ -1,3 +1,81 @@
-export function ResultsTab(): null {
-  return null;
+import Trophy from 'lucide-react-native/icons/trophy';
+import Tv from 'lucide-react-native/icons/tv';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
+import {List} from 'components/List';
+import {Section} from 'components/Section';
+import {useTranslation} from 'i18n';
+import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {ReopenCategoryDialog} from 'scenes/shared/ReopenCategoryDialog';
+import {useStyles} from 'theme';
+import {FinaliseDialog} from './FinaliseDialog';
+import {CategoryCard, TeamRankingCard} from './ResultCards';
+import {createStyles} from './styles';
+import {useResultsViewModel} from './useResultsViewModel';
+
+export function ResultsTab(): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const model = useResultsViewModel();
+  const {dialog, progressList} = model;
+  if (!progressList) {
+    return <QueryFallback query={model.query} />;
+  }
+  if (progressList.length === 0) {
+    return (
+      <EmptyState
+        icon={Trophy}
+        title={t('results.empty.title')}
+        message={t('results.empty.message')}
+      />
+    );
+  }
+  return (
+    <>
+      <List
+        data={[...progressList, ...model.teamRankings]}
+        keyExtractor={item => ('category' in item ? item.category.id : item.id)}
+        renderItem={({item}) =>
+          'category' in item ? (
+            <CategoryCard progress={item} model={model} />
+          ) : (
+            <TeamRankingCard teamRanking={item} model={model} />
+          )
+        }
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Section
+              title={t('results.title')}
+              description={
+                model.status === 'closed' ? undefined : t('results.description')
+              }
+              actions={
+                <Button
+                  isCompact
+                  icon={Tv}
+                  label={t('hall.title')}
+                  onPress={model.openHallScreen}
+                />
+              }
+            />
+          </View>
+        }
+      />
+      {dialog?.name === 'finalise' && (
+        <FinaliseDialog
+          progress={dialog.progress}
+          onOpenRoutine={model.openRoutine}
+          onClose={model.closeDialog}
+        />
+      )}
+      {dialog?.name === 'reopen' && (
+        <ReopenCategoryDialog
+          category={dialog.progress.category}
+          onClose={model.closeDialog}
+        />
+      )}
+    </>
+  );
 }

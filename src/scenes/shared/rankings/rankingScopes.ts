@@ -14,7 +14,8 @@ export interface RankingScope {
   id: string;
   name: string;
   categories: Category[];
-  /** Null for a category's own ranking. */
+  /** Exactly one of `category` and `teamRanking` is set. */
+  category: Category | null;
   teamRanking: TeamRanking | null;
   /** The apparatus that have a table of their own. Empty for a team ranking. */
   apparatusIds: string[];
@@ -28,6 +29,7 @@ export function listRankingScopes(program: Program): RankingScope[] {
       id: category.id,
       name: category.name,
       categories: [category],
+      category,
       teamRanking: null,
       apparatusIds: category.panels.map(panel => panel.apparatusId),
       isHeldBack: category.isHeldBack,
@@ -40,6 +42,7 @@ export function listRankingScopes(program: Program): RankingScope[] {
         id: teamRanking.id,
         name: teamRanking.name,
         categories,
+        category: null,
         teamRanking,
         apparatusIds: [],
         isHeldBack: categories.some(category => category.isHeldBack),

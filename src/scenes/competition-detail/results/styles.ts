@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import type {Theme} from 'theme';
+
+export const createStyles = ({isPhone, spacing}: Theme) =>
+  StyleSheet.create({
+    header: {paddingBottom: spacing.md},
+    link: isPhone ? {flexGrow: 1} : {},
+    mainAction: isPhone ? {width: '100%'} : {marginLeft: 'auto'},
+  });

@@ -1,0 +1,94 @@
+import type {RankingRow} from '@chalkmark/scoring';
+import {PLAIN_DATE_FORMAT} from '@chalkmark/terms';
+import {useQueries, useQuery} from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import {useMemo} from 'react';
+import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {
+  getTableRows,
+  isRankingFinal,
+  listRankingScopes,
+  type RankingScope,
+} from 'scenes/shared/rankings/rankingScopes';
+import {
+  listHallRows,
+  listRunningCategories,
+  listRunningRounds,
+  listScoreTiles,
+  type ScoreTile,
+} from './hallContent';
+import type {Page} from './paging';
+import {usePaging} from './usePaging';
+import {useUnattendedMode} from './useUnattendedMode';
+
+export interface RankingPage extends Page {
+  scope: RankingScope;
+  /** Empty if the ranking is held back. */
+  rows: RankingRow[];
+  isFinal: boolean;
+}
+
+interface HallScreenViewModel {
+  title: string;
+  tiles: ScoreTile[];
+  /** Null until a ranking has a score. */
+  page: RankingPage | null;
+  isLoading: boolean;
+}
+
+export function useHallScreenViewModel(pageSize: number): HallScreenViewModel {
+  useUnattendedMode();
+  const program = useProgram();
+  const queries = useLiveQueries();
+  const {data: latestScores} = useQuery(queries.latestScores);
+  const scopes = useMemo(() => listRankingScopes(program), [program]);
+
+  const rounds = listRunningRounds(
+    program,
+    latestScores ?? [],
+    dayjs().format(PLAIN_DATE_FORMAT),
+  );
+  const categories = latestScores ? listRunningCategories(program, rounds) : [];
+  const runningScopes = scopes.filter(scope =>
+    scope.categories.some(category => categories.includes(category)),
+  );
+  const rankingQueries = useQueries({
+    queries: runningScopes.map(({id}) => queries.getRanking(id)),
+  });
+  const isLoading =
+    !latestScores || rankingQueries.some(query => query.isPending);
+
+  const rankings = scopes.map(scope => {
+    const ranking = isLoading
+      ? undefined
+      : rankingQueries[runningScopes.indexOf(scope)]?.data;
+    const rows = scope.isHeldBack
+      ? []
+      : listHallRows(getTableRows(ranking, null));
+    return {
+      id: scope.id,
+      // A held-back ranking has one page, which says so.
+      rowCount: ranking && scope.isHeldBack ? 1 : rows.length,
+      scope,
+      rows,
+      isFinal: isRankingFinal(program, scope, ranking),
+    };
+  });
+  const page = usePaging(rankings, pageSize);
+  const current = rankings.find(({id}) => id === page?.rankingId);
+
+  return {
+    title: [program.competition, ...rounds].map(({name}) => name).join(' · '),
+    tiles: listScoreTiles(program, categories, latestScores ?? []),
+    page:
+      page && current
+        ? {
+            ...page,
+            scope: current.scope,
+            rows: current.rows.slice(page.rowIndex, page.rowIndex + pageSize),
+            isFinal: current.isFinal,
+          }
+        : null,
+    isLoading,
+  };
+}

@@ -1,4 +1,9 @@
-import {MAX_FILE_BYTES, MAX_GYMNAST_COUNT} from '@chalkmark/contract';
+import {
+  MAX_FILE_BYTES,
+  MAX_GYMNAST_COUNT,
+  type StartListSheet,
+  type StartListSheets,
+} from '@chalkmark/contract';
 import {
   classifyRows,
   findHeaderRowNumber,
@@ -11,16 +16,6 @@ import {readDelimitedText} from './readDelimitedText';
 import {readWorkbook, type WorkbookSheet} from './readWorkbook';
 import {StartListFileError} from './StartListFileError';
 import {TableBuilder} from './TableBuilder';
-
-export interface StartListSheet {
-  /** Null for CSV and pasted text. */
-  name: string | null;
-  table: Table;
-  gymnastRowCount: number;
-}
-
-/** The most likely start list, then the other sheets that the user can choose. */
-export type StartListSheets = [StartListSheet, ...StartListSheet[]];
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const PDF_SIGNATURE = [0x25, 0x50, 0x44, 0x46];

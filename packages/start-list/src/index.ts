@@ -9,3 +9,7 @@ export {
 export {hasNameColumn, listColumns, type TableColumn} from './listColumns';
 export {parseStartList} from './parseStartList';
 export * from './types';
+export {planImport, type ImportPlan} from './planImport';
+export {createStartNumberAllocator} from './startNumbers';
+export {SquadAllocator} from './SquadAllocator';
+export type {NamedRecord} from './RecordRegistry';

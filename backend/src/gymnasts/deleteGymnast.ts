@@ -1,0 +1,34 @@
+import {eq} from 'drizzle-orm';
+import {requireFound} from '../http/ApiError';
+import type {CompetitionTransaction} from '../program/competitionTransaction';
+import {formatGymnastDetails} from './gymnastAudit';
+import {loadMarkedGymnastIds} from './gymnastQueries';
+import {gymnasts} from './tables';
+import {updateGymnast} from './updateGymnast';
+
+/** Withdraws the gymnast instead if she has marks. */
+export async function deleteGymnast(
+  transaction: CompetitionTransaction,
+  gymnastId: string,
+): Promise<void> {
+  const {database, program} = transaction;
+  const gymnast = requireFound(
+    program.gymnastsById.get(gymnastId),
+    'gymnastId',
+  );
+  const markedIds = await loadMarkedGymnastIds(
+    database,
+    program.competition.id,
+  );
+  if (markedIds.has(gymnastId)) {
+    await updateGymnast(transaction, gymnastId, {isWithdrawn: true});
+    return;
+  }
+  await database.delete(gymnasts).where(eq(gymnasts.id, gymnastId));
+  transaction.recordAudit({
+    action: 'gymnastDeleted',
+    targetId: gymnastId,
+    gymnastId,
+    valueBefore: formatGymnastDetails(gymnast),
+  });
+}

@@ -1,0 +1,109 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Layers from 'lucide-react-native/icons/layers';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {ActionMenu} from 'components/ActionMenu';
+import {Button} from 'components/Button';
+import {IconButton} from 'components/IconButton';
+import {Row} from 'components/Row';
+import {SearchField} from 'components/SearchField';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {useTranslation} from 'i18n';
+import {useStyles, useTheme} from 'theme';
+import {createStyles} from './styles';
+import type {StartListViewModel} from './useStartListViewModel';
+
+export function Toolbar({
+  viewModel,
+}: {
+  viewModel: StartListViewModel;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {isPhone} = useTheme();
+  const styles = useStyles(createStyles);
+  const {canEdit, openScene, setDialog} = viewModel;
+  const addAction = {
+    icon: UserPlus,
+    label: t('startList.add'),
+    onPress: () => setDialog({type: 'add'}),
+  };
+  const importAction = {
+    icon: FileUp,
+    label: t('startList.import'),
+    onPress: () => openScene('StartListImport'),
+  };
+  const links = compact([
+    {
+      icon: Layers,
+      label: t('startList.links.categories'),
+      onPress: () => openScene('Categories'),
+    },
+    {
+      icon: CalendarClock,
+      label: t('startList.links.schedule'),
+      onPress: () => openScene('Schedule'),
+    },
+    {
+      icon: Users,
+      label: t('startList.links.teams'),
+      onPress: () => openScene('Teams'),
+    },
+    viewModel.canUndoImport && {
+      icon: Undo2,
+      label: t('startList.imports.title'),
+      onPress: () => setDialog({type: 'imports'}),
+    },
+  ]);
+  const countText = t('common.gymnastCount', {count: viewModel.gymnastCount});
+  const searchField = (
+    <SearchField
+      label={t('startList.search')}
+      placeholder={t('startList.searchPlaceholder')}
+      value={viewModel.query}
+      onChange={viewModel.setQuery}
+      style={styles.search}
+    />
+  );
+
+  if (isPhone) {
+    return (
+      <Row gap="xs">
+        {searchField}
+        {canEdit && <IconButton variant="secondary" {...addAction} />}
+        <ActionMenu
+          title={countText}
+          label={t('startList.moreActions')}
+          actions={compact([canEdit && importAction, ...links])}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Stack gap="xs">
+      <Row>
+        {searchField}
+        {canEdit && <Button {...importAction} />}
+        {canEdit && <Button {...addAction} />}
+      </Row>
+      <Row canWrap gap="xs">
+        <Text variant="label" tone="secondary" style={styles.count}>
+          {countText}
+        </Text>
+        {links.map(link => (
+          <Button
+            key={link.label}
+            variant="ghost"
+            isCompact
+            style={styles.link}
+            {...link}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,5 +1,5 @@
 import type {Role} from '@chalkmark/contract';
-import type {RoutineKey} from '@chalkmark/scoring';
+import type {Field, RoutineKey} from '@chalkmark/scoring';
 import {useNavigation, type PathConfigMap} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -40,7 +40,8 @@ export type SceneParams = {
   HallScreen: CompetitionParams;
   Awards: CompetitionParams & {rankingId: string; apparatusId?: string};
   JudgeConsole: undefined;
-  MarkEntry: Omit<RoutineKey, 'apparatusId'>;
+  /** In `single` mode the scene closes after sending, instead of opening the next routine. */
+  MarkEntry: Omit<RoutineKey, 'apparatusId'> & {field?: Field; mode?: 'single'};
   MarkQueue: undefined;
 };
 

@@ -14,6 +14,8 @@ export interface TouchableProps extends Omit<
   'children' | 'disabled' | 'onHoverIn' | 'onHoverOut' | 'style'
 > {
   children?: ReactNode;
+  /** Replaces the dimming of a disabled control. */
+  disabledStyle?: StyleProp<ViewStyle>;
   hoverStyle?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
   ref?: Ref<View>;
@@ -24,6 +26,7 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   role = 'button',
   isDisabled = false,
+  disabledStyle,
   hoverStyle,
   style,
   ...pressableProps
@@ -43,7 +46,7 @@ export function Touchable({
         style,
         isHovered && !isDisabled && (hoverStyle ?? styles.hovered),
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && (disabledStyle ?? styles.disabled),
       ]}
     />
   );

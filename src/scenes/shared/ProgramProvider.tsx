@@ -19,7 +19,7 @@ import {useGoBack} from './useGoBack';
 
 const ProgramContext = createContext<IndexedProgram | null>(null);
 
-function useCompetitionQueries(competitionId: string): LiveQueries {
+export function useCompetitionQueries(competitionId: string): LiveQueries {
   const {repositories} = useClient();
   return useMemo(
     () => createLiveQueries(repositories, competitionId),

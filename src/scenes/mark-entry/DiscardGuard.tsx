@@ -1,0 +1,63 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import {ConfirmDialog} from 'components/ConfirmDialog';
+import {useTranslation} from 'i18n';
+import {useSceneNavigation} from 'scenes/routes';
+import {formatSlotLabel} from 'scenes/shared/judging/formatJudging';
+import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
+
+export interface DiscardGuardHandle {
+  /** Calls `leave` at once if opening `nextSlotId` loses nothing, and otherwise once the judge agrees. */
+  requestLeave(nextSlotId: string | undefined, leave: () => void): void;
+}
+
+interface DiscardGuardProps {
+  isDirty: boolean;
+  slot: RoutineSlot;
+  ref?: Ref<DiscardGuardHandle>;
+}
+
+/** Asks before typed marks are lost to the back button or to another routine. */
+export function DiscardGuard({
+  isDirty,
+  slot,
+  ref,
+}: DiscardGuardProps): ReactElement | null {
+  const {t} = useTranslation();
+  const navigation = useSceneNavigation();
+  const [request, setRequest] = useState<{leave: () => void} | null>(null);
+  usePreventRemove(isDirty, ({data}) =>
+    setRequest({leave: () => navigation.dispatch(data.action)}),
+  );
+  useImperativeHandle(
+    ref,
+    () => ({
+      requestLeave: (nextSlotId, leave) =>
+        isDirty && nextSlotId !== slot.id ? setRequest({leave}) : leave(),
+    }),
+    [isDirty, slot.id],
+  );
+  return (
+    request && (
+      <ConfirmDialog
+        title={t('markEntry.discard.title')}
+        message={t('markEntry.discard.message', {
+          gymnast: formatSlotLabel(t, slot),
+        })}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        isDestructive
+        onConfirm={() => {
+          setRequest(null);
+          request.leave();
+        }}
+        onClose={() => setRequest(null)}
+      />
+    )
+  );
+}

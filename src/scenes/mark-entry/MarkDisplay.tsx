@@ -1,0 +1,125 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {LiveRegion} from 'components/LiveRegion';
+import {Row} from 'components/Row';
+import {StatusPill} from 'components/StatusPill';
+import {Text, type TextTone} from 'components/Text';
+import {useTranslation, type Translator} from 'i18n';
+import {
+  formatField,
+  formatRejection,
+  getFieldKind,
+  joinDetails,
+} from 'scenes/shared/judging/formatJudging';
+import {
+  describeFieldState,
+  describeStatus,
+} from 'scenes/shared/judging/judgeStatus';
+import type {FieldView, RoutineView} from 'scenes/shared/judging/routineView';
+import {useStyles, useTheme} from 'theme';
+import {getDecimalPadding, insertDecimalPoint} from './markText';
+import {createStyles} from './styles';
+import type {MarkEntryViewModel} from './useMarkEntryViewModel';
+
+interface MarkDisplayProps {
+  viewModel: MarkEntryViewModel;
+  fieldView: FieldView;
+  previousView: RoutineView | undefined;
+}
+
+function getMessage(
+  {t, formatScore}: Translator,
+  {activeText, conflict, previewScore, valueError}: MarkEntryViewModel,
+  {field, lockCause, state, storedMark}: FieldView,
+): {text: string; tone: TextTone} {
+  const problem = valueError ?? conflict;
+  if (problem) {
+    return {text: problem, tone: 'danger'};
+  }
+  if (activeText) {
+    const text = previewScore
+      ? joinDetails(
+          previewScore.eDeduction !== null &&
+            `${t('terms.columns.eDeduction')} ${formatScore(previewScore.eDeduction)}`,
+          `${t('terms.columns.total')} ${formatScore(previewScore.total)}`,
+        )
+      : '';
+    return {text, tone: 'gold'};
+  }
+  if (storedMark?.status === 'rejected') {
+    return {text: formatRejection(t, storedMark), tone: 'danger'};
+  }
+  if (storedMark) {
+    return {
+      text: t(lockCause ? 'markEntry.queued' : 'markEntry.queuedEditable'),
+      tone: 'info',
+    };
+  }
+  if (lockCause) {
+    return {text: t(`errors.${lockCause}`), tone: 'neutral'};
+  }
+  return state === 'unlocked'
+    ? {text: t('markEntry.unlocked'), tone: 'warning'}
+    : {text: t(`markEntry.hints.${getFieldKind(field)}`), tone: 'secondary'};
+}
+
+/** The active field's value in large numerals. Digits that are not typed yet are dimmed. */
+export function MarkDisplay({
+  viewModel,
+  fieldView,
+  previousView,
+}: MarkDisplayProps): ReactElement {
+  const translator = useTranslation();
+  const {t, decimalSeparator, formatMark} = translator;
+  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  const decimal = insertDecimalPoint(fieldView.field, viewModel.activeText);
+  const storedValue = decimal ? null : fieldView.value;
+  const state = describeFieldState(t, fieldView);
+  const message = getMessage(translator, viewModel, fieldView);
+  return (
+    <View
+      style={[
+        styles.display,
+        storedValue !== null && {borderColor: colors.status[state.tone].border},
+      ]}>
+      <Row justify="space-between" canWrap style={styles.displayHeader}>
+        <Text variant="strong">{formatField(t, fieldView.field)}</Text>
+        {storedValue !== null && <StatusPill {...state} />}
+        {storedValue === null && previousView && (
+          <StatusPill
+            {...describeStatus(t, previousView.status)}
+            label={t('markEntry.previousStatus', {
+              startNo: previousView.slot.gymnast.startNo,
+              status: describeStatus(t, previousView.status).label,
+            })}
+          />
+        )}
+      </Row>
+      <Text
+        testID="mark-display"
+        variant="score"
+        tone={storedValue === null ? 'default' : state.tone}
+        align="center"
+        isNumeric
+        aria-live="polite"
+        style={styles.numerals}>
+        {storedValue === null
+          ? decimal.replace('.', decimalSeparator)
+          : formatMark(storedValue)}
+        {storedValue === null && (
+          <Text variant="score" style={[styles.numerals, styles.padding]}>
+            {getDecimalPadding(decimal).replace('.', decimalSeparator)}
+          </Text>
+        )}
+      </Text>
+      <LiveRegion
+        announcement={viewModel.valueError}
+        style={styles.displayMessage}>
+        <Text variant="label" tone={message.tone} align="center">
+          {message.text}
+        </Text>
+      </LiveRegion>
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import {StyleSheet} from 'react-native';
+import type {Theme} from 'theme';
+
+export const createStyles = ({
+  colors,
+  fontSizes,
+  gutter,
+  isLandscape,
+  isPhone,
+  isShort,
+  isWide,
+  radii,
+  sizes,
+  spacing,
+}: Theme) => {
+  const isLandscapePhone = isLandscape && isShort && !isWide;
+  const gap = isPhone || isShort ? spacing.sm : spacing.md;
+  const numeralSize = isShort ? fontSizes.score : fontSizes.scoreLarge;
+  const column = isLandscapePhone ? {flexGrow: 1, flexBasis: 0} : {};
+  return StyleSheet.create({
+    panel: {flex: 1, paddingBottom: isShort ? spacing.sm : gutter},
+    entry: {
+      flexDirection: isLandscapePhone ? 'row' : 'column',
+      gap,
+      paddingBottom: 0,
+    },
+    summary: {flexGrow: 1, gap, ...column},
+    controls: column,
+    keypad: isLandscapePhone || isShort ? {} : {height: '50%'},
+    cell: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      minHeight: isShort ? sizes.touchTarget : sizes.control,
+      borderRadius: radii.md,
+      borderWidth: 1,
+      borderColor: colors.borderControl,
+      backgroundColor: colors.surface,
+    },
+    otherCell: {borderColor: colors.transparent},
+    activeCell: {borderWidth: 2, borderColor: colors.text},
+    cellLabel: {flexDirection: 'row', alignItems: 'center', gap: 2},
+    display: {
+      flexGrow: 1,
+      justifyContent: 'space-between',
+      paddingHorizontal: spacing.md,
+      paddingVertical: isShort ? spacing.sm : spacing.md,
+      borderRadius: radii.lg,
+      borderWidth: 1,
+      borderColor: colors.accentBorder,
+      backgroundColor: colors.surfaceSunken,
+    },
+    displayHeader: {minHeight: 28},
+    displayMessage: {minHeight: 38, justifyContent: 'center'},
+    numerals: {fontSize: numeralSize, lineHeight: numeralSize * 1.1},
+    padding: {color: colors.borderControl},
+    confirmation: {flex: 1, gap},
+    confirmationBody: {gap, paddingBottom: 0},
+    confirmedValues: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
+      justifyContent: 'center',
+      rowGap: gap,
+    },
+    confirmedValue: {alignItems: 'center', minWidth: '50%'},
+    confirmedNumerals: {
+      fontSize: isLandscapePhone ? fontSizes.display : fontSizes.scoreLarge,
+    },
+    confirmedListNumerals: {lineHeight: fontSizes.display * 1.1},
+    confirmButton: {flex: 1, minHeight: sizes.keypadKey},
+  });
+};

@@ -1,0 +1,113 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {Dialog} from 'components/Dialog';
+import {Stack} from 'components/Stack';
+import {StatusPill} from 'components/StatusPill';
+import {Touchable} from 'components/Touchable';
+import {selectStoredMarks} from 'data/redux/profileSlice';
+import {useAppSelector} from 'data/redux/store';
+import {useTranslation} from 'i18n';
+import {useSceneNavigation} from 'scenes/routes';
+import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {formatRotation} from './formatJudging';
+import type {JudgeRotation} from './judgeSchedule';
+import {describeStatus} from './judgeStatus';
+import {useJudging, useUnlockRequests} from './JudgingProvider';
+import type {JudgeStatus} from './routineView';
+import {UnlockRequestCard} from './UnlockRequestCard';
+import {
+  useMarkAnnouncements,
+  useUnlockAnnouncements,
+} from './useJudgeAnnouncements';
+
+interface CountButtonProps {
+  count: number;
+  label: string;
+  status: JudgeStatus;
+  onPress: () => void;
+}
+
+function CountButton({
+  count,
+  label,
+  status,
+  onPress,
+}: CountButtonProps): ReactElement | null {
+  const {t} = useTranslation();
+  return count === 0 ? null : (
+    <Touchable aria-label={label} onPress={onPress}>
+      <Stack isFlexible justify="center">
+        <StatusPill {...describeStatus(t, status)} label={String(count)} />
+      </Stack>
+    </Touchable>
+  );
+}
+
+interface JudgeHeaderProps {
+  rotation: JudgeRotation | undefined;
+  actions?: ReactNode;
+}
+
+/** Reports the connection, the mark queue and unlock requests at a constant height, so that the content below never moves. */
+export function JudgeHeader({
+  rotation,
+  actions,
+}: JudgeHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useSceneNavigation();
+  const {apparatusName, schedule} = useJudging();
+  const marks = useAppSelector(selectStoredMarks);
+  const requests = useUnlockRequests();
+  const [isShowingRequests, setIsShowingRequests] = useState(false);
+  useMarkAnnouncements();
+  useUnlockAnnouncements();
+  if (isShowingRequests && requests.length === 0) {
+    setIsShowingRequests(false);
+  }
+  const requestsLabel = t('console.unlock.requestCount', {
+    count: requests.length,
+  });
+  return (
+    <>
+      <LiveHeader
+        title={apparatusName}
+        subtitle={
+          rotation && formatRotation(t, rotation, schedule.rotations.length)
+        }
+        hasStaleBanner={false}
+        actions={
+          <>
+            <CountButton
+              count={requests.length}
+              label={requestsLabel}
+              status="unlocked"
+              onPress={() => setIsShowingRequests(true)}
+            />
+            <CountButton
+              count={marks.length}
+              label={t('markQueue.markCount', {count: marks.length})}
+              status={
+                marks.some(({status}) => status === 'rejected')
+                  ? 'rejected'
+                  : 'queued'
+              }
+              onPress={() => navigation.navigate('MarkQueue')}
+            />
+            {actions}
+          </>
+        }
+      />
+      {isShowingRequests && (
+        <Dialog
+          title={requestsLabel}
+          onClose={() => setIsShowingRequests(false)}>
+          {requests.map(request => (
+            <UnlockRequestCard
+              key={request.slot.id + request.field}
+              request={request}
+            />
+          ))}
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -15,7 +15,7 @@ import {rescheduleRoundDate, rescheduleValidDays} from './rescheduleDates';
 import {competitions} from './tables';
 import {assertTimeZone} from './timeZones';
 
-function listAuditValues(details: CompetitionUpdate): string[] {
+function listAuditValues(details: Required<CompetitionUpdate>): string[] {
   return [
     details.name,
     details.venue,
@@ -80,7 +80,7 @@ export async function updateCompetition(
     }
     const change = describeChange(
       listAuditValues(competition),
-      listAuditValues(update),
+      listAuditValues({...competition, ...update}),
     );
     if (change) {
       transaction.recordAudit({

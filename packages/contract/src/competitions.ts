@@ -52,12 +52,13 @@ const newCompetitionSchema = competitionDetailsSchema.safeExtend({
 });
 
 const competitionUpdateSchema = competitionDetailsSchema.safeExtend({
-  spreadThreshold: markValueSchema.pipe(spreadThresholdSchema),
+  /** Without it, the current value stays. */
+  spreadThreshold: markValueSchema.pipe(spreadThresholdSchema).optional(),
 });
 
 /** The decoded values of both requests, for the form that sends them. */
 export const competitionFormSchema = newCompetitionSchema.safeExtend({
-  spreadThreshold: spreadThresholdSchema,
+  spreadThreshold: spreadThresholdSchema.optional(),
 });
 
 const competitionSummarySchema = competitionSchema.extend({

@@ -5,7 +5,7 @@ export const competitionsErrors: Translation<typeof source> = {
   UNKNOWN_TIME_ZONE:
     'Der Server kennt diese Zeitzone nicht. Wählen Sie eine aus der Liste.',
   COMPETITION_NOT_DRAFT: 'Dieser Wettkampf wurde bereits gestartet.',
-  COMPETITION_STILL_OPEN: 'Dieser Wettkampf ist nicht abgeschlossen.',
+  COMPETITION_STILL_OPEN: 'Dieser Wettkampf ist nicht beendet.',
   COMPETITION_ANONYMISED:
     'Dieser Wettkampf ist anonymisiert und kann nicht wieder geöffnet werden.',
   COMPETITION_HAS_NO_GYMNASTS:

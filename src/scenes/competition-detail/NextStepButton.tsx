@@ -1,0 +1,32 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type {ReactElement} from 'react';
+import {Icon} from 'components/Icon';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {useTranslation} from 'i18n';
+import {useStyles} from 'theme';
+import {createStyles} from './styles';
+import type {SetupStep} from './useCompetitionDetailViewModel';
+
+export function NextStepButton({
+  step,
+  onPress,
+}: {
+  step: SetupStep;
+  onPress(): void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable onPress={onPress} style={styles.nextStep}>
+      <Stack gap="none" isFlexible>
+        <Text variant="overline" tone="accent">
+          {t('competitions.nextStep')}
+        </Text>
+        <Text variant="strong">{t(`competitions.steps.${step}`)}</Text>
+      </Stack>
+      <Icon icon={ArrowRight} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  listDates,
+  MAX_NAME_LENGTH,
+  planMissingPasses,
+  type IndexedProgram,
+  type PassPlanOptions,
+  type PassRights,
+} from '@chalkmark/contract';
+import {isEField} from '@chalkmark/scoring';
+import {groupBy, uniq} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation, type Translate} from 'i18n';
+import {useProgram} from 'scenes/shared/ProgramProvider';
+import {usePasses} from 'scenes/shared/usePasses';
+import {usePassMutation, type PassMutation} from '../usePassMutation';
+
+interface IssueAllViewModel {
+  options: PassPlanOptions;
+  changeOptions(change: Partial<PassPlanOptions>): void;
+  /** One row per apparatus, and one for the hall screen. */
+  previewRows: {key: string; title: string; description: string}[];
+  passCount: number;
+  mutation: PassMutation;
+  issuePasses(): void;
+}
+
+/** One judge per E field, and the panel head. */
+function getDefaultPanelSize({categories}: IndexedProgram): number {
+  const fields = categories
+    .flatMap(category => category.panels)
+    .flatMap(panel => panel.fields);
+  return uniq(fields).filter(isEField).length + 1;
+}
+
+function createLabel(
+  t: Translate,
+  program: IndexedProgram,
+  {role, apparatusId, fields}: PassRights,
+): string {
+  const apparatus = program.apparatusById.get(apparatusId ?? '');
+  if (!apparatus) {
+    return t('passes.issueAll.hallScreen');
+  }
+  const position =
+    role === 'judge' ? fields.join(' ') : t('terms.roles.panelHead');
+  const label = `${apparatus.name} – ${position}`;
+  return label.length <= MAX_NAME_LENGTH ? label : position;
+}
+
+function describePosition(t: Translate, {role, fields}: PassRights): string {
+  const fieldList = fields.join(' + ');
+  if (role === 'judge') {
+    return fieldList;
+  }
+  return role === 'viewer'
+    ? t('terms.roles.viewer')
+    : `${t('terms.roles.panelHead')} (${fieldList})`;
+}
+
+export function useIssueAllViewModel(onIssued: () => void): IssueAllViewModel {
+  const {t} = useTranslation();
+  const program = useProgram();
+  const {data: existingPasses} = usePasses();
+  const mutation = usePassMutation(onIssued);
+  const [options, setOptions] = useState<PassPlanOptions>(() => ({
+    panelSize: getDefaultPanelSize(program),
+    categoryIds: null,
+  }));
+  const plan = existingPasses
+    ? planMissingPasses(program, existingPasses, options)
+    : [];
+
+  return {
+    options,
+    changeOptions: change => setOptions({...options, ...change}),
+    previewRows: Object.entries(
+      groupBy(plan, rights => rights.apparatusId ?? rights.role),
+    ).map(([key, panelRights]) => ({
+      key,
+      title:
+        program.apparatusById.get(key)?.name ?? t('passes.issueAll.hallScreen'),
+      description: panelRights
+        .map(rights => describePosition(t, rights))
+        .join(', '),
+    })),
+    passCount: plan.length,
+    mutation,
+    issuePasses: () => {
+      const validDays = listDates(program.competition);
+      const passes = plan.map(rights => ({
+        ...rights,
+        label: createLabel(t, program, rights),
+        validDays,
+      }));
+      mutation.submit((repository, competitionId) =>
+        repository.createPasses({params: {competitionId}, body: {passes}}),
+      );
+    },
+  };
+}

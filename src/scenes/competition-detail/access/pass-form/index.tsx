@@ -1,0 +1,119 @@
+import {MAX_NAME_LENGTH, PASS_ROLES, type Pass} from '@chalkmark/contract';
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {Controller} from 'react-hook-form';
+import {ChipGroup} from 'components/ChipGroup';
+import {DatePicker} from 'components/DatePicker';
+import {Dialog} from 'components/Dialog';
+import {
+  FormChipGroup,
+  FormMultiChipGroup,
+  FormTextField,
+} from 'components/Form';
+import {useTranslation} from 'i18n';
+import {useProgram} from 'scenes/shared/ProgramProvider';
+import {CategoryRestriction} from '../CategoryRestriction';
+import {usePassFormViewModel} from './usePassFormViewModel';
+
+interface PassFormDialogProps {
+  /** The pass to edit. Without it, the form issues one. */
+  pass?: Pass;
+  onClose(): void;
+}
+
+export function PassFormDialog({
+  pass,
+  onClose,
+}: PassFormDialogProps): ReactElement {
+  const {t, formatDay} = useTranslation();
+  const {apparatus, apparatusById} = useProgram();
+  const viewModel = usePassFormViewModel(pass, onClose);
+  const {control, role, mutation} = viewModel;
+  return (
+    <Dialog
+      title={t(pass ? 'passes.edit' : 'passes.create')}
+      subtitle={
+        pass &&
+        compact([
+          t(`terms.roles.${role}`),
+          apparatusById.get(pass.apparatusId ?? '')?.name,
+        ]).join(' · ')
+      }
+      isDirty={viewModel.isDirty}
+      error={mutation.errorMessage}
+      primaryAction={{
+        label: t(pass ? 'common.save' : 'passes.form.submit'),
+        isLoading: mutation.isPending,
+        onPress: viewModel.submit,
+      }}
+      onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('passes.form.label')}
+        hint={t('passes.form.labelHint')}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      {!pass && (
+        <ChipGroup
+          label={t('passes.form.role')}
+          hint={t(`passes.form.roleHints.${role}`)}
+          options={PASS_ROLES.map(value => ({
+            value,
+            label: t(`terms.roles.${value}`),
+          }))}
+          value={role}
+          onChange={viewModel.changeRole}
+        />
+      )}
+      {!pass && role !== 'viewer' && (
+        <FormChipGroup
+          control={control}
+          name="apparatusId"
+          label={t('terms.columns.apparatus')}
+          hint={apparatus.length === 0 ? t('passes.empty.noPanels') : undefined}
+          options={apparatus.map(({id, name}) => ({value: id, label: name}))}
+        />
+      )}
+      {role !== 'viewer' && (
+        <>
+          <FormMultiChipGroup
+            control={control}
+            name="fields"
+            label={t('passes.form.fields')}
+            options={viewModel.fieldOptions.map(value => ({
+              value,
+              label: value,
+            }))}
+          />
+          <Controller
+            control={control}
+            name="categoryIds"
+            render={({field, fieldState}) => (
+              <CategoryRestriction
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        </>
+      )}
+      <FormMultiChipGroup
+        control={control}
+        name="validDays"
+        label={t('passes.form.validDays')}
+        options={viewModel.dayOptions.map(value => ({
+          value,
+          label: formatDay(value),
+        }))}
+      />
+      <DatePicker
+        label={t('passes.form.addDay')}
+        isOptional
+        value={null}
+        onChange={viewModel.addValidDay}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  countOpenItems,
+  listSetupBlockers,
+  listUnstaffedPanels,
+  type Competition,
+  type CompetitionStatus,
+  type Pass,
+  type Program,
+} from '@chalkmark/contract';
+import {useQuery} from '@tanstack/react-query';
+import {useMemo, useState} from 'react';
+import {createDashboardQuery} from 'data/queries/dashboardQueries';
+import {
+  COMPETITION_TABS,
+  type CompetitionTab,
+  type SceneProps,
+} from 'scenes/routes';
+import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {usePasses} from 'scenes/shared/usePasses';
+import {useClient} from 'services/ClientProvider';
+
+export type CompetitionDialogName =
+  'edit' | 'delete' | 'goLive' | 'close' | 'reopen' | 'anonymise';
+export type SetupStep = 'start-list' | 'panels' | 'access';
+
+export interface CompetitionDetailViewModel {
+  competition: Competition;
+  tab: CompetitionTab;
+  /** Also closes the open dialog. */
+  openTab(tab: CompetitionTab): void;
+  openItemCount: number;
+  /** The tab in which the set-up continues. Null unless the competition is a draft with something left to set up. */
+  nextStep: SetupStep | null;
+  dialogName: CompetitionDialogName | null;
+  openDialog(name: CompetitionDialogName): void;
+  closeDialog(): void;
+}
+
+const DEFAULT_TABS: Record<CompetitionStatus, CompetitionTab> = {
+  draft: 'start-list',
+  live: 'progress',
+  closed: 'results',
+};
+
+function findNextStep(
+  program: Program,
+  passes: Pass[] | undefined,
+): SetupStep | null {
+  if (program.competition.status !== 'draft') {
+    return null;
+  }
+  const [blocker] = listSetupBlockers(program);
+  if (blocker) {
+    return blocker === 'noGymnasts' ? 'start-list' : 'panels';
+  }
+  return passes && listUnstaffedPanels(program, passes).length > 0
+    ? 'access'
+    : null;
+}
+
+export function useCompetitionDetailViewModel({
+  navigation,
+  route,
+}: SceneProps<'CompetitionDetail'>): CompetitionDetailViewModel {
+  const {repositories} = useClient();
+  const program = useProgram();
+  const {competition} = program;
+  const isLive = competition.status === 'live';
+  // Fixed at mount, so that a status change on another device does not switch the tab.
+  const [defaultTab] = useState(DEFAULT_TABS[competition.status]);
+  const [dialogName, setDialogName] = useState<CompetitionDialogName | null>(
+    null,
+  );
+  const {data: passes} = usePasses();
+  const {data: dashboard} = useQuery({
+    ...createDashboardQuery(repositories, competition.id),
+    enabled: competition.status !== 'draft',
+  });
+  // Keeps the scores loaded for the tabs, without rendering the scene on each score.
+  useQuery({
+    ...useLiveQueries().scores,
+    enabled: isLive,
+    notifyOnChangeProps: [],
+  });
+
+  return {
+    competition,
+    tab: COMPETITION_TABS.find(tab => tab === route.params.tab) ?? defaultTab,
+    openTab: tab => {
+      setDialogName(null);
+      navigation.setParams({tab});
+    },
+    openItemCount: dashboard ? countOpenItems(dashboard) : 0,
+    nextStep: useMemo(() => findNextStep(program, passes), [program, passes]),
+    dialogName,
+    openDialog: setDialogName,
+    closeDialog: () => setDialogName(null),
+  };
+}

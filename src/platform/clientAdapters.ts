@@ -20,7 +20,8 @@ export interface TokenStorage {
 /** Records which profile this app instance uses. In a browser, each tab is an instance. */
 export interface ProfileSelection {
   getActiveKey(): Promise<string | null>;
-  setActiveKey(profileKey: string): Promise<void>;
+  /** Null leaves this instance without a profile, and does not affect other instances. */
+  setActiveKey(profileKey: string | null): Promise<void>;
   /** Resolves to a release function, or to null if another instance holds the lock on `profileKey`. */
   acquireLock(profileKey: string): Promise<Unsubscribe | null>;
 }

@@ -38,4 +38,8 @@ export interface DeviceAdapters {
   subscribeToSignInLinks(listener: (url: string) => void): Unsubscribe;
   /** True on a phone, where the user may enter the server's address. A browser uses its page's origin. */
   canChangeServer: boolean;
+  /** True in a browser, where each tab can hold its own sign-in. */
+  hasTabs: boolean;
+  /** Opens a `chalkmark://` link in the phone app. Null except in a phone's or tablet's browser. */
+  openAppLink: ((url: string) => void) | null;
 }

@@ -16,6 +16,11 @@ import {clearOfflineCaches} from './OfflineCache';
 import {requireProfileLock} from './profileLock';
 import type {ServiceContext, SessionHandle} from './serviceContext';
 import {startSessionServices} from './startSessionServices';
+import {
+  readStoredSession,
+  readStoredSessions,
+  type StoredSession,
+} from './storedSessions';
 
 interface ActiveSession extends SessionHandle {
   releaseLock: Unsubscribe;
@@ -55,15 +60,10 @@ export class SessionService {
     return this.runTransition(async () => {
       await persistentStore.waitForRehydration('preferences');
       const profileKey = await adapters.profileSelection.getActiveKey();
-      const profile =
-        profileKey && (await persistentStore.readStoredProfile(profileKey));
-      const token =
-        profileKey && (await adapters.tokenStorage.getToken(profileKey));
-      if (profile && profile.identity && token) {
-        await this.openSession(profile.serverUrl, {
-          token,
-          identity: profile.identity,
-        });
+      const stored =
+        profileKey && (await readStoredSession(this.context, profileKey));
+      if (stored) {
+        await this.openSession(stored.serverUrl, stored);
       } else {
         store.dispatch(endSession(null));
       }
@@ -96,6 +96,38 @@ export class SessionService {
   signOut(): Promise<void> {
     this.context.repositories.auth.signOut().catch(noop);
     return this.runTransition(() => this.closeSession(null));
+  }
+
+  /** Returns this tab to the sign-in form. The sign-in stays stored and valid, because another tab may be using it. */
+  detachSession(): Promise<void> {
+    return this.runTransition(async () => {
+      const {adapters, persistentStore} = this.context;
+      const session = this.deactivateSession(null);
+      await persistentStore.flushProfile().catch(noop);
+      persistentStore.closeProfile();
+      await adapters.profileSelection.setActiveKey(null).catch(noop);
+      session?.releaseLock();
+    });
+  }
+
+  /** Lists the sign-ins that other tabs hold, or that were detached. */
+  async listStoredSessions(): Promise<StoredSession[]> {
+    await this.lastTransition.catch(noop);
+    return readStoredSessions(this.context);
+  }
+
+  /** Continues a sign-in from `listStoredSessions`, with no network. */
+  resumeSession(profileKey: string): Promise<void> {
+    return this.signIn(async () => {
+      const stored = await readStoredSession(this.context, profileKey);
+      if (!stored) {
+        throw new AppError({
+          code: 'SESSION_ENDED',
+          message: 'profileKey has no stored session',
+        });
+      }
+      return stored;
+    });
   }
 
   /** Signs out with `cause` if `token` is still the current one. */
@@ -136,11 +168,19 @@ export class SessionService {
 
   /** Stops all background work and keeps the stored sign-in, as closing the app does. */
   stop(): void {
-    this.stopAdminSubscription();
-    this.active?.stopServices();
-    this.active?.releaseLock();
-    this.active = null;
+    this.stopServices()?.releaseLock();
     this.context.queryClient.clear();
+  }
+
+  private stopServices(): ActiveSession | null {
+    const session = this.active;
+    if (session) {
+      this.active = null;
+      this.stopAdminSubscription();
+      session.stopServices();
+      this.context.queryClient.clear();
+    }
+    return session;
   }
 
   private stopAdminSubscription(): void {
@@ -208,15 +248,21 @@ export class SessionService {
     store.dispatch(startSession());
   }
 
+  /** Stops the services and shows the sign-in scene. The caller releases the returned session's lock. */
+  private deactivateSession(cause: AppErrorCode | null): ActiveSession | null {
+    const session = this.stopServices();
+    this.context.store.dispatch(endSession(cause));
+    return session;
+  }
+
   /** Removes the token and every name from the device. A profile with queued marks is kept without its identity. */
   private async closeSession(cause: AppErrorCode | null): Promise<void> {
-    if (!this.active) {
+    const {adapters, persistentStore, store} = this.context;
+    const session = this.deactivateSession(cause);
+    if (!session) {
       return;
     }
-    const {adapters, persistentStore, store} = this.context;
-    const {profileKey, stopServices} = this.active;
-    stopServices();
-    store.dispatch(endSession(cause));
+    const {profileKey} = session;
     store.dispatch(clearIdentity());
     // A storage failure must not keep the user signed in, and leaves the last stored queue intact.
     await persistentStore.flushProfile().catch(noop);
@@ -227,7 +273,7 @@ export class SessionService {
       clearOfflineCaches(adapters.storage, profileKey),
       hasMarks || persistentStore.removeProfile(profileKey),
     ]);
-    this.stop();
+    session.releaseLock();
   }
 }
 

@@ -37,5 +37,9 @@ export function createDeviceAdapters(): DeviceAdapters {
     ...createSignInLinks(),
     subscribeToKeyPresses,
     canChangeServer: false,
+    hasTabs: true,
+    openAppLink: matchMedia('(pointer: coarse)').matches
+      ? url => location.assign(url)
+      : null,
   };
 }

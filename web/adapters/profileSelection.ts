@@ -2,6 +2,8 @@ import type {ProfileSelection, Unsubscribe} from 'platform/clientAdapters';
 
 const TAB_PROFILE_KEY = 'chalkmark:tab-profile';
 const LAST_PROFILE_KEY = 'chalkmark:last-profile';
+const NO_PROFILE = '';
+const SIGN_IN_PATH = '/app/sign-in';
 
 // After a reload, the previous page's lock may be released after the new page has started.
 const LOCK_TIMEOUT_MS = 2000;
@@ -23,22 +25,26 @@ function acquireLock(profileKey: string): Promise<Unsubscribe | null> {
 }
 
 async function getActiveKey(): Promise<string | null> {
-  const profileKey =
-    sessionStorage.getItem(TAB_PROFILE_KEY) ??
-    localStorage.getItem(LAST_PROFILE_KEY);
-  if (profileKey !== null) {
-    // Pins the inherited profile, so that a sign-in in another tab does not change this tab.
-    sessionStorage.setItem(TAB_PROFILE_KEY, profileKey);
+  const inheritedKey = location.pathname.startsWith(SIGN_IN_PATH)
+    ? null
+    : localStorage.getItem(LAST_PROFILE_KEY);
+  const profileKey = sessionStorage.getItem(TAB_PROFILE_KEY) ?? inheritedKey;
+  if (profileKey === null || profileKey === NO_PROFILE) {
+    return null;
   }
+  // Pins the inherited profile, so that a sign-in in another tab does not change this tab.
+  sessionStorage.setItem(TAB_PROFILE_KEY, profileKey);
   return profileKey;
 }
 
-async function setActiveKey(profileKey: string): Promise<void> {
-  sessionStorage.setItem(TAB_PROFILE_KEY, profileKey);
-  localStorage.setItem(LAST_PROFILE_KEY, profileKey);
+async function setActiveKey(profileKey: string | null): Promise<void> {
+  sessionStorage.setItem(TAB_PROFILE_KEY, profileKey ?? NO_PROFILE);
+  if (profileKey !== null) {
+    localStorage.setItem(LAST_PROFILE_KEY, profileKey);
+  }
 }
 
-/** A tab keeps its own profile. A new tab starts with the profile that was selected last. */
+/** A tab keeps its own profile. A new tab starts with the profile that was selected last, unless it opens the sign-in form. */
 export const profileSelection: ProfileSelection = {
   getActiveKey,
   setActiveKey,

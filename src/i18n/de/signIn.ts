@@ -44,4 +44,52 @@ export const signIn: Translation<typeof source> = {
       'Dieses Passwort wird auf einem anderen Endgerät verwendet. Wenn Sie fortfahren, wird es dort abgemeldet und die Wettkampfleitung informiert.',
     confirm: 'Hier anmelden',
   },
+  continueAs: 'Weiter als %{name}',
+  stillSignedIn: 'In diesem Browser noch angemeldet',
+  server: {
+    title: 'Server',
+    missing: 'Adresse eingeben oder QR-Code der Zugangskarte scannen',
+    address: 'Serveradresse',
+    hint: 'Die Adresse erfahren Sie von der Wettkampfleitung.',
+    invalid: 'Geben Sie eine Adresse wie scores.example.org ein.',
+    insecure:
+      'Diese Serveradresse ist nicht sicher. Sie muss mit https:// beginnen.',
+  },
+  link: {
+    hint: 'Von Ihrer Zugangskarte übernommen.',
+    openInApp: 'In der Chalkmark-App öffnen',
+    invalid:
+      'Dieser Link ist unvollständig. Scannen Sie den QR-Code erneut oder geben Sie Code und Passwort ein.',
+    otherServer: {
+      title: 'Anderen Server verwenden?',
+      message:
+        'Dieser Link führt zu einem anderen Server. Fahren Sie nur fort, wenn er von der Wettkampfleitung stammt.',
+      confirm: 'Server verwenden',
+    },
+    otherPass: {
+      title: 'Zum gescannten Zugang wechseln?',
+      message:
+        'Sie sind als %{name} angemeldet. Der gescannte Zugang ersetzt hier diese Anmeldung.',
+      confirm: 'Zugang wechseln',
+    },
+  },
+  request: {
+    message:
+      'Geben Sie die E-Mail-Adresse Ihres Kontos ein. Wir senden Ihnen einen Code für ein neues Passwort.',
+    submit: 'Code senden',
+    sent: 'Wenn es zu %{email} ein Konto gibt, ist ein Code unterwegs. Sehen Sie auch im Spam-Ordner nach.',
+  },
+  redeem: {
+    title: 'Code eingeben',
+    message: 'Geben Sie den Code aus Ihrer Einladung oder Passwort-E-Mail ein.',
+    code: 'Code',
+    submit: 'Passwort erhalten',
+    requestAgain: 'Neuen Code anfordern',
+  },
+  newPassword: {
+    title: 'Passwort sichern',
+    label: 'Ihr neues Passwort',
+    warning:
+      'Es wird nur einmal angezeigt. Speichern Sie es jetzt im Passwortmanager oder notieren Sie es.',
+  },
 };

@@ -41,4 +41,52 @@ export const signIn = {
       'This password is in use on another device. If you continue, that device is signed out and the administrator is told.',
     confirm: 'Use this device',
   },
+  continueAs: 'Continue as %{name}',
+  stillSignedIn: 'Still signed in on this browser',
+  server: {
+    title: 'Server',
+    missing: 'Enter its address, or scan your pass’s QR code',
+    address: 'Server address',
+    hint: 'Your club’s administrator can tell you the address.',
+    invalid: 'Enter an address such as scores.example.org.',
+    insecure:
+      'This server’s address is not secure. It must start with https://.',
+  },
+  link: {
+    hint: 'Filled in from your pass.',
+    openInApp: 'Open in the Chalkmark app',
+    invalid:
+      'This link is incomplete. Scan the QR code again, or type the code and password.',
+    otherServer: {
+      title: 'Use another server?',
+      message:
+        'This link leads to another server. Continue only if it came from the competition’s organiser.',
+      confirm: 'Use this server',
+    },
+    otherPass: {
+      title: 'Switch to the scanned pass?',
+      message:
+        'You are signed in as %{name}. The scanned pass replaces that sign-in here.',
+      confirm: 'Switch pass',
+    },
+  },
+  request: {
+    message:
+      'Enter your account’s e-mail address. We will send you a code for a new password.',
+    submit: 'Send code',
+    sent: 'If %{email} has an account, a code is on its way. Check the spam folder too.',
+  },
+  redeem: {
+    title: 'Enter your code',
+    message: 'Enter the code from your invitation or password e-mail.',
+    code: 'Code',
+    submit: 'Get my password',
+    requestAgain: 'Ask for a new code',
+  },
+  newPassword: {
+    title: 'Save your password',
+    label: 'Your new password',
+    warning:
+      'It is shown only once. Save it in a password manager or write it down now.',
+  },
 };

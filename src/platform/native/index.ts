@@ -47,5 +47,7 @@ export function createDeviceAdapters(): DeviceAdapters {
       }),
     ...createSignInLinks(),
     canChangeServer: true,
+    hasTabs: false,
+    openAppLink: null,
   };
 }

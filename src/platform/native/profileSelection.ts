@@ -8,7 +8,10 @@ export function createProfileSelection(
 ): ProfileSelection {
   return {
     getActiveKey: () => storage.getItem(ACTIVE_PROFILE_KEY),
-    setActiveKey: profileKey => storage.setItem(ACTIVE_PROFILE_KEY, profileKey),
+    setActiveKey: profileKey =>
+      profileKey === null
+        ? storage.removeItem(ACTIVE_PROFILE_KEY)
+        : storage.setItem(ACTIVE_PROFILE_KEY, profileKey),
     // A phone runs one instance of the app, so the lock is always free.
     acquireLock: async () => noop,
   };

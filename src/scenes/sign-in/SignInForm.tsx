@@ -112,7 +112,7 @@ export function SignInForm({viewModel}: SignInFormProps): ReactElement {
       />
       {isPassTab ? (
         <Text variant="caption" tone="secondary" align="center">
-          {t('signIn.passHint')}
+          {t(viewModel.hasLink ? 'signIn.link.hint' : 'signIn.passHint')}
         </Text>
       ) : (
         <Row justify="center" gap="xs" canWrap>

@@ -77,6 +77,39 @@ it('puts the sheet with the most known titles first', async () => {
   ]);
 });
 
+it('gives a vertically merged club to every gymnast that it spans', async () => {
+  const workbook = await createWorkbook({
+    Info: [['Meldeschluss: Montag']],
+    'A & B': [
+      HEADER,
+      [1, 'Mia Krause', {value: 'TV Au', rowSpan: 3}],
+      [2, 'Lea Berg', null],
+      [3, null, null],
+      [4, 'Ida Roth', null],
+    ],
+  });
+  const [{table}] = await readStartListFile(workbook);
+  expect(table.map(row => row[2])).toEqual([
+    'Verein',
+    'TV Au',
+    'TV Au',
+    '',
+    '',
+  ]);
+});
+
+it('does not repeat a gymnast whose name is merged over two rows', async () => {
+  const workbook = await createWorkbook({
+    Meldung: [
+      HEADER,
+      [1, {value: 'Mia Krause', rowSpan: 2}, 'TV Au'],
+      [null, null, 'Bayern'],
+    ],
+  });
+  const [{table}] = await readStartListFile(workbook);
+  expect(table[2]).toEqual(['', '', 'Bayern']);
+});
+
 it('ignores hidden sheets', async () => {
   const workbook = await createWorkbook({
     Vorjahr: [HEADER, ROW],

@@ -5,7 +5,7 @@ import {StartListFileError} from './StartListFileError';
 
 const MAX_SHEET_COUNT = 100;
 const MAX_GRID_ROW_COUNT = 65_536;
-const MAX_GRID_CELL_COUNT = 2_000_000;
+export const MAX_GRID_CELL_COUNT = 2_000_000;
 
 type Attributes = Partial<Record<string, string>>;
 
@@ -14,7 +14,7 @@ function removeNamespacePrefix(name: string): string {
 }
 
 /** Uses the same XML parser as read-excel-file, so both see the same elements. */
-function visitElements(
+export function visitElements(
   xml: Buffer,
   visit: (name: string, attributes: Attributes) => void,
 ): void {
@@ -31,7 +31,7 @@ function visitElements(
   parser.parse(xml.toString());
 }
 
-function parseCellAddress(address = ''): {
+export function parseCellAddress(address = ''): {
   rowNumber: number;
   columnNumber: number;
 } {

@@ -1,13 +1,14 @@
 import {MAX_FILE_BYTES} from '@chalkmark/contract';
 import {sumBy} from 'es-toolkit';
 import {zipSync} from 'fflate';
-import readXlsxFile, {type Row, type Sheet} from 'read-excel-file/node';
+import readXlsxFile, {type Row} from 'read-excel-file/node';
 
 import {
   assertGridSize,
   listVisibleSheetNumbers,
   removeTrailingEmptyRows,
 } from './inspectWorkbook';
+import {fillMergedCells, mapSheetPaths} from './mergedCells';
 import {StartListFileError} from './StartListFileError';
 import {unpackWorkbook} from './unpackWorkbook';
 
@@ -31,11 +32,17 @@ function formatCell(value: Row[number]): string {
   return value instanceof Date ? formatDate(value) : String(value ?? '');
 }
 
-async function parseVisibleSheets(archive: Uint8Array): Promise<Sheet[]> {
+async function parseVisibleSheets(
+  archive: Uint8Array,
+): Promise<WorkbookSheet[]> {
   const entries = unpackWorkbook(archive);
   const workbookXml = entries.get('xl/workbook.xml');
   if (!workbookXml) {
     throw new StartListFileError('FILE_TYPE_UNSUPPORTED');
+  }
+  const relationshipsXml = entries.get('xl/_rels/workbook.xml.rels');
+  if (!relationshipsXml) {
+    throw new StartListFileError('FILE_UNREADABLE');
   }
   const visibleSheetNumbers = listVisibleSheetNumbers(workbookXml);
   for (const [path, xml] of entries) {
@@ -45,19 +52,24 @@ async function parseVisibleSheets(archive: Uint8Array): Promise<Sheet[]> {
   // The library gets a new archive, so it reads exactly the entries checked here.
   const checkedArchive = zipSync(Object.fromEntries(entries), {level: 0});
   const sheets = await readXlsxFile(Buffer.from(checkedArchive), {trim: false});
-  return sheets.filter((_, index) => visibleSheetNumbers.includes(index + 1));
+  const sheetPaths = mapSheetPaths(workbookXml, relationshipsXml);
+  return sheets
+    .filter((_, index) => visibleSheetNumbers.includes(index + 1))
+    .map(({sheet: name, data = []}) => {
+      const rows = data.map(row => row.map(formatCell));
+      const sheetXml = entries.get(sheetPaths.get(name) ?? '');
+      if (sheetXml?.includes('mergeCell')) {
+        fillMergedCells(rows, sheetXml);
+      }
+      return {name, rows};
+    });
 }
 
 export async function readWorkbook(
   archive: Uint8Array,
 ): Promise<WorkbookSheet[]> {
   try {
-    const sheets = (await parseVisibleSheets(archive)).map(
-      ({sheet, data = []}) => ({
-        name: sheet,
-        rows: data.map(row => row.map(formatCell)),
-      }),
-    );
+    const sheets = await parseVisibleSheets(archive);
     const textLength = sumBy(
       sheets.flatMap(({rows}) => rows),
       row => sumBy(row, cell => cell.length),

@@ -6,10 +6,17 @@ export {
   findKnownHeader,
   HEADER_SEARCH_ROW_COUNT,
 } from './header';
-export {hasNameColumn, listColumns, type TableColumn} from './listColumns';
+export {
+  hasNameColumn,
+  listColumns,
+  listPersonalColumns,
+  type TableColumn,
+} from './listColumns';
+export {listPreviewRows, type PreviewRow} from './listPreviewRows';
+export {mapColumn} from './mapColumn';
 export {parseStartList} from './parseStartList';
-export * from './types';
 export {planImport, type ImportPlan} from './planImport';
-export {createStartNumberAllocator} from './startNumbers';
-export {SquadAllocator} from './SquadAllocator';
 export type {NamedRecord} from './RecordRegistry';
+export {SquadAllocator} from './SquadAllocator';
+export {createStartNumberAllocator} from './startNumbers';
+export * from './types';

@@ -2,7 +2,9 @@ import {maxBy, range} from 'es-toolkit';
 
 import {getColumnLetter} from './cellText';
 import {classifyRows} from './classifyRows';
-import type {ColumnMapping, Table} from './types';
+import {guessColumns} from './guessColumns';
+import {findHeaderRowNumber, getHeaderCells} from './header';
+import {NAME_FIELDS, type ColumnMapping, type Table} from './types';
 
 export interface TableColumn {
   index: number;
@@ -31,4 +33,14 @@ export function listColumns(
 /** Without a name column, every row is an error. */
 export function hasNameColumn(columns: ColumnMapping): boolean {
   return columns.fullName !== undefined || columns.lastName !== undefined;
+}
+
+/** The indexes of the columns whose titles name a start number or a part of a name. */
+export function listPersonalColumns(table: Table): number[] {
+  const columns = guessColumns(
+    getHeaderCells(table, findHeaderRowNumber(table)),
+  );
+  return [...NAME_FIELDS, 'startNo' as const].flatMap(
+    field => columns[field] ?? [],
+  );
 }

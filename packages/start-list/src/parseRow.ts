@@ -34,6 +34,7 @@ const numberedRowSchema = rowSchema.extend({
 const rowFieldSchema = rowSchema.keyof();
 
 export type RowValues = z.infer<typeof rowSchema>;
+export type RowTextValues = Omit<RowValues, 'startNo' | 'birthYear'>;
 
 export interface ParsedRow {
   values: RowValues;
@@ -63,11 +64,10 @@ function readName(cells: string[], options: ImportOptions): PersonName {
   };
 }
 
-function readValues(
+export function readTextValues(
   {cells, groupTitle}: DataRow,
   options: ImportOptions,
-  currentYear: number,
-): RowValues {
+): RowTextValues {
   const getCell = (field: ColumnField): string =>
     getMappedCell(cells, options.columns, field);
   const getGroupName = (field: GroupField): string =>
@@ -75,9 +75,7 @@ function readValues(
     (field === options.titleRowField ? removeTitleLabel(groupTitle) : '');
   return {
     ...readName(cells, options),
-    startNo: parseStartNumber(getCell('startNo')),
     club: getCell('club'),
-    birthYear: parseBirthYear(getCell('birthYear'), currentYear),
     category:
       getGroupName('category') || normalizeCell(options.defaultCategory),
     round: getGroupName('round') || null,
@@ -139,7 +137,16 @@ export function parseRow(
   options: ImportOptions,
   currentYear: number,
 ): ParsedRow {
-  const values = readValues(row, options, currentYear);
+  const values = {
+    ...readTextValues(row, options),
+    startNo: parseStartNumber(
+      getMappedCell(row.cells, options.columns, 'startNo'),
+    ),
+    birthYear: parseBirthYear(
+      getMappedCell(row.cells, options.columns, 'birthYear'),
+      currentYear,
+    ),
+  };
   const schema = options.canAssignStartNumbers ? rowSchema : numberedRowSchema;
   const issues = schema.safeParse(values).error?.issues ?? [];
   const schemaErrors = issues.map(issue => {

@@ -1,9 +1,9 @@
-import {compact, countBy} from 'es-toolkit';
+import {toNameKey} from '@chalkmark/contract';
+import {compact, countBy, memoize} from 'es-toolkit';
 
 import {parseStartNumber} from './cellNumbers';
 import {classifyRows, type ClassifiedRows} from './classifyRows';
 import {getMappedCell} from './guessColumns';
-import {NameRegistry} from './NameRegistry';
 import {createRowError, parseRow, type RowValues} from './parseRow';
 import {createStartNumberAllocator} from './startNumbers';
 import type {
@@ -75,13 +75,18 @@ function validateRows(
   return result;
 }
 
+/** Returns a function that maps every spelling of a name to the first one that it was given. */
+function createSpellingUnifier(): (name: string) => string {
+  return memoize((name: string) => name, {getCacheKey: toNameKey});
+}
+
 /** Each row of `table` but the header is a gymnast, an invalid row or a skipped row. */
 export function parseStartList(
   table: Table,
   options: ImportOptions,
   context: ImportContext,
 ): ParsedStartList {
-  const {existingNames = {}, existingStartNumbers = []} = context;
+  const {existingStartNumbers = []} = context;
   const rows = classifyRows(table, options.headerRowNumber);
   const {validRows, errors} = validateRows(rows, options, context);
 
@@ -93,19 +98,19 @@ export function parseStartList(
     ...existingStartNumbers,
     ...compact(listedStartNumbers),
   ]);
-  const categories = new NameRegistry(existingNames.category);
-  const rounds = new NameRegistry(existingNames.round);
-  const squads = new NameRegistry(existingNames.squad);
-  const teams = new NameRegistry(existingNames.team);
+  const unifyCategory = createSpellingUnifier();
+  const unifyRound = createSpellingUnifier();
+  const unifySquad = createSpellingUnifier();
+  const unifyTeam = createSpellingUnifier();
   const gymnasts = validRows.map(({club, ...row}) => ({
     ...row,
     startNo: row.startNo ?? allocateStartNumber(),
     isStartNoAssigned: row.startNo === null,
     clubName: club,
-    category: categories.resolveName(row.category),
-    round: row.round && rounds.resolveName(row.round),
-    squad: row.squad && squads.resolveName(row.squad),
-    team: row.team && teams.resolveName(row.team),
+    category: unifyCategory(row.category),
+    round: row.round && unifyRound(row.round),
+    squad: row.squad && unifySquad(row.squad),
+    team: row.team && unifyTeam(row.team),
   }));
 
   return {
@@ -114,11 +119,5 @@ export function parseStartList(
     invalidRowCount: rows.dataRows.length - gymnasts.length,
     skippedRows: rows.skippedRows,
     skippedCounts: countBy(rows.skippedRows, row => row.reason),
-    newNames: {
-      category: categories.newNames,
-      round: rounds.newNames,
-      squad: squads.newNames,
-      team: teams.newNames,
-    },
   };
 }

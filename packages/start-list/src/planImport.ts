@@ -146,7 +146,9 @@ function findFreeName(
 
 /** Resolves the names in `rows` against `program`. The preview shows the plan, and the server stores it. */
 export function planImport(
-  program: Pick<Program, 'categories' | 'gymnasts' | 'rounds' | 'teamRankings'>,
+  program: Pick<Program, 'gymnasts' | 'rounds' | 'teamRankings'> & {
+    categories: readonly NamedRecord[];
+  },
   {rows, defaultNames}: Omit<NewImport, 'id'>,
   createId: CreateId,
 ): ImportPlan {

@@ -18,6 +18,14 @@ export const COLUMN_FIELDS = [
 
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
+export const NAME_FIELDS: readonly ColumnField[] = [
+  'fullName',
+  'firstName',
+  'lastNamePrefix',
+  'lastName',
+  'secondLastName',
+];
+
 /** The fields whose value names a record that gymnasts share. */
 export const GROUP_FIELDS = ['category', 'round', 'squad', 'team'] as const;
 
@@ -49,7 +57,6 @@ export interface ImportContext {
   /** Decides the century of two-digit birth years. */
   currentYear: number;
   existingStartNumbers?: readonly number[];
-  existingNames?: Partial<Record<GroupField, readonly string[]>>;
 }
 
 export interface DataRow {
@@ -115,6 +122,4 @@ export interface ParsedStartList {
   invalidRowCount: number;
   skippedRows: SkippedRow[];
   skippedCounts: Partial<Record<SkipReason, number>>;
-  /** The names that an import would create, in file order. */
-  newNames: Record<GroupField, string[]>;
 }

@@ -1,5 +1,5 @@
 import {formatRoutineKey} from '@chalkmark/scoring';
-import {eq, isNotNull} from 'drizzle-orm';
+import {eq, getTableColumns, isNotNull} from 'drizzle-orm';
 import {countBy, groupBy, isEqual, keyBy, pick, sumBy, union} from 'es-toolkit';
 import {createLiveQueries} from 'data/queries/liveQueries';
 import type {MarkDraft} from 'services/MarkQueue';
@@ -66,7 +66,13 @@ export async function countWrongScores(
 ): Promise<number> {
   const rows = await environment.database
     .select(
-      pick(scores, ['gymnastId', 'apparatusId', 'total', 'eScore', 'dScore']),
+      pick(getTableColumns(scores), [
+        'gymnastId',
+        'apparatusId',
+        'total',
+        'eScore',
+        'dScore',
+      ]),
     )
     .from(scores)
     .where(isNotNull(scores.total));

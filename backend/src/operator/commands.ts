@@ -9,7 +9,11 @@ import {
 import {LANGUAGES, type Language} from '@chalkmark/terms';
 import {Argument, Command, InvalidArgumentError, Option} from 'commander';
 import type * as z from 'zod';
-import {createAdminWithPassword} from '../accounts/admins';
+import {
+  createAccountExistsError,
+  createAdminWithPassword,
+  findAdminByEmail,
+} from '../accounts/admins';
 import {inviteAdmin} from '../accounts/invitations';
 import {
   listClubs,
@@ -61,6 +65,9 @@ async function addAdmin(
     email,
     displayName: name,
   };
+  if (await findAdminByEmail(context.database, email)) {
+    throw createAccountExistsError();
+  }
   if (invite) {
     await inviteAdmin(context, {...newAdmin, language});
     return `An invitation was sent to ${email}.`;

@@ -59,7 +59,6 @@ export class PersistentStore {
       keyPrefix: 'chalkmark:',
       storage,
       timeout: 0,
-      writeFailHandler: noop,
     };
     this.preferencesReducer = persistReducer(
       config,
@@ -159,8 +158,6 @@ export class PersistentStore {
       keyPrefix: PROFILE_KEY_PREFIX,
       version: PROFILE_FORMAT_VERSION,
       timeout: 0,
-      // redux-persist swallows a failed write, so `flushProfile` reads the outcome from `lastProfileWrite`.
-      writeFailHandler: noop,
       storage: {
         getItem: (key: string) => this.storage.getItem(key),
         removeItem: (key: string) => this.storage.removeItem(key),
@@ -169,7 +166,8 @@ export class PersistentStore {
           this.lastProfileWrite = this.lastProfileWrite
             .catch(noop)
             .then(() => this.storage.setItem(key, value));
-          return this.lastProfileWrite;
+          // redux-persist swallows a failed write, so `flushProfile` reads the outcome from `lastProfileWrite`.
+          return this.lastProfileWrite.catch(noop);
         },
       },
     };

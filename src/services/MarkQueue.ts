@@ -21,7 +21,10 @@ export type MarkDraft = Pick<
 >;
 
 /** The marks that a signed-out pass left on this device. */
-export interface OrphanedQueue extends Omit<Profile, 'identity'> {
+export interface OrphanedQueue extends Omit<
+  Profile,
+  'identity' | 'paperSlips'
+> {
   profileKey: string;
 }
 

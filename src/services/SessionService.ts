@@ -266,7 +266,8 @@ export class SessionService {
     store.dispatch(clearIdentity());
     // A storage failure must not keep the user signed in, and leaves the last stored queue intact.
     await persistentStore.flushProfile().catch(noop);
-    const hasMarks = store.getState().profile.marks.length > 0;
+    const {marks, paperSlips} = store.getState().profile;
+    const hasMarks = marks.length + paperSlips.length > 0;
     persistentStore.closeProfile();
     await Promise.allSettled([
       adapters.tokenStorage.removeToken(profileKey),

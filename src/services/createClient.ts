@@ -16,6 +16,7 @@ import {DEFAULT_TIMINGS, type Timings} from './timings';
 export interface Client {
   store: AppStore;
   queryClient: QueryClient;
+  queryPatcher: QueryPatcher;
   repositories: Repositories;
   session: SessionService;
   markQueue: MarkQueue;
@@ -47,6 +48,7 @@ export function createClient(
   return {
     store,
     queryClient,
+    queryPatcher: context.queryPatcher,
     repositories,
     session,
     markQueue: new MarkQueue(context),

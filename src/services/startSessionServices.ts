@@ -1,5 +1,4 @@
 import {getFieldEntry, type Identity, type Routine} from '@chalkmark/contract';
-import {noop} from 'es-toolkit';
 import {createLiveQueries, type LiveQuery} from 'data/queries/liveQueries';
 import {
   findRoutine,
@@ -11,6 +10,7 @@ import type {Unsubscribe} from 'platform/clientAdapters';
 import {CompetitionSync} from './CompetitionSync';
 import {MarkSender} from './MarkSender';
 import {OfflineCache, PROGRAM_FORMAT, ROUTINES_FORMAT} from './OfflineCache';
+import {startPaperSlipSender} from './paperSlipSender';
 import type {ServiceContext, SessionHandle} from './serviceContext';
 
 /** Removes each rejected mark whose field already holds the same value. */
@@ -91,7 +91,7 @@ export async function startSessionServices(
   identity: Identity,
 ): Promise<Unsubscribe> {
   if (identity.role === 'admin') {
-    return noop;
+    return startPaperSlipSender(context);
   }
   if (identity.apparatusId !== null) {
     return startJudgeServices(

@@ -74,6 +74,7 @@ export async function createTestCompetition(server, options = {}) {
         field,
         value,
         revision: getFieldEntry(routine, field).revision,
+        shouldReplace: true,
       }));
       return adminApi.enterMarks({
         params: {...params, ...routineKey},

@@ -10,7 +10,11 @@ import {randomUUID} from 'node:crypto';
 import {getSingleRow} from '../database/database';
 import {ApiError} from '../http/ApiError';
 import {describeMarkChange} from '../marks/auditMark';
-import {findRevisionConflict, findWriteConflict} from '../marks/markConflicts';
+import {
+  createAlreadySubmittedError,
+  findRevisionConflict,
+  findWriteConflict,
+} from '../marks/markConflicts';
 import {
   insertMark,
   matchCurrentMarks,
@@ -110,7 +114,7 @@ export async function enterMarks(
   const {database, identity, now} = transaction;
   const {row} = locked;
   const fields = {...row.fields};
-  for (const {field, value, revision} of entered.marks) {
+  for (const {field, value, revision, shouldReplace} of entered.marks) {
     const entry = getFieldEntry(row, field);
     if (entry.state === 'sent' && entry.value === value) {
       continue;
@@ -118,6 +122,9 @@ export async function enterMarks(
     const conflict = findWriteConflict(locked, {field, revision});
     if (conflict) {
       throw conflict;
+    }
+    if (entry.state === 'sent' && !shouldReplace) {
+      throw createAlreadySubmittedError(field);
     }
     const mark: MarkRow = {
       ...pickRoutineKey(row),

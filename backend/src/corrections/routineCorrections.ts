@@ -194,6 +194,8 @@ export function transferMarks(
           {field: 'target'},
         );
       }
+      // A transferred value may settle a rejected mark.
+      transaction.publishEvent({type: 'dashboard.changed'});
       const sourceSide = {
         locked: source,
         marks: await supersedeMarks(

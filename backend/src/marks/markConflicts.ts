@@ -1,7 +1,16 @@
 import {getFieldEntry, type FieldRevision} from '@chalkmark/contract';
+import type {Field} from '@chalkmark/scoring';
 import {ApiError} from '../http/ApiError';
 import {createCategoryFinalError} from '../program/finalResults';
 import type {LockedRoutine} from '../routines/changeRoutines';
+
+export function createAlreadySubmittedError(field: Field): ApiError {
+  return new ApiError(
+    'ALREADY_SUBMITTED',
+    `Already submitted: field ${field} has a sent mark`,
+    {field: 'field'},
+  );
+}
 
 export function findRevisionConflict(
   {row}: LockedRoutine,
@@ -46,11 +55,7 @@ export function findSubmissionConflict(
 ): ApiError | null {
   const {state} = getFieldEntry(locked.row, mark.field);
   if (state === 'sent') {
-    return new ApiError(
-      'ALREADY_SUBMITTED',
-      `Already submitted: field ${mark.field} has a sent mark`,
-      {field: 'field'},
-    );
+    return createAlreadySubmittedError(mark.field);
   }
   if (locked.category.isFinal) {
     return createCategoryFinalError(locked.category);

@@ -30,7 +30,11 @@ const enteredMarksSchema = z.object({
   marks: z
     .array(
       fieldRevisionSchema
-        .extend({value: markValueSchema})
+        .extend({
+          value: markValueSchema,
+          /** A judge's mark does not raise the revision, so replacing a sent mark must be asked for. */
+          shouldReplace: z.boolean().optional(),
+        })
         .superRefine(checkMarkValue),
     )
     .min(1)

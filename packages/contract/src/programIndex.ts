@@ -1,4 +1,5 @@
 import type {Panel, RoutineKey} from '@chalkmark/scoring';
+import {range} from 'es-toolkit';
 import type {
   Apparatus,
   Category,
@@ -61,6 +62,21 @@ export function findRoutineSetup(
   return gymnast && category && panel && key.attempt <= panel.attemptCount
     ? {gymnast, category, panel}
     : null;
+}
+
+/** Lists the routines of `gymnast` in her category's apparatus order. */
+export function listGymnastRoutineKeys(
+  program: IndexedProgram,
+  {id: gymnastId, categoryId}: Gymnast,
+): RoutineKey[] {
+  const panels = program.categoriesById.get(categoryId)?.panels ?? [];
+  return panels.flatMap(({apparatusId, attemptCount}) =>
+    range(1, attemptCount + 1).map(attempt => ({
+      gymnastId,
+      apparatusId,
+      attempt,
+    })),
+  );
 }
 
 /** Returns an empty string for an erased or hidden gymnast. */

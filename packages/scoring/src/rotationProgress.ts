@@ -1,4 +1,4 @@
-import {maxBy, range} from 'es-toolkit';
+import {maxBy, range, uniqBy} from 'es-toolkit';
 import type {Rotation} from './rotations';
 import type {Panel, RoutineKey, RoutineResult} from './routineTypes';
 
@@ -67,6 +67,21 @@ function listStagedRoutines(
   });
 }
 
+/** One gymnast who competes early, or is marked by mistake, does not begin her rotation. */
+function hasRotationBegun(
+  routines: readonly StagedRoutine[],
+  previousRoutines: readonly StagedRoutine[],
+): boolean {
+  const isMarked = ({stage}: StagedRoutine): boolean => stage !== 'pending';
+  const markedGymnastCount = uniqBy(
+    routines.filter(isMarked),
+    ({gymnastId}) => gymnastId,
+  ).length;
+  const isDue =
+    2 * previousRoutines.filter(isMarked).length >= previousRoutines.length;
+  return markedGymnastCount >= (isDue ? 1 : 2);
+}
+
 /** Lists the progress of each rotation on `apparatusId`, in order. Omits those whose routines are all exempt. */
 export function listRotationProgress(
   schedule: IndexedSchedule,
@@ -74,21 +89,24 @@ export function listRotationProgress(
   apparatusId: string,
   getStage: (key: RoutineKey, isWithdrawn: boolean) => RoutineStage,
 ): RotationProgress[] {
-  return rotations
+  const stagedRotations = rotations
     .filter(rotation => rotation.apparatusId === apparatusId)
-    .map(rotation => {
-      const routines = listStagedRoutines(schedule, rotation, getStage).filter(
+    .map(rotation => ({
+      rotation,
+      routines: listStagedRoutines(schedule, rotation, getStage).filter(
         ({stage}) => stage !== 'exempt',
-      );
-      return {
-        rotation,
-        routines,
-        finishedCount: routines.filter(({stage}) => stage === 'finished')
-          .length,
-        hasBegun: routines.some(({stage}) => stage !== 'pending'),
-      };
-    })
+      ),
+    }))
     .filter(({routines}) => routines.length > 0);
+  return stagedRotations.map(({rotation, routines}, index) => ({
+    rotation,
+    routines,
+    finishedCount: routines.filter(({stage}) => stage === 'finished').length,
+    hasBegun: hasRotationBegun(
+      routines,
+      stagedRotations[index - 1]?.routines ?? [],
+    ),
+  }));
 }
 
 export function isRotationFinished(progress: RotationProgress): boolean {

@@ -71,6 +71,11 @@ export function formatTime(instant: Instant, language: Language): string {
   return formatPattern(instant, language, 'HH:mm');
 }
 
+/** Formats the 24-hour time with seconds: 14:05:09. */
+export function formatExactTime(instant: Instant, language: Language): string {
+  return formatPattern(instant, language, 'HH:mm:ss');
+}
+
 /** Formats the date and the time: 8 Jan 2027, 14:05. */
 export function formatDateTime(instant: Instant, language: Language): string {
   return `${formatDate(instant, language)}, ${formatTime(instant, language)}`;

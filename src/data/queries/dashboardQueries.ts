@@ -4,6 +4,9 @@ import {keepPreviousData, type UseQueryOptions} from '@tanstack/react-query';
 import type {Repositories} from 'repositories/createRepositories';
 import {getCompetitionKey, getDashboardKey} from './queryKeys';
 
+/** Midnight, and a judge who sends a rejected mark again, change the dashboard without an event. */
+const REFETCH_INTERVAL_MS = 30_000;
+
 export function createDashboardQuery(
   {dashboard}: Repositories,
   competitionId: string,
@@ -12,6 +15,7 @@ export function createDashboardQuery(
     queryKey: getDashboardKey(competitionId, 'openItems'),
     queryFn: ({signal}) =>
       dashboard.getDashboard({params: {competitionId}, signal}),
+    refetchInterval: REFETCH_INTERVAL_MS,
   };
 }
 

@@ -4,13 +4,14 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type {Profile, QueuedMark} from './storedProfile';
+import type {PaperSlip, Profile, QueuedMark} from './storedProfile';
 
 const initialState: Profile = {
   serverUrl: '',
   competitionId: null,
   identity: null,
   marks: [],
+  paperSlips: [],
 };
 
 export const profileSlice = createSlice({
@@ -60,6 +61,21 @@ export const profileSlice = createSlice({
         Object.assign(mark, payload.changes);
       }
     },
+    addPaperSlip: (state, {payload}: PayloadAction<PaperSlip>) => {
+      state.paperSlips.push(payload);
+    },
+    rejectPaperSlip: (
+      state,
+      {payload}: PayloadAction<{id: string; errorCode: string}>,
+    ) => {
+      const slip = state.paperSlips.find(({id}) => id === payload.id);
+      if (slip) {
+        slip.errorCode = payload.errorCode;
+      }
+    },
+    removePaperSlip: (state, {payload}: PayloadAction<string>) => {
+      state.paperSlips = state.paperSlips.filter(({id}) => id !== payload);
+    },
   },
   selectors: {
     /** The queued and rejected marks that are in storage, oldest first. */
@@ -71,7 +87,10 @@ export const profileSlice = createSlice({
 });
 
 export const {
+  addPaperSlip,
   clearIdentity,
+  rejectPaperSlip,
+  removePaperSlip,
   replaceMarks,
   resetProfile,
   setIdentity,

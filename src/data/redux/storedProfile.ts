@@ -28,6 +28,23 @@ const queuedMarkSchema = z.object({
   errorCode: z.string().nullable(),
 });
 
+/** One routine's marks that an administrator typed in and the server has not accepted yet. */
+const paperSlipSchema = z.object({
+  id: z.string(),
+  competitionId: z.string(),
+  gymnastId: z.string(),
+  apparatusId: z.string(),
+  attempt: z.int(),
+  marks: z.array(
+    queuedMarkSchema
+      .pick({field: true, value: true, revision: true})
+      .extend({shouldReplace: z.boolean()}),
+  ),
+  reason: z.string(),
+  /** Why the server rejected the slip. Null while it is queued. */
+  errorCode: z.string().nullable(),
+});
+
 /** What the device keeps for one administrator or pass on one server. */
 export const profileSchema = z.object({
   serverUrl: z.string(),
@@ -37,7 +54,10 @@ export const profileSchema = z.object({
   identity: identitySchema.nullable(),
   /** Oldest first. */
   marks: z.array(queuedMarkSchema),
+  /** Oldest first. */
+  paperSlips: z.array(paperSlipSchema).default([]),
 });
 
 export type QueuedMark = z.output<typeof queuedMarkSchema>;
+export type PaperSlip = z.output<typeof paperSlipSchema>;
 export type Profile = z.output<typeof profileSchema>;

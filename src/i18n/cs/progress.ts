@@ -1,4 +1,60 @@
 import type {progress as source} from '../en/progress';
 import type {Translation} from '../types';
 
-export const progress: Translation<typeof source> = {};
+export const progress: Translation<typeof source> = {
+  grid: 'Průběh podle závodníků a nářadí',
+  search: 'Číslo, jméno nebo oddíl',
+  filters: 'Filtry',
+  allRounds: 'Všechny sledy',
+  allCategories: 'Všechny kategorie',
+  allStatuses: 'Všechny stavy',
+  clearFilters: 'Zrušit filtry',
+  noMatches: 'Neodpovídá žádný závodník',
+  noGymnasts: {
+    title: 'Zatím žádní závodníci',
+    message: 'Přidejte startovní listinu a objeví se tu všechny sestavy.',
+    action: 'Otevřít startovní listinu',
+  },
+  noApparatus: {
+    title: 'Zatím žádné nářadí',
+    message: 'Vyberte nářadí a objeví se tu všechny sestavy.',
+    action: 'Vybrat nářadí',
+  },
+  openItems: {
+    title: 'K vyřízení',
+    showMore: 'Zobrazit další (%{count})',
+    showFewer: 'Zobrazit méně',
+    dispute: 'Protest',
+    unlockRequest: 'Žádost o odemčení %{field} %{value}',
+    rejectedMark: 'Známka %{field} %{value} byla odmítnuta: %{cause}',
+    enterValue: 'Zadat tuto hodnotu',
+    skipped: 'Ve střídání vynecháno',
+    incomplete: 'Chybí známky a střídání pokračuje',
+    paperSlips: {
+      one: '%{count} lístek se neuložil.',
+      few: '%{count} lístky se neuložily.',
+      other: '%{count} lístků se neuložilo.',
+    },
+    causes: {
+      fieldHolds: 'v poli je %{value}',
+      corrected: 'sestava byla mezitím opravena',
+      final: 'výsledky byly konečné',
+      withdrawn: 'závodník odstoupil',
+      notJudged: 'sestava měla nulu nebo nenastoupení',
+      notInPanel: 'pole není v panelu',
+    },
+  },
+  apparatus: {
+    rotation: '%{number}. střídání',
+    routines: 'Sestavy',
+    idle: 'Dnes žádné sestavy',
+    judges: 'Rozhodčí: %{apparatus}',
+    onlineCount: 'Online: %{online}/%{total}',
+    noJudges: 'Dnes bez rozhodčích',
+    online: 'Online',
+    offline: 'Offline',
+    lastContact: 'Poslední kontakt %{time}',
+    neverConnected: 'Zatím bez přihlášení',
+    deviceReplaced: 'Přístup %{label} přešel v %{time} na jiné zařízení.',
+  },
+};

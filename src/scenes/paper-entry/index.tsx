@@ -1,3 +1,102 @@
-export function PaperEntryScene(): null {
-  return null;
+import {MAX_REASON_LENGTH} from '@chalkmark/contract';
+import {useQuery} from '@tanstack/react-query';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {ChipGroup} from 'components/ChipGroup';
+import {EmptyState} from 'components/EmptyState';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {TextField} from 'components/TextField';
+import {useTranslation} from 'i18n';
+import type {SceneProps} from 'scenes/routes';
+import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {useStyles} from 'theme';
+import {SlipCard} from './SlipCard';
+import {SlipForm} from './SlipForm';
+import {createStyles} from './styles';
+import {usePaperEntryViewModel} from './usePaperEntryViewModel';
+import type {SlipFormProps} from './useSlipFormViewModel';
+
+function PaperEntry({
+  batch,
+  apparatusId,
+}: Omit<SlipFormProps, 'routines'>): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const {apparatus} = useProgram();
+  const routinesQuery = useQuery(useLiveQueries().getRoutines(apparatusId));
+  return (
+    <View style={styles.columns}>
+      <Stack gap="lg" style={styles.mainColumn}>
+        <ChipGroup
+          label={t('terms.columns.apparatus')}
+          isLabelHidden
+          isScrollable
+          options={apparatus.map(({id, name}) => ({value: id, label: name}))}
+          value={apparatusId}
+          onChange={batch.selectApparatus}
+        />
+        {routinesQuery.data ? (
+          <SlipForm
+            batch={batch}
+            apparatusId={apparatusId}
+            routines={routinesQuery.data}
+          />
+        ) : (
+          <QueryFallback query={routinesQuery} />
+        )}
+        <TextField
+          label={t('paperEntry.reason')}
+          hint={t('common.reason.hint')}
+          maxLength={MAX_REASON_LENGTH}
+          value={batch.reason}
+          error={
+            batch.isReasonValid ? undefined : t('common.validation.required')
+          }
+          onChange={batch.setReason}
+        />
+      </Stack>
+      <View
+        role="region"
+        aria-label={t('paperEntry.typed')}
+        style={styles.sideColumn}>
+        <Section title={t('paperEntry.typed')}>
+          <Stack gap="sm">
+            {batch.slips.map(slip => (
+              <SlipCard
+                key={slip.id}
+                slip={slip}
+                onReview={() => batch.reviewSlip(slip)}
+                onDiscard={() => batch.discardSlip(slip.id)}
+              />
+            ))}
+            {batch.slips.length === 0 && (
+              <Text tone="secondary">{t('paperEntry.noneTyped')}</Text>
+            )}
+          </Stack>
+        </Section>
+      </View>
+    </View>
+  );
+}
+
+export function PaperEntryScene({
+  route,
+}: SceneProps<'PaperEntry'>): ReactElement {
+  const {t} = useTranslation();
+  const batch = usePaperEntryViewModel(route.params.apparatusId);
+  return (
+    <Screen width="wide" header={<LiveHeader title={t('paperEntry.title')} />}>
+      {batch.apparatusId ? (
+        <PaperEntry batch={batch} apparatusId={batch.apparatusId} />
+      ) : (
+        <EmptyState icon={LayoutGrid} title={t('progress.noApparatus.title')} />
+      )}
+    </Screen>
+  );
 }

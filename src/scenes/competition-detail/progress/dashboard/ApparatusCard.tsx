@@ -1,0 +1,81 @@
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {memo, useState, type ReactElement} from 'react';
+import {Card} from 'components/Card';
+import {Icon} from 'components/Icon';
+import {ProgressBar} from 'components/ProgressBar';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
+import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useStyles} from 'theme';
+import {JudgesDialog} from './JudgesDialog';
+import {createStyles} from './styles';
+import type {ApparatusState} from './useDashboardViewModel';
+
+function ApparatusCardView({
+  apparatus,
+  rotation,
+  finishedCount,
+  routineCount,
+  passes = [],
+}: ApparatusState): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const squad = useProgram().squadsById.get(rotation?.squadId ?? '');
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const onlineCount = passes.filter(pass => pass.isOnline).length;
+  const hasOfflineJudge = onlineCount < passes.length;
+  const tone = hasOfflineJudge ? 'warning' : 'secondary';
+  const rotationText = joinDetails(
+    rotation === null && t('progress.apparatus.idle'),
+    rotation &&
+      squad &&
+      t('progress.apparatus.rotation', {number: rotation.number}),
+    squad?.name,
+  );
+  return (
+    <>
+      <Card
+        padding="md"
+        gap="xs"
+        aria-haspopup="dialog"
+        onPress={() => setIsDialogOpen(true)}
+        style={styles.apparatusCard}>
+        <Text variant="strong" numberOfLines={1}>
+          {apparatus.name}
+        </Text>
+        <ProgressBar
+          label={t('progress.apparatus.routines')}
+          value={finishedCount}
+          max={routineCount}
+          valueText={rotation ? `${finishedCount}/${routineCount}` : '–'}
+        />
+        {rotationText ? (
+          <Text variant="caption" tone="secondary">
+            {rotationText}
+          </Text>
+        ) : null}
+        <Row gap="xs">
+          <Icon icon={hasOfflineJudge ? WifiOff : Wifi} tone={tone} size={14} />
+          <Text variant="caption" tone={tone} style={styles.shrinking}>
+            {t('progress.apparatus.onlineCount', {
+              online: onlineCount,
+              total: passes.length,
+            })}
+          </Text>
+        </Row>
+      </Card>
+      {isDialogOpen && (
+        <JudgesDialog
+          apparatusName={apparatus.name}
+          passes={passes}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export const ApparatusCard = memo(ApparatusCardView);

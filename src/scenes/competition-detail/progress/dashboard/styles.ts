@@ -1,0 +1,26 @@
+import {StyleSheet} from 'react-native';
+import type {Theme} from 'theme';
+
+export const createStyles = ({colors, fontScale, isPhone, spacing}: Theme) =>
+  StyleSheet.create({
+    listTitle: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+    item: {
+      rowGap: spacing.xs,
+      paddingHorizontal: spacing.md,
+      paddingVertical: 6,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+    },
+    itemSummary: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 280,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+    },
+    apparatusCard: isPhone
+      ? {width: 152 * fontScale}
+      : {flexGrow: 1, flexBasis: 140 * fontScale},
+    shrinking: {flexShrink: 1},
+  });

@@ -1,0 +1,127 @@
+import {getFieldEntry} from '@chalkmark/contract';
+import type {Field} from '@chalkmark/scoring';
+import type {ReactElement} from 'react';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {ConfirmDialog} from 'components/ConfirmDialog';
+import {NumberField} from 'components/NumberField';
+import {Row} from 'components/Row';
+import {SegmentedControl} from 'components/SegmentedControl';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {useTranslation} from 'i18n';
+import {ReadOnlyBanner} from 'scenes/shared/corrections/ReadOnlyBanner';
+import {formatGymnastName} from 'scenes/shared/formatGymnast';
+import {formatRoutineLabel, joinDetails} from 'scenes/shared/formatRoutine';
+import {useProgram} from 'scenes/shared/ProgramProvider';
+import {getRoutineStatus} from 'scenes/shared/routineStatus';
+import {useStyles} from 'theme';
+import {createStyles} from './styles';
+import {useSlipFormViewModel, type SlipFormProps} from './useSlipFormViewModel';
+
+export function SlipForm(props: SlipFormProps): ReactElement {
+  const {t, formatMark} = useTranslation();
+  const styles = useStyles(createStyles);
+  const program = useProgram();
+  const form = useSlipFormViewModel(props);
+  const {setup, routine, confirmation} = form;
+  const {draft} = props.batch;
+  const isSuggested = draft.startNo === null;
+
+  function formatSentMark(field: Field): string | undefined {
+    const {state, value} = getFieldEntry(routine, field);
+    return state === 'sent' && value !== null
+      ? t('scoreDetail.value.current', {value: formatMark(value)})
+      : undefined;
+  }
+
+  return (
+    <Card variant="accent" gap="lg">
+      <Row canWrap align="flex-start" gap="lg">
+        <NumberField
+          ref={form.getInputRef('startNo')}
+          label={t('terms.columns.startNumber')}
+          placeholder={setup ? String(setup.gymnast.startNo) : undefined}
+          value={draft.startNo}
+          error={form.getError('startNo')}
+          onChange={form.changeStartNo}
+          onSubmitEditing={() => form.submitInput('startNo')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          style={styles.startNo}
+          inputStyle={styles.input}
+        />
+        <Stack gap="none" style={styles.gymnast}>
+          {setup && (
+            <>
+              <Text variant="overline" tone="accent">
+                {isSuggested
+                  ? t('paperEntry.suggested')
+                  : t(
+                      `terms.statuses.${setup.gymnast.isWithdrawn ? 'withdrawn' : getRoutineStatus(routine, false)}`,
+                    )}
+              </Text>
+              <Text variant="title">{formatGymnastName(t, setup.gymnast)}</Text>
+              <Text variant="caption" tone="secondary">
+                {joinDetails(setup.gymnast.clubName, setup.category.name)}
+              </Text>
+            </>
+          )}
+          {!setup && isSuggested && (
+            <Text tone="secondary">{t('paperEntry.allFinished')}</Text>
+          )}
+        </Stack>
+      </Row>
+      <ReadOnlyBanner gymnastId={setup?.gymnast.id ?? ''} />
+      {setup && setup.panel.attemptCount > 1 && (
+        <SegmentedControl
+          label={t('terms.columns.attempt')}
+          options={[1, 2].map(value => ({value, label: String(value)}))}
+          value={form.attempt}
+          onChange={form.changeAttempt}
+        />
+      )}
+      <Row canWrap align="flex-start">
+        {form.fields.map(field => (
+          <NumberField
+            key={field}
+            ref={form.getInputRef(field)}
+            format="mark"
+            label={field}
+            hint={formatSentMark(field)}
+            value={draft.values[field] ?? null}
+            error={form.getError(field)}
+            onChange={value => form.changeValue(field, value)}
+            onSubmitEditing={() => form.submitInput(field)}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            style={styles.field}
+            inputStyle={styles.input}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" tone="secondary">
+        {t('paperEntry.instructions')}
+      </Text>
+      <Button
+        variant="primary"
+        label={t('paperEntry.save')}
+        isDisabled={!form.canSave}
+        onPress={form.submitSlip}
+      />
+      {confirmation && (
+        <ConfirmDialog
+          title={t('paperEntry.check.title')}
+          subtitle={formatRoutineLabel(t, program, confirmation.content)}
+          confirmLabel={t('paperEntry.check.confirm')}
+          onConfirm={() => form.closeConfirmation(true)}
+          onClose={() => form.closeConfirmation(false)}>
+          {confirmation.warnings.map(warning => (
+            <Banner key={warning} tone="warning" message={warning} />
+          ))}
+        </ConfirmDialog>
+      )}
+    </Card>
+  );
+}

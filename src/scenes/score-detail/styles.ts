@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+import type {Theme} from 'theme';
+
+export const createStyles = ({colors, isPhone, isWide, spacing}: Theme) =>
+  StyleSheet.create({
+    columns: {flexDirection: isWide ? 'row' : 'column', gap: spacing.xl},
+    mainColumn: {flex: isWide ? 3 : undefined},
+    sideColumn: {flex: isWide ? 2 : undefined},
+    gymnast: {flexGrow: 3, flexShrink: 1, flexBasis: 260},
+    figures: {
+      flexGrow: 1,
+      flexShrink: 1,
+      columnGap: isPhone ? spacing.md : spacing.xl,
+    },
+    field: {
+      paddingHorizontal: isPhone ? spacing.md : spacing.lg,
+      paddingVertical: spacing.sm,
+    },
+    dividedField: {borderTopWidth: 1, borderTopColor: colors.divider},
+    uncountedValue: {textDecorationLine: 'line-through'},
+    noticeText: {flexGrow: 1, flexShrink: 1, flexBasis: 240},
+  });

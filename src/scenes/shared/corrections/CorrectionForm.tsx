@@ -1,0 +1,80 @@
+import type {RoutineKey} from '@chalkmark/scoring';
+import type {ReactElement, ReactNode} from 'react';
+import {ReasonDialog} from 'components/ReasonDialog';
+import {useTranslation} from 'i18n';
+import {formatRoutineLabel} from 'scenes/shared/formatRoutine';
+import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import type {Correction, CorrectionDraft} from './corrections';
+import {isCorrectable, ReadOnlyBanner} from './ReadOnlyBanner';
+import {useCorrectionMutation} from './useCorrectionMutation';
+
+const COMMON_REASONS = {
+  unlock: ['typo', 'wrongGymnast', 'judgeRequest'],
+  deny: ['markCorrect', 'tooLate'],
+  void: ['wrongGymnast', 'typo', 'juryDecision'],
+  enter: ['typo', 'paperSlip', 'deviceFailed', 'judgeRequest', 'juryDecision'],
+  move: ['wrongGymnast', 'orderChanged'],
+  swap: ['orderChanged', 'wrongGymnast'],
+  zero: ['invalidRoutine', 'juryDecision'],
+  didNotStart: ['injury', 'absent'],
+  judged: ['mistake', 'juryDecision'],
+  dispute: ['dInquiry', 'nsInquiry', 'wrongGymnast'],
+  upheld: ['scoreCorrected', 'juryDecision'],
+  rejected: ['markCorrect', 'tooLate', 'juryDecision'],
+} as const;
+
+export interface CorrectionDialogProps<Draft = CorrectionDraft> {
+  routineKey: RoutineKey;
+  draft: Draft;
+  onClose: () => void;
+}
+
+interface CorrectionFormProps extends CorrectionDialogProps {
+  /** Null while the inputs in `children` are incomplete. */
+  correction: Correction | null;
+  isDirty?: boolean;
+  children?: ReactNode;
+}
+
+export function CorrectionForm({
+  routineKey,
+  draft,
+  correction,
+  isDirty,
+  onClose,
+  children,
+}: CorrectionFormProps): ReactElement {
+  const {t} = useTranslation();
+  const program = useProgram();
+  const mutation = useCorrectionMutation(routineKey);
+  const errorMessage = useErrorMessage(mutation.error);
+  const field = 'field' in draft ? draft.field : '';
+
+  function submitCorrection(reason: string): void {
+    if (correction) {
+      mutation.mutate({correction, reason}, {onSuccess: onClose});
+    }
+  }
+
+  return (
+    <ReasonDialog
+      title={t(`scoreDetail.dialogs.${draft.kind}.title`, {field})}
+      subtitle={formatRoutineLabel(t, program, routineKey)}
+      message={t(`scoreDetail.dialogs.${draft.kind}.message`)}
+      commonReasons={COMMON_REASONS[draft.kind].map(reason =>
+        t(`scoreDetail.reasons.${reason}`),
+      )}
+      canConfirm={
+        correction !== null && isCorrectable(program, routineKey.gymnastId)
+      }
+      isDirty={isDirty}
+      isLoading={mutation.isPending}
+      error={errorMessage}
+      onConfirm={submitCorrection}
+      onClose={onClose}>
+      <ReadOnlyBanner gymnastId={routineKey.gymnastId} />
+      {children}
+    </ReasonDialog>
+  );
+}

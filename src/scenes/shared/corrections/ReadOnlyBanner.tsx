@@ -1,0 +1,74 @@
+import type {Category, IndexedProgram} from '@chalkmark/contract';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import {useState, type ReactElement} from 'react';
+import {Banner} from 'components/Banner';
+import {useTranslation} from 'i18n';
+import {useProgram} from 'scenes/shared/ProgramProvider';
+import {ReopenCategoryDialog} from 'scenes/shared/ReopenCategoryDialog';
+import {useIdentity} from 'scenes/shared/useIdentity';
+
+function findCategory(
+  program: IndexedProgram,
+  gymnastId: string,
+): Category | undefined {
+  const gymnast = program.gymnastsById.get(gymnastId);
+  return gymnast && program.categoriesById.get(gymnast.categoryId);
+}
+
+export function isCorrectable(
+  program: IndexedProgram,
+  gymnastId: string,
+): boolean {
+  return (
+    program.competition.status === 'live' &&
+    !findCategory(program, gymnastId)?.isFinal
+  );
+}
+
+function FinalBanner({category}: {category: Category}): ReactElement {
+  const {t} = useTranslation();
+  const isAdmin = useIdentity().role === 'admin';
+  const [isReopening, setIsReopening] = useState(false);
+  const reopenAction = {
+    label: t('results.reopen.action'),
+    onPress: () => setIsReopening(true),
+  };
+  return (
+    <>
+      <Banner
+        icon={BadgeCheck}
+        message={
+          isAdmin
+            ? t('scoreDetail.final', {category: category.name})
+            : t('errors.CATEGORY_FINAL')
+        }
+        action={isAdmin ? reopenAction : undefined}
+      />
+      {isReopening && (
+        <ReopenCategoryDialog
+          category={category}
+          onClose={() => setIsReopening(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Says why the gymnast's routines cannot be corrected. Renders nothing if they can. */
+export function ReadOnlyBanner({
+  gymnastId,
+}: {
+  gymnastId: string;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const program = useProgram();
+  const category = findCategory(program, gymnastId);
+  switch (program.competition.status) {
+    case 'draft':
+      return <Banner message={t('errors.COMPETITION_NOT_STARTED')} />;
+    case 'closed':
+      return <Banner message={t('errors.COMPETITION_READ_ONLY')} />;
+    case 'live':
+      return category?.isFinal ? <FinalBanner category={category} /> : null;
+  }
+}

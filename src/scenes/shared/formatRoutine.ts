@@ -1,0 +1,37 @@
+import {findRoutineSetup, type IndexedProgram} from '@chalkmark/contract';
+import type {RoutineKey} from '@chalkmark/scoring';
+import {compact} from 'es-toolkit';
+import type {Translate} from 'i18n';
+import {formatGymnastLabel} from './formatGymnast';
+
+/** Joins the non-empty `parts` into one line. */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return compact(parts).join(' · ');
+}
+
+/** Returns the apparatus name, followed by the attempt where there are two: "Vault 2". */
+export function formatRoutineApparatus(
+  t: Translate,
+  program: IndexedProgram,
+  key: RoutineKey,
+): string {
+  const apparatus = program.apparatusById.get(key.apparatusId)?.name ?? '';
+  return findRoutineSetup(program, {...key, attempt: 2})
+    ? t('scoreDetail.attempt', {apparatus, attempt: key.attempt})
+    : apparatus;
+}
+
+/** Returns the gymnast and the apparatus: "12 Ada Novak · Vault 2". */
+export function formatRoutineLabel(
+  t: Translate,
+  program: IndexedProgram,
+  key: RoutineKey,
+): string {
+  const gymnast = program.gymnastsById.get(key.gymnastId);
+  return joinDetails(
+    gymnast && formatGymnastLabel(t, gymnast),
+    formatRoutineApparatus(t, program, key),
+  );
+}

@@ -1,0 +1,69 @@
+import {delay, noop} from 'es-toolkit';
+import {createLiveQueries} from 'data/queries/liveQueries';
+import {storeRoutine} from 'data/queries/storeRoutine';
+import {rejectPaperSlip, removePaperSlip} from 'data/redux/profileSlice';
+import type {PaperSlip} from 'data/redux/storedProfile';
+import type {Unsubscribe} from 'platform/clientAdapters';
+import {
+  getErrorCode,
+  isRetryableError,
+  isUnauthorizedError,
+} from 'repositories/AppError';
+import type {ServiceContext} from './serviceContext';
+
+/** Repeating the request is safe, because the server skips a field that already holds the value. */
+async function sendPaperSlip(
+  {queryPatcher, repositories, store, timings}: ServiceContext,
+  slip: PaperSlip,
+  signal: AbortSignal,
+): Promise<void> {
+  try {
+    const routine = await repositories.corrections.enterMarks({
+      params: slip,
+      body: slip,
+      signal,
+    });
+    const queries = createLiveQueries(repositories, slip.competitionId);
+    storeRoutine(queryPatcher, queries, routine);
+    store.dispatch(removePaperSlip(slip.id));
+  } catch (error) {
+    if (
+      signal.aborted ||
+      isRetryableError(error) ||
+      isUnauthorizedError(error)
+    ) {
+      await delay(timings.retryDelayMs, {signal}).catch(noop);
+    } else {
+      store.dispatch(
+        rejectPaperSlip({id: slip.id, errorCode: getErrorCode(error)}),
+      );
+    }
+  }
+}
+
+/** Posts an administrator's queued paper slips one at a time, oldest first, until the returned function is called. */
+export function startPaperSlipSender(context: ServiceContext): Unsubscribe {
+  const {store} = context;
+  const controller = new AbortController();
+  let isSending = false;
+
+  async function sendNextSlip(): Promise<void> {
+    const slip = store
+      .getState()
+      .profile.paperSlips.find(({errorCode}) => errorCode === null);
+    if (!slip || isSending || controller.signal.aborted) {
+      return;
+    }
+    isSending = true;
+    await sendPaperSlip(context, slip, controller.signal);
+    isSending = false;
+    void sendNextSlip();
+  }
+
+  const unsubscribe = store.subscribe(() => sendNextSlip());
+  void sendNextSlip();
+  return () => {
+    controller.abort();
+    unsubscribe();
+  };
+}

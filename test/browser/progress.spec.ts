@@ -1,0 +1,87 @@
+import {expect, test} from '../support/browserTest';
+import {getButton} from '../support/judgeSteps';
+import {
+  expectProgress,
+  getAuditEntries,
+  getOpenItems,
+  getProgressCell,
+  openProgress,
+  saveWithReason,
+} from '../support/progressSteps';
+import {
+  createSubmission,
+  createTestCompetition,
+} from '../support/testCompetition';
+
+async function chooseOption(page, currentText, optionName) {
+  await page.getByText(currentText).click();
+  await page.getByRole('radio', {name: optionName}).click();
+}
+
+test('the status filter follows live scores', async ({server, openPage}) => {
+  const competition = await createTestCompetition(server);
+  const page = await openProgress(openPage, competition);
+  await chooseOption(page, 'All statuses', 'Partial');
+  await expect(page.getByText('No gymnast matches')).toBeVisible();
+
+  await competition.enterMarks(competition.getRoutineKey(2), {D: 4000});
+
+  await expectProgress(page, 3, 'Partial');
+  await expect(getProgressCell(page, 1)).toBeHidden();
+});
+
+test('a skipped routine needs action until it is set to did not start', async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server);
+  await competition.enterMarks(competition.getRoutineKey(1));
+  const page = await openProgress(openPage, competition);
+
+  await getOpenItems(page).getByText('Skipped in the rotation').click();
+  await getButton(page, 'Set to did not start').click();
+  await saveWithReason(page, 'Injury');
+  await getButton(page, 'Back').click();
+
+  await expectProgress(page, 1, 'Did not start');
+  await expect(getOpenItems(page)).toBeHidden();
+});
+
+async function createMarkedCompetition(server) {
+  const competition = await createTestCompetition(server);
+  const key = competition.getRoutineKey();
+  const judge = await competition.createPassApi({label: 'Eva', fields: ['E4']});
+  await judge.submitMark({body: createSubmission(key, 'E4', 1200)});
+  await competition.enterMarks(key);
+  return competition;
+}
+
+test('the audit log is filtered by judge', async ({server, openPage}) => {
+  const page = await openProgress(
+    openPage,
+    await createMarkedCompetition(server),
+  );
+  await getButton(page, 'Audit log').click();
+  await expect(getAuditEntries(page, 'Mark')).toHaveCount(6);
+
+  await chooseOption(page, 'All judges', 'Eva');
+
+  await expect(getAuditEntries(page, 'Mark')).toHaveText([
+    /Mark sent · E4.*1\.20.*Eva/,
+  ]);
+});
+
+test("the judges' report shows a judge's distance from her panel", async ({
+  server,
+  openPage,
+}) => {
+  const page = await openProgress(
+    openPage,
+    await createMarkedCompetition(server),
+  );
+  await getButton(page, 'Judges’ report').click();
+
+  await expect(
+    page.getByRole('row', {name: 'Eva'}).getByRole('cell'),
+  ).toHaveText(['Eva', 'E4', '1', '+0.450', '0.450', '1', '0', '0']);
+});

@@ -1,4 +1,9 @@
-import {MAX_NAME_LENGTH, PASS_ROLES, type Pass} from '@chalkmark/contract';
+import {
+  MAX_NAME_LENGTH,
+  PASS_ROLES,
+  type Pass,
+  type PassDetails,
+} from '@chalkmark/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
@@ -18,16 +23,22 @@ import {usePassFormViewModel} from './usePassFormViewModel';
 interface PassFormDialogProps {
   /** The pass to edit. Without it, the form issues one. */
   pass?: Pass;
+  /** Preset values for a new pass. */
+  defaults?: Partial<PassDetails>;
+  /** Defaults to `onClose`. The Access tab shows a new pass's password. */
+  onSaved?(): void;
   onClose(): void;
 }
 
 export function PassFormDialog({
   pass,
+  defaults,
   onClose,
+  onSaved = onClose,
 }: PassFormDialogProps): ReactElement {
   const {t, formatDay} = useTranslation();
   const {apparatus, apparatusById} = useProgram();
-  const viewModel = usePassFormViewModel(pass, onClose);
+  const viewModel = usePassFormViewModel(pass, defaults, onSaved);
   const {control, role, mutation} = viewModel;
   return (
     <Dialog

@@ -27,6 +27,7 @@ interface PassFormViewModel {
 
 export function usePassFormViewModel(
   pass: Pass | undefined,
+  defaults: Partial<PassDetails> | undefined,
   onSaved: () => void,
 ): PassFormViewModel {
   const {competition, categories, categoriesById} = useProgram();
@@ -53,6 +54,7 @@ export function usePassFormViewModel(
           fields: [],
           categoryIds: null,
           validDays: competitionDays,
+          ...defaults,
         },
   );
   const [role, apparatusId, fields, validDays] = useWatch({

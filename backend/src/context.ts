@@ -1,3 +1,4 @@
+import type {LimitFunction} from 'p-limit';
 import type {Logger} from 'pino';
 import type {AccountThrottles} from './accounts/accountThrottles';
 import type {PasswordVerifier} from './auth/passwordVerifier';
@@ -22,6 +23,7 @@ export interface ServerContext {
   programCache: ProgramCache;
   rankingCache: RankingCache;
   workerPool: WorkerPool;
+  exportQueue: LimitFunction;
   fontsDirectory: string;
   /** False while the connection that listens for events is down. */
   isListening(): boolean;

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import pLimit from 'p-limit';
 import type {Logger} from 'pino';
 import {createAccountThrottles} from './accounts/accountThrottles';
 import {createPasswordVerifier} from './auth/passwordVerifier';
@@ -10,6 +11,7 @@ import type {ServerContext} from './context';
 import {openDatabase} from './database/database';
 import {migrateDatabase} from './database/migrate';
 import {startCleanupJob} from './deletion/cleanupJob';
+import {MAX_RUNNING_EXPORT_COUNT} from './exports/runExport';
 import {createApp, type AppOptions} from './http/app';
 import {NotificationListener} from './live/NotificationListener';
 import {attachSocketServer} from './live/socketServer';
@@ -82,6 +84,7 @@ export async function startServer(
     programCache: createProgramCache(),
     rankingCache: createRankingCache(),
     workerPool: createWorkerPool(paths.workerFile),
+    exportQueue: pLimit(MAX_RUNNING_EXPORT_COUNT),
     fontsDirectory: paths.fontsDirectory,
     isListening: () => listener.isConnected,
   };

@@ -34,7 +34,10 @@ const spreadsheetFormatShape = {format: z.enum(SPREADSHEET_FORMATS).optional()};
 
 export type ExportScope = z.output<typeof exportScopeSchema>;
 
-export const exportErrors = {NOTHING_TO_EXPORT: 409} as const;
+export const exportErrors = {
+  NOTHING_TO_EXPORT: 409,
+  PASSWORD_OUTDATED: 409,
+} as const;
 
 const EXPORTS_PATH = '/competitions/:competitionId/exports';
 

@@ -12,6 +12,7 @@ export * from './deletion';
 export * from './errors';
 export * from './events';
 export * from './exports';
+export * from './exportScope';
 export * from './gymnasts';
 export * from './health';
 export * from './imports';

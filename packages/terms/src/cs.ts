@@ -63,6 +63,12 @@ export const cs: Terms = {
     live: 'Probíhá',
     closed: 'Ukončeno',
   },
+  tieBreaks: {
+    eScore: 'Při shodě rozhodla známka E',
+    dScore: 'Při shodě rozhodla známka D',
+    bestAttempt: 'Při shodě rozhodl lepší pokus',
+    dropLowest: 'Při shodě rozhodlo škrtnutí nejslabšího nářadí',
+  },
   roles: {
     admin: 'Správce',
     judge: 'Rozhodčí',

@@ -63,6 +63,12 @@ export const de: Terms = {
     live: 'Live',
     closed: 'Beendet',
   },
+  tieBreaks: {
+    eScore: 'Gleichstand: E-Note entscheidet',
+    dScore: 'Gleichstand: D-Note entscheidet',
+    bestAttempt: 'Gleichstand: besserer Versuch entscheidet',
+    dropLowest: 'Gleichstand: schwächstes Gerät gestrichen',
+  },
   roles: {
     admin: 'Administrator',
     judge: 'Kampfrichter/in',

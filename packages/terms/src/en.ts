@@ -61,6 +61,12 @@ export const en = {
     live: 'Live',
     closed: 'Closed',
   },
+  tieBreaks: {
+    eScore: 'Tie broken by E score',
+    dScore: 'Tie broken by D score',
+    bestAttempt: 'Tie broken by the better attempt',
+    dropLowest: 'Tie broken by dropping the lowest apparatus',
+  },
   roles: {
     admin: 'Administrator',
     judge: 'Judge',

@@ -1,0 +1,114 @@
+import type {Gymnast} from '@chalkmark/contract';
+import {sumBy} from 'es-toolkit';
+import type {
+  Content,
+  CustomTableLayout,
+  Style,
+  TableCell,
+} from 'pdfmake/interfaces';
+import type {ExportContext} from '../exportJob';
+import {createGymnastColumns} from '../tables/commonColumns';
+import {formatCell, type Column} from '../tables/table';
+import {COLORS} from './theme';
+
+const CELL_PADDING = 3;
+const HEADER_ROW_COUNT = 2;
+
+export const SLIP_PADDING = 12;
+
+export interface PdfColumn<Item> extends Column<Item> {
+  /** Columns without a width share the remaining space. */
+  width?: number;
+  isBold?: boolean;
+  /** Drawn under the title. */
+  renderSubtitle?(): Content;
+  /** Replaces the cell's formatted `text` with several lines. */
+  renderLines?(item: Item, text: string): Content[];
+}
+
+interface PdfTable<Item> {
+  /** Repeats on every page, with the column titles. */
+  heading: Content;
+  width: number;
+  columns: PdfColumn<Item>[];
+  items: readonly Item[];
+}
+
+const TABLE_LAYOUT: CustomTableLayout = {
+  vLineWidth: () => 0,
+  hLineWidth: index => (index < HEADER_ROW_COUNT ? 0 : 0.5),
+  hLineColor: index => (index === HEADER_ROW_COUNT ? COLORS.text : COLORS.rule),
+  paddingLeft: () => CELL_PADDING,
+  paddingRight: () => CELL_PADDING,
+};
+
+/** Dashed lines to cut along. */
+export const SLIP_LAYOUT: CustomTableLayout = {
+  hLineWidth: () => 0.5,
+  vLineWidth: () => 0.5,
+  hLineStyle: () => ({dash: {length: 3}}),
+  vLineStyle: () => ({dash: {length: 3}}),
+  paddingLeft: () => SLIP_PADDING,
+  paddingRight: () => SLIP_PADDING,
+  paddingTop: () => SLIP_PADDING,
+  paddingBottom: () => SLIP_PADDING,
+};
+
+export function createStartNoColumn(
+  context: ExportContext,
+): PdfColumn<{gymnast: Gymnast}> {
+  return {
+    ...createGymnastColumns(context).startNo,
+    title: context.terms.columns.startNumberShort,
+    width: 28,
+  };
+}
+
+function getAlignment<Item>({type}: PdfColumn<Item>): Style['alignment'] {
+  return type === 'text' ? 'left' : 'right';
+}
+
+/** Gives every column a fixed width, because pdfmake widens a flexible column past the page to fit a long word. */
+function computeWidths<Item>({width, columns}: PdfTable<Item>): number[] {
+  const remainingWidth =
+    width - sumBy(columns, column => (column.width ?? 0) + 2 * CELL_PADDING);
+  const flexibleCount = columns.filter(column => !column.width).length;
+  return columns.map(column => column.width ?? remainingWidth / flexibleCount);
+}
+
+export function createPdfTable<Item>(
+  {language}: ExportContext,
+  table: PdfTable<Item>,
+): Content {
+  const {heading, columns, items} = table;
+  const headingRow = columns.map((_column, index): TableCell =>
+    index === 0 ? {stack: [heading], colSpan: columns.length} : {},
+  );
+  const titleRow = columns.map((column): TableCell => ({
+    stack: [
+      {text: column.title, bold: true, fontSize: 8},
+      column.renderSubtitle?.() ?? [],
+    ],
+    alignment: getAlignment(column),
+  }));
+  const rows = items.map(item =>
+    columns.map((column): TableCell => {
+      const text = formatCell(column.getCell(item), column, language);
+      const alignment = getAlignment(column);
+      return column.renderLines
+        ? {stack: column.renderLines(item, text), alignment}
+        : {text, alignment, bold: column.isBold};
+    }),
+  );
+  return {
+    layout: TABLE_LAYOUT,
+    marginBottom: 6,
+    table: {
+      headerRows: HEADER_ROW_COUNT,
+      keepWithHeaderRows: 1,
+      dontBreakRows: true,
+      widths: computeWidths(table),
+      body: [headingRow, titleRow, ...rows],
+    },
+  };
+}

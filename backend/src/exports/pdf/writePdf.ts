@@ -1,0 +1,50 @@
+import type {FileContent} from '@chalkmark/contract';
+import path from 'node:path';
+import type {Content, TDocumentDefinitions} from 'pdfmake/interfaces';
+import type {ExportContext} from '../exportJob';
+import {buildFileName, type FileLabel} from '../fileName';
+import {joinLabels} from '../labels';
+import {PRODUCT_NAME} from './artwork';
+import {STYLES} from './theme';
+
+export type PdfDocument = TDocumentDefinitions & {content: Content[]};
+
+/** Returns null if `document` has no content. */
+export async function writePdf(
+  context: ExportContext,
+  label: FileLabel,
+  document: PdfDocument,
+): Promise<FileContent | null> {
+  if (document.content.length === 0) {
+    return null;
+  }
+  // Loaded on demand, so that a new worker is quick for spreadsheets and imports.
+  const {default: pdfmake} = await import('pdfmake');
+  const getFontPath = (weight: string): string =>
+    path.join(context.fontsDirectory, `Nunito-${weight}.ttf`);
+  const fonts = {
+    Nunito: {normal: getFontPath('Regular'), bold: getFontPath('ExtraBold')},
+    NunitoBlack: {normal: getFontPath('Black')},
+  };
+  const fontPaths = Object.values(fonts).flatMap(font => Object.values(font));
+  pdfmake.setFonts(fonts);
+  pdfmake.setUrlAccessPolicy(() => false);
+  pdfmake.setLocalAccessPolicy(filePath => fontPaths.includes(filePath));
+  const pdf = pdfmake.createPdf({
+    pageSize: 'A4',
+    language: context.language,
+    info: {
+      title: joinLabels(context.program.competition.name, label.title),
+      creator: PRODUCT_NAME,
+      creationDate: context.createdAt,
+    },
+    defaultStyle: {font: 'Nunito', fontSize: 9},
+    styles: STYLES,
+    ...document,
+  });
+  return {
+    name: buildFileName(context, label, 'pdf'),
+    mimeType: 'application/pdf',
+    bytes: await pdf.getBuffer(),
+  };
+}

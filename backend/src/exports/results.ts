@@ -1,0 +1,133 @@
+import {
+  isScopeFinal,
+  listScopeCategories,
+  type Category,
+  type Gymnast,
+  type RoutineScore,
+  type Team,
+  type TeamRanking,
+} from '@chalkmark/contract';
+import type {RankingRow, Standing} from '@chalkmark/scoring';
+import {groupBy, keyBy, mapValues} from 'es-toolkit';
+import {requireFound} from '../http/ApiError';
+import {buildRankingState} from '../rankings/rankingState';
+import type {ExportJob} from './exportJob';
+
+export interface GymnastResult {
+  gymnast: Gymnast;
+  category: Category;
+  /** The row on the apparatus in scope, or in the all-around. */
+  row: RankingRow;
+  rowsByApparatusId: Record<string, RankingRow | undefined>;
+  standing: Standing;
+}
+
+export interface TeamResult {
+  team: Team;
+  teamRanking: TeamRanking;
+  row: RankingRow;
+  /** Without guests, whose totals never count. */
+  members: Gymnast[];
+}
+
+export interface CategoryResults {
+  category: Category;
+  isFinal: boolean;
+  entries: GymnastResult[];
+}
+
+export interface TeamRankingResults {
+  teamRanking: TeamRanking;
+  isFinal: boolean;
+  entries: TeamResult[];
+}
+
+/** The rankings in scope, in display order. Every format is built from this. */
+export interface Results {
+  categories: CategoryResults[];
+  teamRankings: TeamRankingResults[];
+  isFinal: boolean;
+}
+
+function buildCategoryResults(
+  {program, scope: {apparatusId}}: ExportJob,
+  category: Category,
+  scores: RoutineScore[],
+): CategoryResults {
+  const {ranking, standings} = buildRankingState(program, category.id, scores);
+  const tables = keyBy(ranking.tables, table => table.apparatusId ?? '');
+  const rowIndexes = mapValues(tables, table =>
+    keyBy(table.rows, row => row.id),
+  );
+  return {
+    category,
+    isFinal: isScopeFinal(
+      program,
+      {rankingId: category.id, apparatusId},
+      scores,
+    ),
+    entries: (tables[apparatusId ?? '']?.rows ?? []).map(row => ({
+      gymnast: requireFound(program.gymnastsById.get(row.id), 'gymnastId'),
+      category,
+      row,
+      rowsByApparatusId: mapValues(rowIndexes, rowsById => rowsById[row.id]),
+      standing: requireFound(standings.get(row.id), 'gymnastId'),
+    })),
+  };
+}
+
+function buildTeamRankingResults(
+  {program}: ExportJob,
+  teamRanking: TeamRanking,
+  scores: RoutineScore[],
+): TeamRankingResults {
+  const {ranking, standings} = buildRankingState(
+    program,
+    teamRanking.id,
+    scores,
+  );
+  const membersByTeamId = groupBy(
+    program.gymnasts.filter(({id, isGuest}) => standings.has(id) && !isGuest),
+    gymnast => gymnast.teamId ?? '',
+  );
+  return {
+    teamRanking,
+    isFinal: isScopeFinal(program, {rankingId: teamRanking.id}, scores),
+    entries: (ranking.tables[0]?.rows ?? []).map(row => ({
+      team: requireFound(program.teamsById.get(row.id), 'teamId'),
+      teamRanking,
+      row,
+      members: membersByTeamId[row.id] ?? [],
+    })),
+  };
+}
+
+/** Ranks with the function that serves the screens, so a file cannot differ from them. */
+export function buildResults(job: ExportJob, scores: RoutineScore[]): Results {
+  const {program, scope} = job;
+  const scoresByCategoryId = groupBy(
+    scores,
+    score => program.gymnastsById.get(score.gymnastId)?.categoryId ?? '',
+  );
+  const listScores = (categoryId: string): RoutineScore[] =>
+    scoresByCategoryId[categoryId] ?? [];
+  const isSelected = ({id}: {id: string}): boolean =>
+    !scope.rankingId || id === scope.rankingId;
+  return {
+    categories: listScopeCategories(program, scope)
+      .filter(isSelected)
+      .map(category =>
+        buildCategoryResults(job, category, listScores(category.id)),
+      ),
+    teamRankings: (scope.apparatusId ? [] : program.teamRankings)
+      .filter(ranking => isSelected(ranking) && ranking.teams.length > 0)
+      .map(ranking =>
+        buildTeamRankingResults(
+          job,
+          ranking,
+          ranking.categoryIds.flatMap(listScores),
+        ),
+      ),
+    isFinal: isScopeFinal(program, scope, scores),
+  };
+}

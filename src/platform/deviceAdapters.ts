@@ -28,6 +28,8 @@ export interface DeviceAdapters {
   getTimeZone(): string;
   /** Keeps the screen on until the returned function is called. Calls may overlap. */
   keepScreenAwake(): Unsubscribe;
+  /** Makes a browser ask before it reloads or closes the page, until the returned function is called. */
+  guardAgainstUnload(): Unsubscribe;
   /** Calls `listener` with the `key` of each key press outside inputs and dialogs. Only a browser reports them. */
   subscribeToKeyPresses?(listener: (key: string) => void): Unsubscribe;
   /** Has a screen reader speak `message`. */

@@ -4,7 +4,7 @@ import type {DeviceAdapters} from 'platform/deviceAdapters';
 import {createAnnouncer} from './announcer';
 import {downloadFile, pickFile} from './files';
 import {subscribeToKeyPresses} from './keyboard';
-import {lifecycle} from './lifecycle';
+import {guardAgainstUnload, lifecycle} from './lifecycle';
 import {profileSelection} from './profileSelection';
 import {createSignInLinks} from './signInLinks';
 import {createStorage, createTokenStorage} from './storage';
@@ -33,6 +33,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     },
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     keepScreenAwake,
+    guardAgainstUnload,
     announceMessage: createAnnouncer(),
     ...createSignInLinks(),
     subscribeToKeyPresses,

@@ -26,3 +26,9 @@ function subscribeToResume(listener: () => void): Unsubscribe {
 }
 
 export const lifecycle: Lifecycle = {isInForeground, subscribeToResume};
+
+export function guardAgainstUnload(): Unsubscribe {
+  const preventUnload = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', preventUnload);
+  return () => window.removeEventListener('beforeunload', preventUnload);
+}

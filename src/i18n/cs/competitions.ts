@@ -28,7 +28,7 @@ export const competitions: Translation<typeof source> = {
     spreadThresholdHint:
       'Upozornění vidí vrchní rozhodčí. Výslednou známku nemění.',
     rescheduled:
-      'Sledy a přístupy se přizpůsobí novému termínu. Přístup na všechny dny bude dál platit všechny dny.',
+      'Sledy a přístupy se přizpůsobí novému termínu. Přístup na všechny dny bude dál platit všechny dny; přístupu na vybrané dny žádný nepřibude.',
     rescheduledLive:
       'Sledy a přístupy se ihned přizpůsobí novému termínu. Pokud nezahrnuje dnešek, budou rozhodčí odhlášeni.',
   },
@@ -54,6 +54,7 @@ export const competitions: Translation<typeof source> = {
     'start-list': 'Přidat startovní listinu',
     panels: 'Vybrat nářadí',
     access: 'Vydat přístupy rozhodčím',
+    passwords: 'Rozdat hesla',
   },
   menu: {
     label: 'Nabídka závodu',

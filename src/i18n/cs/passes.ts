@@ -15,7 +15,7 @@ export const passes: Translation<typeof source> = {
   empty: {
     title: 'Zatím žádné přístupy',
     message:
-      'Každý rozhodčí i výsledková tabule se přihlašují svým přístupem. Vydejte je všechny najednou a vytiskněte kartičky.',
+      'Každý rozhodčí i výsledková tabule se přihlašují svým přístupem. Vydejte je všechny najednou a vytiskněte lístky.',
     noPanels:
       'Nejdřív přidejte startovní listinu a nářadí. Přístup rozhodčího patří k jednomu nářadí.',
   },
@@ -69,7 +69,7 @@ export const passes: Translation<typeof source> = {
       other: 'Těchto %{count} hesel se zobrazí jen jednou',
     },
     message:
-      'Než aplikaci zavřete, vytiskněte kartičky nebo nechte rozhodčí naskenovat QR kódy.',
+      'Než aplikaci zavřete, vytiskněte lístky nebo nechte rozhodčí naskenovat QR kódy.',
     password: 'Přístupové heslo',
     qrCode: 'QR kód pro přihlášení: %{label}',
     hideTitle: {
@@ -88,7 +88,7 @@ export const passes: Translation<typeof source> = {
       few: 'Nová hesla',
       other: 'Nová hesla',
     },
-    hint: 'Při ztrátě kartičky nebo vybitém telefonu',
+    hint: 'Při ztrátě lístku nebo vybitém telefonu',
     title: {
       one: 'Nahradit heslo?',
       few: 'Nahradit %{count} hesla?',
@@ -96,11 +96,11 @@ export const passes: Translation<typeof source> = {
     },
     message: {
       one: 'Staré heslo přestane platit a jeho zařízení budou odhlášena. Odeslané i čekající známky zůstanou zachovány.',
-      few: 'Stará hesla přestanou platit, i na už vytištěných kartičkách.',
-      other: 'Stará hesla přestanou platit, i na už vytištěných kartičkách.',
+      few: 'Stará hesla přestanou platit, i na už vytištěných lístcích.',
+      other: 'Stará hesla přestanou platit, i na už vytištěných lístcích.',
     },
     unusedAction: 'Nová hesla pro nepoužité přístupy',
-    unusedHint: 'Když se kartičky ztratily nebo nebyly vytištěny',
+    unusedHint: 'Když se lístky ztratily nebo nebyly vytištěny',
   },
   revoke: {
     action: 'Zrušit přístup',

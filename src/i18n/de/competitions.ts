@@ -28,7 +28,7 @@ export const competitions: Translation<typeof source> = {
     spreadThresholdHint:
       'Die Leitung des Kampfgerichts sieht die Markierung. Die Wertung bleibt unverändert.',
     rescheduled:
-      'Durchgänge und Zugänge folgen dem neuen Termin. Ein Zugang für alle Tage gilt weiter an allen Tagen.',
+      'Durchgänge und Zugänge folgen dem neuen Termin. Ein Zugang für alle Tage gilt weiter an allen Tagen; einer für einzelne Tage erhält keine dazu.',
     rescheduledLive:
       'Durchgänge und Zugänge folgen sofort dem neuen Termin. Gehört heute nicht dazu, werden die Kampfgerichte abgemeldet.',
   },
@@ -54,6 +54,7 @@ export const competitions: Translation<typeof source> = {
     'start-list': 'Startliste hinzufügen',
     panels: 'Geräte auswählen',
     access: 'Zugänge ausstellen',
+    passwords: 'Passwörter verteilen',
   },
   menu: {
     label: 'Wettkampfmenü',
@@ -62,7 +63,7 @@ export const competitions: Translation<typeof source> = {
     Schedule: 'Durchgänge & Riegen',
     Teams: 'Mannschaften',
     PaperEntry: 'Wertungszettel',
-    AuditLog: 'Änderungsprotokoll',
+    AuditLog: 'Protokoll',
     JudgeReport: 'Kampfrichterbericht',
   },
   issues: {

@@ -14,7 +14,7 @@ export const passes: Translation<typeof source> = {
   empty: {
     title: 'Noch keine Zugänge',
     message:
-      'Kampfgerichte und Hallenanzeigen melden sich mit Zugängen an. Stellen Sie alle auf einmal aus und drucken Sie die Karten.',
+      'Kampfgerichte und Hallenanzeigen melden sich mit Zugängen an. Stellen Sie alle auf einmal aus und drucken Sie die Zettel.',
     noPanels:
       'Legen Sie zuerst Startliste und Geräte an. Ein Kampfrichter-Zugang gehört zu einem Gerät.',
   },
@@ -67,7 +67,7 @@ export const passes: Translation<typeof source> = {
       other: 'Diese %{count} Passwörter werden nur einmal angezeigt',
     },
     message:
-      'Drucken Sie die Karten oder lassen Sie die QR-Codes scannen, bevor Sie die App schließen.',
+      'Drucken Sie die Zettel oder lassen Sie die QR-Codes scannen, bevor Sie die App schließen.',
     password: 'Zugangspasswort',
     qrCode: 'QR-Code zur Anmeldung: %{label}',
     hideTitle: {
@@ -84,7 +84,7 @@ export const passes: Translation<typeof source> = {
       one: 'Neues Passwort',
       other: 'Neue Passwörter',
     },
-    hint: 'Bei verlorener Karte oder ausgefallenem Handy',
+    hint: 'Bei verlorenem Zettel oder ausgefallenem Handy',
     title: {
       one: 'Passwort ersetzen?',
       other: '%{count} Passwörter ersetzen?',
@@ -92,10 +92,10 @@ export const passes: Translation<typeof source> = {
     message: {
       one: 'Das alte Passwort wird ungültig, und seine Anmeldungen enden. Gesendete und wartende Wertungen bleiben erhalten.',
       other:
-        'Die alten Passwörter werden ungültig, auch auf bereits gedruckten Karten.',
+        'Die alten Passwörter werden ungültig, auch auf bereits gedruckten Zetteln.',
     },
     unusedAction: 'Neue Passwörter für unbenutzte Zugänge',
-    unusedHint: 'Wenn die Karten verloren gingen oder nie gedruckt wurden',
+    unusedHint: 'Wenn die Zettel verloren gingen oder nie gedruckt wurden',
   },
   revoke: {
     action: 'Widerrufen',

@@ -23,7 +23,7 @@ export const competitions = {
     spreadThreshold: 'Flag E marks that differ by more than',
     spreadThresholdHint: 'The panel head sees the flag. It changes no score.',
     rescheduled:
-      'Rounds and passes follow the new dates. A pass for all days stays valid on all days.',
+      'Rounds and passes follow the new dates. A pass for all days stays valid on all days; a pass for single days gains none.',
     rescheduledLive:
       'Rounds and passes follow the new dates at once. If today is not among them, the judges are signed out.',
   },
@@ -49,6 +49,7 @@ export const competitions = {
     'start-list': 'Add the start list',
     panels: 'Choose the apparatus',
     access: 'Give the judges passes',
+    passwords: 'Hand out the passwords',
   },
   menu: {
     label: 'Competition menu',

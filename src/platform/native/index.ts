@@ -40,6 +40,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     setContentLanguage: noop,
     getTimeZone,
     keepScreenAwake: createKeepAwake(),
+    guardAgainstUnload: () => noop,
     // Without `queue`, VoiceOver drops the message when a closing dialog moves the focus.
     announceMessage: message =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, {

@@ -3,6 +3,7 @@ import {Screen} from 'components/Screen';
 import {TabLayout} from 'components/TabLayout';
 import {useTranslation} from 'i18n';
 import {COMPETITION_TABS, type SceneProps} from 'scenes/routes';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {LiveHeader} from 'scenes/shared/LiveHeader';
 import {useTheme} from 'theme';
 import {AnonymiseDialog} from './AnonymiseDialog';
@@ -50,6 +51,10 @@ export function CompetitionDetailScene(
       openDialog={openDialog}
     />
   );
+  const nextTab = nextStep === 'passwords' ? 'access' : nextStep;
+  const nextStepButton = nextStep && nextTab && (
+    <NextStepButton step={nextStep} onPress={() => openTab(nextTab)} />
+  );
   return (
     <Screen
       layout="fill"
@@ -58,11 +63,7 @@ export function CompetitionDetailScene(
         <>
           <LiveHeader
             title={competition.name}
-            subtitle={
-              competition.venue
-                ? `${dateRange} · ${competition.venue}`
-                : dateRange
-            }
+            subtitle={joinDetails(dateRange, competition.venue)}
             actions={
               <CompetitionMenu
                 competition={competition}
@@ -73,13 +74,7 @@ export function CompetitionDetailScene(
           {!isWide && statusPanel}
         </>
       }
-      footer={
-        !isWide &&
-        nextStep &&
-        nextStep !== tab && (
-          <NextStepButton step={nextStep} onPress={() => openTab(nextStep)} />
-        )
-      }>
+      footer={!isWide && nextTab !== tab && nextStepButton}>
       <TabLayout
         label={t('competitions.tabsLabel')}
         tabs={COMPETITION_TABS.map(value => ({
@@ -94,12 +89,7 @@ export function CompetitionDetailScene(
         sidebarHeader={
           <>
             {statusPanel}
-            {nextStep && (
-              <NextStepButton
-                step={nextStep}
-                onPress={() => openTab(nextStep)}
-              />
-            )}
+            {nextStepButton}
           </>
         }>
         <Content />

@@ -8,20 +8,21 @@ import {
   type Program,
 } from '@chalkmark/contract';
 import {useQuery} from '@tanstack/react-query';
-import {useMemo, useState} from 'react';
-import {createDashboardQuery} from 'data/queries/dashboardQueries';
+import {useEffect, useMemo, useState} from 'react';
+import {createIssuedPassesQuery} from 'data/queries/passQueries';
+import {useDevice} from 'platform/DeviceContext';
 import {
   COMPETITION_TABS,
   type CompetitionTab,
   type SceneProps,
 } from 'scenes/routes';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {useDashboard} from 'scenes/shared/useDashboard';
 import {usePasses} from 'scenes/shared/usePasses';
-import {useClient} from 'services/ClientProvider';
 
 export type CompetitionDialogName =
   'edit' | 'delete' | 'goLive' | 'close' | 'reopen' | 'anonymise';
-export type SetupStep = 'start-list' | 'panels' | 'access';
+export type SetupStep = 'start-list' | 'panels' | 'access' | 'passwords';
 
 export interface CompetitionDetailViewModel {
   competition: Competition;
@@ -29,7 +30,7 @@ export interface CompetitionDetailViewModel {
   /** Also closes the open dialog. */
   openTab(tab: CompetitionTab): void;
   openItemCount: number;
-  /** The tab in which the set-up continues. Null unless the competition is a draft with something left to set up. */
+  /** Null once nothing is left to set up. */
   nextStep: SetupStep | null;
   dialogName: CompetitionDialogName | null;
   openDialog(name: CompetitionDialogName): void;
@@ -62,7 +63,7 @@ export function useCompetitionDetailViewModel({
   navigation,
   route,
 }: SceneProps<'CompetitionDetail'>): CompetitionDetailViewModel {
-  const {repositories} = useClient();
+  const {guardAgainstUnload} = useDevice();
   const program = useProgram();
   const {competition} = program;
   const isLive = competition.status === 'live';
@@ -72,16 +73,25 @@ export function useCompetitionDetailViewModel({
     null,
   );
   const {data: passes} = usePasses();
-  const {data: dashboard} = useQuery({
-    ...createDashboardQuery(repositories, competition.id),
-    enabled: competition.status !== 'draft',
-  });
+  const {data: dashboard} = useDashboard();
+  const {data: issuedPasses = []} = useQuery(
+    createIssuedPassesQuery(competition.id),
+  );
+  const hasPasswords = issuedPasses.length > 0;
   // Keeps the scores loaded for the tabs, without rendering the scene on each score.
   useQuery({
     ...useLiveQueries().scores,
     enabled: isLive,
     notifyOnChangeProps: [],
   });
+  const setupStep = useMemo(
+    () => findNextStep(program, passes),
+    [program, passes],
+  );
+  useEffect(
+    () => (hasPasswords ? guardAgainstUnload() : undefined),
+    [hasPasswords, guardAgainstUnload],
+  );
 
   return {
     competition,
@@ -91,7 +101,7 @@ export function useCompetitionDetailViewModel({
       navigation.setParams({tab});
     },
     openItemCount: dashboard ? countOpenItems(dashboard) : 0,
-    nextStep: useMemo(() => findNextStep(program, passes), [program, passes]),
+    nextStep: hasPasswords ? 'passwords' : setupStep,
     dialogName,
     openDialog: setDialogName,
     closeDialog: () => setDialogName(null),

@@ -1,5 +1,4 @@
 import type {Pass} from '@chalkmark/contract';
-import {compact} from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -14,6 +13,7 @@ import {ListRow} from 'components/ListRow';
 import {StatusPill, type StatusAppearance} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatPassLabel} from 'scenes/shared/formatPassLabel';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {formatPassRights, formatValidDays} from './formatPass';
@@ -65,16 +65,18 @@ export function PassRow({
     <ListRow
       testID="pass-row"
       title={label}
-      subtitle={compact([
+      subtitle={joinDetails(
         formatPassRights(t, program, pass),
         formatValidDays(translator, pass.validDays),
-      ]).join(' · ')}
+      )}
       isMuted={pass.revoked}
       trailing={
-        <StatusPill
-          {...STATE_APPEARANCES[state]}
-          label={t(`passes.states.${state}`)}
-        />
+        status !== 'closed' && (
+          <StatusPill
+            {...STATE_APPEARANCES[state]}
+            label={t(`passes.states.${state}`)}
+          />
+        )
       }
       actions={
         !pass.revoked &&

@@ -3,8 +3,8 @@ import {
   type IndexedProgram,
   type PassRights,
 } from '@chalkmark/contract';
-import {compact} from 'es-toolkit';
 import type {Translate, Translator} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 
 /** Returns the role, the fields and any restriction to categories, such as "Judge · E1 · Under 12". */
 export function formatPassRights(
@@ -15,11 +15,11 @@ export function formatPassRights(
   const categoryNames = categoryIds?.flatMap(
     id => program.categoriesById.get(id)?.name ?? [],
   );
-  return compact([
+  return joinDetails(
     t(`terms.roles.${role}`),
     fields.join(' '),
     categoryNames?.join(', '),
-  ]).join(' · ');
+  );
 }
 
 /** Formats consecutive days as a range. `validDays` must be sorted. */

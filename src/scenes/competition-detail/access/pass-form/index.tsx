@@ -4,7 +4,6 @@ import {
   type Pass,
   type PassDetails,
 } from '@chalkmark/contract';
-import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {ChipGroup} from 'components/ChipGroup';
@@ -16,6 +15,7 @@ import {
   FormTextField,
 } from 'components/Form';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {CategoryRestriction} from '../CategoryRestriction';
 import {usePassFormViewModel} from './usePassFormViewModel';
@@ -45,10 +45,10 @@ export function PassFormDialog({
       title={t(pass ? 'passes.edit' : 'passes.create')}
       subtitle={
         pass &&
-        compact([
+        joinDetails(
           t(`terms.roles.${role}`),
           apparatusById.get(pass.apparatusId ?? '')?.name,
-        ]).join(' · ')
+        )
       }
       isDirty={viewModel.isDirty}
       error={mutation.errorMessage}

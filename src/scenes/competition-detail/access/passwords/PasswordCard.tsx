@@ -1,5 +1,4 @@
 import {buildSignInLink, type IssuedPass} from '@chalkmark/contract';
-import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
@@ -9,6 +8,7 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useDevice} from 'platform/DeviceContext';
 import {formatPassLabel} from 'scenes/shared/formatPassLabel';
 import {useProgram} from 'scenes/shared/ProgramProvider';
@@ -42,11 +42,11 @@ export function PasswordCard({
               {label}
             </Text>
             <Text variant="caption" tone="secondary">
-              {compact([
+              {joinDetails(
                 program.apparatusById.get(pass.apparatusId ?? '')?.name,
                 formatPassRights(t, program, pass),
                 formatValidDays(translator, pass.validDays),
-              ]).join(' · ')}
+              )}
             </Text>
           </Stack>
           <Row key={pass.id} canWrap align="stretch">

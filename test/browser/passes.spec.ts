@@ -1,0 +1,95 @@
+import {expect, signInPass, test} from '../support/browserTest';
+import {
+  choosePassAction,
+  getPassRow,
+  openCompetition,
+  readCredentials,
+  submitDialog,
+} from '../support/competitionSteps';
+import {getRoutineRow, openConsole, sendMarks} from '../support/judgeSteps';
+import {clickButton} from '../support/startListPageSteps';
+import {createTestCompetition} from '../support/testCompetition';
+
+async function issueAllPasses(server, openPage) {
+  const page = await openCompetition(
+    openPage,
+    await createTestCompetition(server),
+    'access',
+  );
+  await clickButton(page, 'Issue all passes');
+  await submitDialog(page, 'Issue 11 passes');
+  const {password} = await readCredentials(page, 'Beam – E1');
+  return {page, passwordText: page.getByText(password)};
+}
+
+test('issued passwords survive leaving the competition and go only when the administrator hides them', async ({
+  server,
+  openPage,
+}) => {
+  const {page, passwordText} = await issueAllPasses(server, openPage);
+  await clickButton(page, 'Back');
+  await page.getByRole('button', {name: 'Spring Cup'}).click();
+  await page.getByRole('button', {name: 'Hand out the passwords'}).click();
+  await expect(passwordText).toBeVisible();
+
+  await clickButton(page, 'Done');
+  await submitDialog(page, 'Hide');
+  await expect(getPassRow(page, 'Beam – E1')).toContainText('Not used yet');
+  await expect(passwordText).toBeHidden();
+});
+
+test('the browser asks before it closes a page that holds passwords', async ({
+  server,
+  openPage,
+}) => {
+  const {page, passwordText} = await issueAllPasses(server, openPage);
+  const prompt = page.waitForEvent('dialog');
+  await page.close({runBeforeUnload: true});
+  await (await prompt).dismiss();
+  await expect(passwordText).toBeVisible();
+});
+
+test("a dead phone is replaced with a new password, and the judge's marks stay", async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server);
+  const deadPhone = await openConsole(openPage, competition, {
+    label: 'Alex Moor',
+    fields: ['E1'],
+  });
+  await sendMarks(deadPhone, 1, {E1: '0.5'});
+  await expect(getRoutineRow(deadPhone, 1)).toContainText('Sent');
+  await deadPhone.close();
+
+  const adminPage = await openCompetition(openPage, competition, 'access');
+  await expect(getPassRow(adminPage, 'Alex Moor')).toContainText(
+    /Offline.*Last contact/,
+  );
+  await choosePassAction(adminPage, 'Alex Moor', 'New password');
+  await submitDialog(adminPage, 'New password');
+  const sparePhone = await openPage('phone');
+  await signInPass(sparePhone, await readCredentials(adminPage, 'Alex Moor'));
+  await expect(getRoutineRow(sparePhone, 1)).toContainText('Sent');
+});
+
+test("an open console follows an edit of the pass's fields", async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server);
+  const judgePage = await openConsole(openPage, competition, {
+    label: 'Alex Moor',
+    fields: ['E1'],
+  });
+  const adminPage = await openCompetition(openPage, competition, 'access');
+  await choosePassAction(adminPage, 'Alex Moor', 'Edit');
+  await adminPage.getByRole('checkbox', {name: 'E1'}).uncheck();
+  await adminPage.getByRole('checkbox', {name: 'E3'}).check();
+  await submitDialog(adminPage, 'Save');
+
+  await sendMarks(judgePage, 1, {E3: '0.5'});
+  await expect
+    .poll(() => competition.fetchRoutine(competition.getRoutineKey()))
+    .toMatchObject({fields: {E3: {value: 500}}});
+});

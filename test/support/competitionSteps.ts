@@ -1,0 +1,55 @@
+import {expect, signInAdmin, waitUntilConnected} from './browserTest';
+import {clickButton} from './startListPageSteps';
+
+/** Opens a competition as its administrator, in a browser context of its own. */
+export async function openCompetition(
+  openPage,
+  competition,
+  tab = '',
+  size = 'desktop',
+) {
+  const page = await openPage(size);
+  await signInAdmin(
+    page,
+    competition.club.admin,
+    `competitions/${competition.id}/${tab}`,
+  );
+  await waitUntilConnected(page);
+  return page;
+}
+
+/** Presses a button that closes the open dialog. */
+export async function submitDialog(page, buttonName) {
+  await clickButton(page.getByRole('dialog'), buttonName);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function chooseCompetitionAction(page, actionName) {
+  await clickButton(page, 'Competition menu');
+  await clickButton(page.getByRole('dialog'), actionName);
+}
+
+export async function choosePassAction(page, passLabel, actionName) {
+  await clickButton(page, `More actions: ${passLabel}`);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: actionName})
+    .click();
+}
+
+export function getPassRow(page, passLabel) {
+  return page.getByTestId('pass-row').filter({hasText: passLabel});
+}
+
+/** Reads the code and the password that the Access tab shows once. */
+export async function readCredentials(page, passLabel) {
+  const card = page.getByRole('group', {name: passLabel, exact: true});
+  return {
+    code: await card.getByText(/^[A-Z\d]{6}$/).innerText(),
+    password: await card.getByText(/^\w{5}-\w{5}-\w{5}$/).innerText(),
+  };
+}
+
+export async function expectSelectedTab(page, name) {
+  await expect(page.getByRole('tab', {name, selected: true})).toBeVisible();
+}

@@ -2,6 +2,7 @@ import type {Category, IndexedProgram} from '@chalkmark/contract';
 import type {RuleSet} from '@chalkmark/scoring';
 import {eq, inArray} from 'drizzle-orm';
 import {isEqual, union} from 'es-toolkit';
+import {formatNames} from '../audit/formatNames';
 import type {Database} from '../database/database';
 import {getIdPosition} from '../database/getIdPosition';
 import {ApiError, requireFound} from '../http/ApiError';
@@ -13,7 +14,6 @@ import {
 } from './categoryReferences';
 import {insertCategories} from './insertCategories';
 import {categories} from './tables';
-import {formatNames} from '../audit/formatNames';
 
 export function requireCategory(
   program: IndexedProgram,
@@ -59,7 +59,7 @@ export async function storeCategoryOrder(
 
 export async function reorderCategories(
   transaction: CompetitionTransaction,
-  categoryIds: string[],
+  {categoryIds, reason}: {categoryIds: string[]; reason?: string},
 ): Promise<void> {
   const {database, program} = transaction;
   const orderedCategories = union(
@@ -75,12 +75,14 @@ export async function reorderCategories(
     targetId: program.competition.id,
     valueBefore: formatNames(program.categories),
     valueAfter: formatNames(orderedCategories),
+    reason,
   });
 }
 
 export async function deleteCategory(
   transaction: CompetitionTransaction,
   id: string,
+  reason: string | undefined,
 ): Promise<void> {
   const {database, program} = transaction;
   const {name} = requireCategory(program, id);
@@ -96,6 +98,7 @@ export async function deleteCategory(
     action: 'categoryDeleted',
     targetId: id,
     valueBefore: name,
+    reason,
   });
 }
 

@@ -19,10 +19,10 @@ export const categoryHandlers: Handlers<typeof categoryRoutes> = {
     renameCategory(transaction, params.categoryId, body.name),
   ),
   reorderCategories: createProgramHandler((transaction, {body}) =>
-    reorderCategories(transaction, body.categoryIds),
+    reorderCategories(transaction, body),
   ),
-  deleteCategory: createProgramHandler((transaction, {params}) =>
-    deleteCategory(transaction, params.categoryId),
+  deleteCategory: createProgramHandler((transaction, {params, body}) =>
+    deleteCategory(transaction, params.categoryId, body.reason),
   ),
   mergeCategory: createProgramHandler((transaction, {params, body}) =>
     mergeCategory(transaction, params.categoryId, body),

@@ -11,9 +11,10 @@ import {
   resolvePanelFields,
   type Thousandths,
 } from '@chalkmark/scoring';
-import {isEqual, isSubset} from 'es-toolkit';
+import {groupBy, isEqual, isSubset, xor} from 'es-toolkit';
 import {ApiError} from '../http/ApiError';
 import {listRankChanges} from '../rankings/listRankChanges';
+import {getTeamRules} from '../rankings/rankingState';
 import {
   loadGymnastRoutines,
   toRoutine,
@@ -58,8 +59,9 @@ function findGymnastRuleChanges(
 ): Map<string, RuleChangeKind> {
   const changes = new Map<string, RuleChangeKind>();
   for (const gymnast of after.gymnasts) {
+    const gymnastBefore = before.gymnastsById.get(gymnast.id);
     const categoryBefore = before.categoriesById.get(
-      before.gymnastsById.get(gymnast.id)?.categoryId ?? '',
+      gymnastBefore?.categoryId ?? '',
     );
     const categoryAfter = after.categoriesById.get(gymnast.categoryId);
     const kind =
@@ -68,22 +70,49 @@ function findGymnastRuleChanges(
         : 'none';
     if (kind !== 'none') {
       changes.set(gymnast.id, kind);
+    } else if (gymnastBefore?.isWithdrawn && !gymnast.isWithdrawn) {
+      // Her unfinished routines did not follow a panel that shrank while her category was final.
+      changes.set(gymnast.id, 'panelShrink');
     }
   }
   return changes;
 }
 
-function hasTeamRuleChange(
+/** Lists the gymnasts who stay in a team, or drop out of it, while the rules of its ranking change. */
+function findTeamRuleChanges(
   before: IndexedProgram,
   after: IndexedProgram,
-): boolean {
-  return after.teamRankings.some(ranking => {
-    const previous = before.teamRankingsById.get(ranking.id) ?? ranking;
-    return (
-      previous.countingScoreCount !== ranking.countingScoreCount ||
-      !isEqual(previous.categoryIds, ranking.categoryIds)
+): Set<string> {
+  const membersByTeamId = groupBy(
+    before.gymnasts,
+    gymnast => gymnast.teamId ?? '',
+  );
+  const affectedMembers = before.teamRankings.flatMap(rankingBefore => {
+    const rankingAfter = after.teamRankingsById.get(rankingBefore.id);
+    if (!rankingAfter) {
+      return [];
+    }
+    const members = rankingBefore.teams.flatMap(
+      team => membersByTeamId[team.id] ?? [],
+    );
+    if (
+      !isEqual(
+        getTeamRules(before, rankingBefore),
+        getTeamRules(after, rankingAfter),
+      )
+    ) {
+      return members;
+    }
+    // A category that was merged away took its gymnasts' team membership along.
+    const toggledCategoryIds = xor(
+      rankingBefore.categoryIds,
+      rankingAfter.categoryIds,
+    ).filter(id => after.categoriesById.has(id));
+    return members.filter(member =>
+      toggledCategoryIds.includes(member.categoryId),
     );
   });
+  return new Set(affectedMembers.map(member => member.id));
 }
 
 function formatTotal(total: Thousandths | null): string | null {
@@ -143,8 +172,8 @@ export async function applyRuleChanges(
 ): Promise<void> {
   const {database, program: programBefore} = transaction;
   const ruleChanges = findGymnastRuleChanges(programBefore, programAfter);
-  const isTeamRuleChanged = hasTeamRuleChange(programBefore, programAfter);
-  if (ruleChanges.size === 0 && !isTeamRuleChanged) {
+  const teamRuleChanges = findTeamRuleChanges(programBefore, programAfter);
+  if (ruleChanges.size === 0 && teamRuleChanges.size === 0) {
     return;
   }
 
@@ -161,7 +190,9 @@ export async function applyRuleChanges(
   const isReasonRequired = scoresBefore.some(
     score =>
       score.status !== 'notStarted' &&
-      (isTeamRuleChanged || ruleChanges.get(score.gymnastId) === 'other'),
+      score.outcome !== 'didNotStart' &&
+      (teamRuleChanges.has(score.gymnastId) ||
+        ruleChanges.get(score.gymnastId) === 'other'),
   );
   if (isReasonRequired && !reason) {
     const scoresAfter = await loadScores(database, programAfter.competition.id);

@@ -1,6 +1,7 @@
 import type {Category, IndexedProgram} from '@chalkmark/contract';
 import {isEqual, pick, sortBy} from 'es-toolkit';
 import {ApiError} from '../http/ApiError';
+import {getTeamRules} from '../rankings/rankingState';
 
 export function createCategoryFinalError(
   category: Pick<Category, 'id' | 'name'>,
@@ -32,20 +33,23 @@ function getCategoryInputs(
   };
 }
 
-/** Returns everything, beyond its categories' results, that a team ranking depends on. */
+/** Returns everything, beyond its categories' results, that a team ranking depends on. Returns null if it ranks no team. */
 function getTeamRankingInputs(
   program: IndexedProgram,
   teamRankingId: string,
 ): unknown {
   const ranking = program.teamRankingsById.get(teamRankingId);
-  const teamIds = new Set(ranking?.teams.map(team => team.id));
+  if (!ranking || ranking.teams.length === 0) {
+    return null;
+  }
+  const teamIds = new Set(ranking.teams.map(team => team.id));
   const members = program.gymnasts.filter(
     gymnast => gymnast.teamId !== null && teamIds.has(gymnast.teamId),
   );
   return {
-    countingScoreCount: ranking?.countingScoreCount,
-    categoryIds: ranking?.categoryIds,
-    teams: sortBy(ranking?.teams ?? [], ['id']).map(team =>
+    rules: getTeamRules(program, ranking),
+    categoryIds: ranking.categoryIds,
+    teams: sortBy(ranking.teams, ['id']).map(team =>
       pick(team, ['id', 'penalty']),
     ),
     members: sortBy(members, ['id']).map(gymnast =>

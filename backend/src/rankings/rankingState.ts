@@ -1,4 +1,9 @@
-import type {Category, IndexedProgram, Ranking} from '@chalkmark/contract';
+import type {
+  Category,
+  IndexedProgram,
+  Ranking,
+  TeamRanking,
+} from '@chalkmark/contract';
 import {
   computeStanding,
   isSameRoutine,
@@ -7,6 +12,7 @@ import {
   type KeyedRoutineResult,
   type RankingTable,
   type Standing,
+  type TeamRules,
 } from '@chalkmark/scoring';
 import {groupBy, uniq} from 'es-toolkit';
 import {requireFound} from '../http/ApiError';
@@ -33,6 +39,18 @@ export function listRankingCategories(
   return program.categories.filter(({id}) => categoryIds.includes(id));
 }
 
+/** A team ranking breaks ties by the rule of the first category that it spans. */
+export function getTeamRules(
+  program: IndexedProgram,
+  {id, countingScoreCount}: TeamRanking,
+): Pick<TeamRules, 'countingScoreCount' | 'tieRule'> {
+  const [firstCategory] = listRankingCategories(program, id);
+  return {
+    countingScoreCount,
+    tieRule: firstCategory?.ruleSet.tieRule ?? 'standard',
+  };
+}
+
 function computeTable(
   program: IndexedProgram,
   rankingId: string,
@@ -44,12 +62,16 @@ function computeTable(
     return rankCategory(standings, category.ruleSet, apparatusId);
   }
   const categories = listRankingCategories(program, rankingId);
+  const ranking = requireFound(
+    program.teamRankingsById.get(rankingId),
+    'rankingId',
+  );
   return rankTeams(standings, {
-    ...requireFound(program.teamRankingsById.get(rankingId), 'rankingId'),
+    ...getTeamRules(program, ranking),
+    teams: ranking.teams,
     apparatusIds: uniq(
       categories.flatMap(({panels}) => panels.map(panel => panel.apparatusId)),
     ),
-    tieRule: categories[0]?.ruleSet.tieRule ?? 'standard',
   });
 }
 

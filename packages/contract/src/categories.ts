@@ -69,7 +69,7 @@ export const categoryRoutes = {
     summary: 'Set the order of the categories; unlisted ones go last',
     roles: ['admin'],
     params: competitionParamsSchema,
-    body: z.object({categoryIds: categoryIdListSchema}),
+    body: ruleChangeSchema.extend({categoryIds: categoryIdListSchema}),
     response: programSchema,
   },
   deleteCategory: {
@@ -78,6 +78,7 @@ export const categoryRoutes = {
     summary: 'Delete a category that has no gymnasts',
     roles: ['admin'],
     params: categoryParamsSchema,
+    body: ruleChangeSchema,
     response: programSchema,
   },
   mergeCategory: {

@@ -1,6 +1,7 @@
 import {groupBy, maxBy, minBy, range, sortBy, sumBy} from 'es-toolkit';
 import {
   createCircuitLookup,
+  findMainCircuit,
   groupByCircuit,
   type ScheduledCategory,
 } from './circuits';
@@ -21,6 +22,7 @@ interface Unit {
 
 /** Squad sizes may differ by this much if that keeps a club together. */
 export const SQUAD_SIZE_TOLERANCE = 2;
+const MIN_SUGGESTED_SQUAD_SIZE = 4;
 
 function countGymnasts(units: readonly Unit[]): number {
   return sumBy(units, unit => unit.gymnastIds.length);
@@ -146,4 +148,23 @@ export function fillSquads(
   return groups.flatMap(group =>
     distributeGymnasts(group.members, group.squadCount),
   );
+}
+
+/** Suggests one squad per apparatus of each apparatus set, or fewer where the squads would be very small. */
+export function suggestSquadCount(
+  categories: readonly ScheduledCategory[],
+  gymnasts: readonly {categoryId: string}[],
+): number {
+  const getCircuit = createCircuitLookup(categories);
+  return sumBy(groupByCircuit(gymnasts, getCircuit), members => {
+    const apparatusCount =
+      findMainCircuit(members, getCircuit)?.apparatusIds.length ?? 0;
+    return Math.max(
+      1,
+      Math.min(
+        apparatusCount,
+        Math.floor(members.length / MIN_SUGGESTED_SQUAD_SIZE),
+      ),
+    );
+  });
 }

@@ -16,6 +16,13 @@ interface Cycle {
   squadIndexes: number[];
 }
 
+interface SequenceChoice {
+  squadIndex: number;
+  candidates: Slot[][];
+  /** The candidate that starts on the squad's first apparatus, if it has one. */
+  fixedSequence: Slot[] | undefined;
+}
+
 export function rotateLeft<T>(items: readonly T[], offset: number): T[] {
   const index = items.length > 0 ? offset % items.length : 0;
   return [...items.slice(index), ...items.slice(0, index)];
@@ -89,32 +96,59 @@ function countConflicts(
   );
 }
 
-/**
- * Returns the slot sequence of each of a round's `squads`. A squad with no first apparatus takes the free starting
- * point of its cycle that meets the fewest other squads, which matters where two cycles share floor and vault.
- */
-export function assignSlots(squads: readonly SquadStart[]): Slot[][] {
-  const sequences = squads.map((): Slot[] => []);
+function listChoices(squads: readonly SquadStart[]): SequenceChoice[] {
   const choices = buildCycles(squads).flatMap(cycle => {
     const candidates = listSequences(cycle);
-    return cycle.squadIndexes.map(index => ({
-      index,
+    return cycle.squadIndexes.map(squadIndex => ({
+      squadIndex,
       candidates,
       fixedSequence: candidates.find(
-        ([slot]) => slot !== null && slot === squads[index]?.firstApparatusId,
+        ([slot]) =>
+          slot !== null && slot === squads[squadIndex]?.firstApparatusId,
       ),
     }));
   });
-  for (const {index, candidates, fixedSequence} of sortBy(choices, [
-    choice => (choice.fixedSequence ? 0 : 1),
-  ])) {
-    sequences[index] =
+  return sortBy(choices, [choice => (choice.fixedSequence ? 0 : 1)]);
+}
+
+/** Gives each squad in turn its fixed sequence, or the free one with the fewest conflicts, searching from `searchOffset`. */
+function assignGreedily(
+  squadCount: number,
+  choices: readonly SequenceChoice[],
+  searchOffset: number,
+): {sequences: Slot[][]; conflictCount: number} {
+  const sequences = range(squadCount).map((): Slot[] => []);
+  let conflictCount = 0;
+  for (const {squadIndex, candidates, fixedSequence} of choices) {
+    const freeCandidates = rotateLeft(candidates, searchOffset).filter(
+      candidate => !sequences.includes(candidate),
+    );
+    const sequence =
       fixedSequence ??
-      minBy(
-        candidates.filter(candidate => !sequences.includes(candidate)),
-        candidate => countConflicts(candidate, sequences),
+      minBy(freeCandidates, candidate =>
+        countConflicts(candidate, sequences),
       ) ??
       [];
+    conflictCount += countConflicts(sequence, sequences);
+    sequences[squadIndex] = sequence;
   }
-  return sequences;
+  return {sequences, conflictCount};
+}
+
+/**
+ * Returns the slot sequence of each of a round's `squads`. Squads with no first apparatus take the free starting
+ * points of their cycle that meet the fewest other squads, which matters where two cycles share floor and vault.
+ */
+export function assignSlots(squads: readonly SquadStart[]): Slot[][] {
+  const choices = listChoices(squads);
+  const offsetCount = Math.max(
+    1,
+    ...squads.map(squad => squad.circuit?.apparatusIds.length ?? 0),
+  );
+  const assignments = range(offsetCount).map(offset =>
+    assignGreedily(squads.length, choices, offset),
+  );
+  return (
+    minBy(assignments, assignment => assignment.conflictCount)?.sequences ?? []
+  );
 }

@@ -22,6 +22,7 @@ import {results} from './results';
 import {schedule} from './schedule';
 import {scoreDetail} from './scoreDetail';
 import {settings} from './settings';
+import {setup} from './setup';
 import {shared} from './shared';
 import {signIn} from './signIn';
 import {startList} from './startList';
@@ -50,6 +51,7 @@ export const de: Translation<typeof en> = {
   schedule,
   scoreDetail,
   settings,
+  setup,
   shared,
   signIn,
   startList,

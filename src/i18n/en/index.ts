@@ -20,6 +20,7 @@ import {results} from './results';
 import {schedule} from './schedule';
 import {scoreDetail} from './scoreDetail';
 import {settings} from './settings';
+import {setup} from './setup';
 import {shared} from './shared';
 import {signIn} from './signIn';
 import {startList} from './startList';
@@ -48,6 +49,7 @@ export const en = {
   schedule,
   scoreDetail,
   settings,
+  setup,
   shared,
   signIn,
   startList,

@@ -1,0 +1,15 @@
+export const setup = {
+  name: 'Name',
+  rename: 'Rename',
+  reorder: 'Change the order',
+  moveUp: 'Move up: %{name}',
+  moveDown: 'Move down: %{name}',
+  deleteTitle: 'Delete “%{name}”?',
+  allCategories: 'All categories',
+  appliesTo: 'Applies to',
+  searchGymnasts: 'Number, name or club',
+  selectedCount: 'Selected: %{count}',
+  selectListed: 'Select all shown',
+  noCandidates: 'There is nobody to add.',
+  showMore: 'Show more (%{count})',
+};

@@ -1,0 +1,18 @@
+import {StyleSheet} from 'react-native';
+import type {Theme} from 'theme';
+
+export const createStyles = ({colors, radii, sizes, spacing}: Theme) =>
+  StyleSheet.create({
+    field: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      minHeight: sizes.touchTarget,
+      padding: spacing.xs,
+      borderRadius: radii.md,
+      backgroundColor: colors.surfaceSunken,
+    },
+    categoryFilter: {maxWidth: sizes.formWidth},
+    sets: {width: '100%', maxWidth: sizes.formWidth},
+  });

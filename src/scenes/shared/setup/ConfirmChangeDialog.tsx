@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {ConfirmDialog, type ConfirmDialogProps} from 'components/ConfirmDialog';
+import {RuleImpactDialog} from '../RuleImpactDialog';
+import {useProgramMutation, type ProgramRequest} from '../useProgramMutation';
+
+interface ConfirmChangeDialogProps extends Pick<
+  ConfirmDialogProps,
+  'confirmLabel' | 'isDestructive' | 'message' | 'onClose' | 'title'
+> {
+  request: ProgramRequest;
+}
+
+/** Sends `request` once the user confirms it. */
+export function ConfirmChangeDialog({
+  request,
+  ...dialogProps
+}: ConfirmChangeDialogProps): ReactElement {
+  const mutation = useProgramMutation();
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      error={mutation.errorMessage}
+      isLoading={mutation.isPending}
+      onConfirm={() => mutation.submit(request, dialogProps.onClose)}>
+      <RuleImpactDialog mutation={mutation} />
+    </ConfirmDialog>
+  );
+}

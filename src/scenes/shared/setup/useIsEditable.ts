@@ -1,0 +1,6 @@
+import {useProgram} from '../ProgramProvider';
+
+/** The set-up of a closed competition can only be read. */
+export function useIsEditable(): boolean {
+  return useProgram().competition.status !== 'closed';
+}

@@ -16,7 +16,7 @@ export type FileRequest = (context: {
 }) => Promise<FileContent>;
 
 export interface FileExport {
-  shareFile(request: FileRequest): void;
+  shareFile(request: FileRequest, onSuccess?: () => void): void;
   isPending: boolean;
   errorMessage: string | undefined;
 }
@@ -36,7 +36,7 @@ export function useFileExport(): FileExport {
       ? formatError(t, error)
       : t('exports.shareFailed');
   return {
-    shareFile: request => mutate(request),
+    shareFile: (request, onSuccess) => mutate(request, {onSuccess}),
     isPending,
     errorMessage: error ? errorMessage : undefined,
   };

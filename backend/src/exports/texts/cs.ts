@@ -5,7 +5,7 @@ export const cs: DocumentTexts = {
     results: 'Výsledky',
     teams: 'Družstva',
     marks: 'Známky',
-    auditLog: 'Historie změn',
+    auditLog: 'Protokol změn',
     signOffSheet: 'Zápis rozhodčích',
     scoreSlips: 'Bodovací lístky',
     diplomas: 'Diplomy',

@@ -5,7 +5,7 @@ export const de: DocumentTexts = {
     results: 'Ergebnisse',
     teams: 'Mannschaften',
     marks: 'Wertungen',
-    auditLog: 'Änderungsprotokoll',
+    auditLog: 'Protokoll',
     signOffSheet: 'Wertungsbogen',
     scoreSlips: 'Wertungszettel',
     diplomas: 'Urkunden',

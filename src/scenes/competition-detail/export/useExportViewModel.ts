@@ -1,0 +1,103 @@
+import {isScopeFinal} from '@chalkmark/contract';
+import {useQuery} from '@tanstack/react-query';
+import {useMemo, useState} from 'react';
+import type {Option} from 'components/types';
+import {useTranslation} from 'i18n';
+import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {listRankingScopes} from 'scenes/shared/rankings/rankingScopes';
+import {useFileExport} from 'scenes/shared/useFileExport';
+import {createFileRequest, type ExportSelection} from './exportItems';
+
+interface ScopeSelect {
+  options: Option<string | null>[];
+  value: string | null;
+  onChange(value: string | null): void;
+}
+
+export interface ExportViewModel {
+  hasGymnasts: boolean;
+  rankingSelect: ScopeSelect;
+  apparatusSelect: ScopeSelect;
+  /** `underReview` is provisional only because of a review. Undefined while that is unknown. */
+  finality: 'provisional' | 'underReview' | 'final' | undefined;
+  /** The latest export, which `isPending` and `errorMessage` describe. */
+  selection: ExportSelection | null;
+  isPending: boolean;
+  errorMessage: string | undefined;
+  isDiplomaDialogOpen: boolean;
+  setIsDiplomaDialogOpen(isOpen: boolean): void;
+  shareExport(selection: ExportSelection): void;
+}
+
+export function useExportViewModel(): ExportViewModel {
+  const {t} = useTranslation();
+  const program = useProgram();
+  const {data: scores} = useQuery(useLiveQueries().scores);
+  const {shareFile, isPending, errorMessage} = useFileExport();
+  const [selectedRankingId, setRankingId] = useState<string | null>(null);
+  const [selectedApparatusId, setApparatusId] = useState<string | null>(null);
+  const [selection, setSelection] = useState<ExportSelection | null>(null);
+  const [isDiplomaDialogOpen, setIsDiplomaDialogOpen] = useState(false);
+
+  const rankings = listRankingScopes(program);
+  const ranking = rankings.find(({id}) => id === selectedRankingId);
+  const apparatus = program.apparatus.filter(
+    ({id}) => !ranking || ranking.apparatusIds.includes(id),
+  );
+  const rankingId = ranking?.id;
+  const apparatusId = apparatus.find(({id}) => id === selectedApparatusId)?.id;
+
+  const finality = useMemo(() => {
+    const scope = {rankingId, apparatusId};
+    if (!isScopeFinal(program, scope, [])) {
+      return 'provisional';
+    }
+    if (!scores) {
+      return undefined;
+    }
+    return isScopeFinal(program, scope, [...scores.values()].flat())
+      ? 'final'
+      : 'underReview';
+  }, [program, rankingId, apparatusId, scores]);
+
+  return {
+    hasGymnasts: program.gymnasts.length > 0,
+    rankingSelect: {
+      options: [
+        {value: null, label: t('exports.wholeCompetition')},
+        ...rankings.map(({id, name, teamRanking}) => ({
+          value: id,
+          label: name,
+          hint: teamRanking ? t('exports.teams') : undefined,
+        })),
+      ],
+      value: rankingId ?? null,
+      onChange: setRankingId,
+    },
+    apparatusSelect: {
+      options: [
+        {value: null, label: t('exports.allApparatus')},
+        ...apparatus.map(({id, name}) => ({value: id, label: name})),
+      ],
+      value: apparatusId ?? null,
+      onChange: setApparatusId,
+    },
+    finality,
+    selection,
+    isPending,
+    errorMessage,
+    isDiplomaDialogOpen,
+    setIsDiplomaDialogOpen,
+    shareExport: nextSelection => {
+      setSelection(nextSelection);
+      shareFile(
+        createFileRequest(
+          program.competition.id,
+          {rankingId, apparatusId},
+          nextSelection,
+        ),
+        () => setIsDiplomaDialogOpen(false),
+      );
+    },
+  };
+}

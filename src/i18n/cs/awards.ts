@@ -7,7 +7,7 @@ export const awards: Translation<typeof source> = {
   startRank: 'Začít od %{rank}. místa',
   rank: '%{rank}. místo',
   hidden: 'Skryto před diváky: %{name}',
-  shared: 'Dělené místo',
+  shared: 'Dělené místo (%{count}×)',
   nextRank: 'Dále: %{rank}. místo',
   previousRank: 'Předchozí místo',
   keyboardHint: 'Mezi místy lze přecházet i šipkami.',

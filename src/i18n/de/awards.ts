@@ -7,7 +7,7 @@ export const awards: Translation<typeof source> = {
   startRank: 'Mit Platz %{rank} beginnen',
   rank: 'Platz %{rank}',
   hidden: 'Auf Anzeigen verborgen: %{name}',
-  shared: 'Geteilter Platz',
+  shared: '%{count}-mal vergeben',
   nextRank: 'Weiter: Platz %{rank}',
   previousRank: 'Vorheriger Platz',
   keyboardHint: 'Die Pfeiltasten wechseln ebenfalls den Platz.',

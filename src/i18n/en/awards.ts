@@ -4,7 +4,7 @@ export const awards = {
   startRank: 'Start from place %{rank}',
   rank: 'Place %{rank}',
   hidden: 'Hidden from viewers: %{name}',
-  shared: 'Shared place',
+  shared: 'Shared by %{count}',
   nextRank: 'Next: place %{rank}',
   previousRank: 'Previous place',
   keyboardHint: 'The arrow keys step through the places too.',

@@ -96,7 +96,7 @@ export function AwardCard({
           </Text>
           {rows.length > 1 && (
             <Text variant="subtitle" tone="accent" align="center">
-              {t('awards.shared')}
+              {t('awards.shared', {count: rows.length})}
             </Text>
           )}
         </Stack>

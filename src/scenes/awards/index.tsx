@@ -56,6 +56,7 @@ function StepControls({model}: AwardsProps): ReactElement {
 function AwardsContent({model}: AwardsProps): ReactElement {
   const {t} = useTranslation();
   const {isWide} = useTheme();
+  const isFirstStep = !model.previousStep;
   if (!model.query.data) {
     return <QueryFallback query={model.query} />;
   }
@@ -70,17 +71,19 @@ function AwardsContent({model}: AwardsProps): ReactElement {
   }
   return (
     <>
-      <Select
-        label={t('awards.startFrom')}
-        isLabelHidden
-        options={model.ranks.map(rank => ({
-          value: rank,
-          label: t('awards.startRank', {rank}),
-        }))}
-        value={model.startRank}
-        onChange={model.selectStartRank}
-      />
-      {!model.isFinal && (
+      {isFirstStep && (
+        <Select
+          label={t('awards.startFrom')}
+          isLabelHidden
+          options={model.ranks.map(rank => ({
+            value: rank,
+            label: t('awards.startRank', {rank}),
+          }))}
+          value={model.startRank}
+          onChange={model.selectStartRank}
+        />
+      )}
+      {isFirstStep && !model.isFinal && (
         <Banner tone="warning" message={t('awards.provisional')} />
       )}
       <AwardCard step={model.step} />

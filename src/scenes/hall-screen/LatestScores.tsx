@@ -97,11 +97,17 @@ function RoutineResult({
   );
 }
 
+interface TileProps extends ScoreTile {
+  isNewest: boolean;
+  tileStyles: TileStyles;
+}
+
 function Tile({
   apparatus,
   routine,
+  isNewest,
   tileStyles,
-}: ScoreTile & {tileStyles: TileStyles}): ReactElement {
+}: TileProps): ReactElement {
   const {t} = useTranslation();
   const {styles, fontSizes} = tileStyles;
   const attemptSuffix =
@@ -110,7 +116,7 @@ function Tile({
       : '';
   return (
     <View role="group" aria-label={apparatus.name} style={styles.tile}>
-      {routine && (
+      {routine && isNewest && (
         <NewScoreFlash
           key={`${formatRoutineKey(routine)}/${routine.version}`}
           tileStyles={tileStyles}
@@ -136,7 +142,15 @@ function Tile({
   );
 }
 
-export function LatestScores({tiles}: {tiles: ScoreTile[]}): ReactElement {
+interface LatestScoresProps {
+  tiles: ScoreTile[];
+  newestRoutine: RoutineScore | undefined;
+}
+
+export function LatestScores({
+  tiles,
+  newestRoutine,
+}: LatestScoresProps): ReactElement {
   const {t} = useTranslation();
   const theme = useTheme();
   const {styles, scale, tileGap} = useHallStyles();
@@ -159,7 +173,12 @@ export function LatestScores({tiles}: {tiles: ScoreTile[]}): ReactElement {
       <View style={styles.tileGrid}>
         {tileStyles &&
           tiles.map(tile => (
-            <Tile key={tile.apparatus.id} {...tile} tileStyles={tileStyles} />
+            <Tile
+              key={tile.apparatus.id}
+              {...tile}
+              isNewest={tile.routine === newestRoutine}
+              tileStyles={tileStyles}
+            />
           ))}
       </View>
     </View>

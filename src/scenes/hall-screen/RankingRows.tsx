@@ -113,14 +113,14 @@ const HallRow = memo(
 interface RankingRowsProps {
   page: RankingPage;
   rowHeight: number;
-  highlightedIds: readonly string[];
+  highlightedId: string | undefined;
 }
 
 /** Mount it once per page. A row that joins later moves up from the bottom of the page. */
 export function RankingRows({
   page: {rows, scope},
   rowHeight,
-  highlightedIds,
+  highlightedId,
 }: RankingRowsProps): ReactElement {
   const {styles} = useHallStyles();
   const [initialIds] = useState(() => new Set(rows.map(row => row.id)));
@@ -140,7 +140,7 @@ export function RankingRows({
           initialOffset={
             (initialIds.has(row.id) ? index : rows.length - 1) * rowHeight
           }
-          isHighlighted={highlightedIds.includes(row.id)}
+          isHighlighted={row.id === highlightedId}
         />
       ))}
     </Animated.View>

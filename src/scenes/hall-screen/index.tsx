@@ -1,4 +1,3 @@
-import {compact} from 'es-toolkit';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -109,7 +108,8 @@ export function HallScreenScene(): ReactElement {
   const {styles, scale} = useHallStyles();
   const [rowAreaHeight, setRowAreaHeight] = useState(0);
   const {pageSize, rowHeight} = computeRowLayout(rowAreaHeight, scale);
-  const {title, tiles, page, isLoading} = useHallScreenViewModel(pageSize);
+  const {title, tiles, newestRoutine, page, isLoading} =
+    useHallScreenViewModel(pageSize);
 
   function renderPage(): ReactElement {
     if (isLoading || rowHeight === 0) {
@@ -127,7 +127,7 @@ export function HallScreenScene(): ReactElement {
         key={`${page.rankingId}/${page.pageIndex}/${pageSize}/${rowHeight}`}
         page={page}
         rowHeight={rowHeight}
-        highlightedIds={compact(tiles.map(tile => tile.routine?.gymnastId))}
+        highlightedId={newestRoutine?.gymnastId}
       />
     );
   }
@@ -137,7 +137,9 @@ export function HallScreenScene(): ReactElement {
       <BackgroundGlow />
       <TitleBar title={title} />
       <View style={styles.body}>
-        {tiles.length > 0 && <LatestScores tiles={tiles} />}
+        {tiles.length > 0 && (
+          <LatestScores tiles={tiles} newestRoutine={newestRoutine} />
+        )}
         <View style={styles.flexible}>
           <PageHeading page={page} />
           <View

@@ -11,7 +11,7 @@ const PORTRAIT_WINDOW: Size = {width: 1080, height: 1600};
 const MIN_ROW_HEIGHT = 100;
 const TILE_SIZES = {
   wide: {width: 600, height: 222},
-  narrow: {width: 400, height: 230},
+  narrow: {width: 400, height: 238},
 };
 
 const MIN_WINDOW_SCALE = 0.4;

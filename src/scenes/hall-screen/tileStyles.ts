@@ -41,7 +41,7 @@ export const createTileStyles = (
       apparatus: {flex: 1},
       rank: {width: 140 * scale},
       figures: isWide ? {flexDirection: 'row', alignItems: 'center'} : {},
-      total: isWide ? {flex: 1} : {},
+      total: isWide ? {flex: 1} : {marginBottom: spacing.sm * scale},
       components: isWide ? {width: 150 * scale} : {flexDirection: 'row'},
       component: isWide ? {} : {flex: 1},
     }),

@@ -1,7 +1,9 @@
+import type {RoutineScore} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
 import {PLAIN_DATE_FORMAT} from '@chalkmark/terms';
 import {useQueries, useQuery} from '@tanstack/react-query';
 import dayjs from 'dayjs';
+import {compact, maxBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
@@ -31,6 +33,7 @@ export interface RankingPage extends Page {
 interface HallScreenViewModel {
   title: string;
   tiles: ScoreTile[];
+  newestRoutine: RoutineScore | undefined;
   /** Null until a ranking has a score. */
   page: RankingPage | null;
   isLoading: boolean;
@@ -74,12 +77,16 @@ export function useHallScreenViewModel(pageSize: number): HallScreenViewModel {
       isFinal: isRankingFinal(program, scope, ranking),
     };
   });
+  const tiles = listScoreTiles(program, categories, latestScores ?? []);
   const page = usePaging(rankings, pageSize);
   const current = rankings.find(({id}) => id === page?.rankingId);
 
   return {
     title: [program.competition, ...rounds].map(({name}) => name).join(' · '),
-    tiles: listScoreTiles(program, categories, latestScores ?? []),
+    tiles,
+    newestRoutine: maxBy(compact(tiles.map(tile => tile.routine)), routine =>
+      Date.parse(routine.updatedAt),
+    ),
     page:
       page && current
         ? {

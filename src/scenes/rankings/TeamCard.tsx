@@ -159,7 +159,7 @@ export const TeamCard = memo(
               headingLevel={2}>
               {name}
             </Text>
-            {team && team.penalty > 0 && (
+            {isScored && team && team.penalty > 0 && (
               <Text variant="caption" tone="warning">
                 {t('rankings.team.penalty', {
                   penalty: formatScore(team.penalty),

@@ -32,6 +32,10 @@ export const createStyles = ({
     },
     gridTitle: {width: isPhone ? '100%' : '28%'},
     gridCell: {flexGrow: 1, width: 50 * fontScale},
-    gridHeading: {letterSpacing: 0, paddingLeft: spacing.xs},
+    gridHeading: {
+      letterSpacing: 0,
+      textTransform: 'none',
+      paddingLeft: spacing.xs,
+    },
     dropped: {textDecorationLine: 'line-through'},
   });

@@ -1,4 +1,3 @@
-import {once} from 'es-toolkit';
 import pLimit from 'p-limit';
 import type {PooledDatabase} from '../database/database';
 import {ApiError} from '../http/ApiError';
@@ -11,6 +10,7 @@ import {
 } from './secrets';
 
 const MAX_FAILURE_COUNT = 10;
+const MAX_SHARED_FAILURE_COUNT = 1000;
 const FAILURE_WINDOW_SECONDS = 5 * 60;
 /** Hashing is limited so that a burst of sign-ins leaves CPU for marks. */
 const HASH_CONCURRENCY = 2;
@@ -21,6 +21,8 @@ export interface PasswordAttempt {
   accountKey: string;
   ipAddress: string;
   password: string;
+  /** True for a viewer's pass. The typing mistakes of its hundreds of users add up, so its limit is higher. */
+  isShared?: boolean;
 }
 
 export interface PasswordVerifier {
@@ -40,10 +42,14 @@ export function createPasswordVerifier(
     duration: FAILURE_WINDOW_SECONDS,
   });
   const limitConcurrency = pLimit(HASH_CONCURRENCY);
-  const getDummyHash = once(() => hashPassword(generateToken()));
+  const dummyHashPromise = hashPassword(generateToken());
 
   return {
-    verifyAttempt: async ({accountKey, ipAddress, password}, account) => {
+    verifyAttempt: async (attempt, account) => {
+      const {accountKey, ipAddress, password, isShared} = attempt;
+      const maxFailureCount = isShared
+        ? MAX_SHARED_FAILURE_COUNT
+        : MAX_FAILURE_COUNT;
       if (limitConcurrency.pendingCount >= MAX_PENDING_COUNT) {
         throw new ApiError(
           'TOO_MANY_REQUESTS',
@@ -54,14 +60,14 @@ export function createPasswordVerifier(
         // A whole hall shares one address and one viewer pass, so only failures count, per account and address.
         const key = hashToken(`${accountKey} ${ipAddress}`);
         const failures = await failureLimiter.get(key);
-        if (failures && failures.consumedPoints >= MAX_FAILURE_COUNT) {
+        if (failures && failures.consumedPoints >= maxFailureCount) {
           throw new ApiError(
             'TOO_MANY_REQUESTS',
-            `${MAX_FAILURE_COUNT} sign-ins failed within ${FAILURE_WINDOW_SECONDS} seconds`,
+            `${maxFailureCount} sign-ins failed within ${FAILURE_WINDOW_SECONDS} seconds`,
           );
         }
         const isMatch = await verifyPassword(
-          account?.passwordHash ?? (await getDummyHash()),
+          account?.passwordHash ?? (await dummyHashPromise),
           password,
         );
         if (!account || !isMatch) {

@@ -119,7 +119,12 @@ export async function signInPass(
       and(eq(competitions.code, code), eq(accessPasses.selector, selector)),
     );
   const verifiedPass = await context.passwordVerifier.verifyAttempt(
-    {accountKey: `${code} ${selector}`, ipAddress, password: request.password},
+    {
+      accountKey: `${code} ${selector}`,
+      ipAddress,
+      password: request.password,
+      isShared: candidate?.pass.role === 'viewer',
+    },
     candidate?.pass,
   );
 

@@ -231,6 +231,8 @@ export class SessionService {
       throw error;
     }
     store.dispatch(setIdentity({serverUrl, identity}));
+    // Without this wait, a reload right after the sign-in would find no stored identity.
+    await persistentStore.flushProfile().catch(noop);
     const session: ActiveSession = {
       profileKey,
       serverUrl,

@@ -1,3 +1,4 @@
+import {LRUCache} from 'lru-cache';
 import pLimit from 'p-limit';
 import type {PooledDatabase} from '../database/database';
 import {ApiError} from '../http/ApiError';
@@ -15,6 +16,8 @@ const FAILURE_WINDOW_SECONDS = 5 * 60;
 /** Hashing is limited so that a burst of sign-ins leaves CPU for marks. */
 const HASH_CONCURRENCY = 2;
 const MAX_PENDING_COUNT = 2000;
+const MAX_CACHED_MATCH_COUNT = 1000;
+const MATCH_CACHE_TTL_MS = 60_000;
 
 export interface PasswordAttempt {
   /** The typed e-mail address, or competition code and selector, whether or not it exists. */
@@ -43,6 +46,25 @@ export function createPasswordVerifier(
   });
   const limitConcurrency = pLimit(HASH_CONCURRENCY);
   const dummyHashPromise = hashPassword(generateToken());
+  const recentMatches = new LRUCache<string, true>({
+    max: MAX_CACHED_MATCH_COUNT,
+    ttl: MATCH_CACHE_TTL_MS,
+  });
+
+  /** Caches only a match, so that a crowd of viewers costs one hash and every wrong guess still costs its own. */
+  async function verifySharedPassword(
+    passwordHash: string,
+    password: string,
+  ): Promise<boolean> {
+    const cacheKey = hashToken(`${passwordHash} ${password}`);
+    const isMatch =
+      recentMatches.has(cacheKey) ||
+      (await verifyPassword(passwordHash, password));
+    if (isMatch) {
+      recentMatches.set(cacheKey, true);
+    }
+    return isMatch;
+  }
 
   return {
     verifyAttempt: async (attempt, account) => {
@@ -66,7 +88,8 @@ export function createPasswordVerifier(
             `${maxFailureCount} sign-ins failed within ${FAILURE_WINDOW_SECONDS} seconds`,
           );
         }
-        const isMatch = await verifyPassword(
+        const verifyHash = isShared ? verifySharedPassword : verifyPassword;
+        const isMatch = await verifyHash(
           account?.passwordHash ?? (await dummyHashPromise),
           password,
         );

@@ -30,6 +30,14 @@ async function openHallScreen(openPage, competition) {
   return page;
 }
 
+/** Opens the app without a path, as a launch does, once the preference has been written. */
+async function relaunchApp(page, expectedIdentityPattern) {
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState()))
+    .toMatch(new RegExp(`hallScreenIdentityId\\W+${expectedIdentityPattern}`));
+  await page.goto('/app/');
+}
+
 /** Lists the text of each row or tile that leaves the window, and each text that leaves its row or tile. */
 function listClippedTexts(page) {
   return page
@@ -173,10 +181,10 @@ test('a relaunch returns to the hall screen until the viewer leaves it', async (
   await expect(
     page.getByText('Rankings appear with the first score'),
   ).toBeVisible();
-  await page.goto('/app/');
+  await relaunchApp(page, '[0-9a-f]');
   await page.getByRole('button', {name: 'Leave the hall screen'}).click();
   await expect(page.getByRole('row', {name: 'Ada'})).toBeVisible();
-  await page.goto('/app/');
+  await relaunchApp(page, 'null');
   await expect(page.getByRole('heading', {name: 'Rankings'})).toBeVisible();
 });
 

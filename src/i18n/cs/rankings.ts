@@ -19,12 +19,6 @@ export const rankings: Translation<typeof source> = {
     message: 'Objeví se zde, jakmile je pořadatel zveřejní.',
     adminNotice: 'Skryto do vyhlášení: diváci ani rozhodčí toto pořadí nevidí.',
   },
-  tieBreaks: {
-    eScore: 'Při shodě rozhodla známka E',
-    dScore: 'Při shodě rozhodla známka D',
-    bestAttempt: 'Při shodě rozhodl lepší pokus',
-    dropLowest: 'Při shodě rozhodlo škrtnutí nejslabšího nářadí',
-  },
   team: {
     showDetails: 'Zobrazit započítané známky',
     rule: {

@@ -20,12 +20,6 @@ export const rankings: Translation<typeof source> = {
     adminNotice:
       'Zurückgehalten: Anzeigen und Kampfgericht sehen diese Rangliste nicht.',
   },
-  tieBreaks: {
-    eScore: 'Gleichstand: E-Note entscheidet',
-    dScore: 'Gleichstand: D-Note entscheidet',
-    bestAttempt: 'Gleichstand: besserer Versuch entscheidet',
-    dropLowest: 'Gleichstand: schwächstes Gerät gestrichen',
-  },
   team: {
     showDetails: 'Zählende Wertungen anzeigen',
     rule: {

@@ -16,12 +16,6 @@ export const rankings = {
     message: 'They appear here as soon as the organiser releases them.',
     adminNotice: 'Held back: viewers and judges cannot see this ranking.',
   },
-  tieBreaks: {
-    eScore: 'Tie broken by E score',
-    dScore: 'Tie broken by D score',
-    bestAttempt: 'Tie broken by the better attempt',
-    dropLowest: 'Tie broken by dropping the lowest apparatus',
-  },
   team: {
     showDetails: 'Show which totals count',
     rule: {

@@ -54,7 +54,7 @@ function Recipient({row}: {row: RankingRow}): ReactElement {
       </Text>
       {row.tieBreak && (
         <Text tone="info" align="center">
-          {t(`rankings.tieBreaks.${row.tieBreak}`)}
+          {t(`terms.tieBreaks.${row.tieBreak}`)}
         </Text>
       )}
       {row.isUnderReview && <StatusPill status="underReview" />}

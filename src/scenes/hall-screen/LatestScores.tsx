@@ -4,6 +4,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState, type ReactElement} from 'react';
 import {Animated, View} from 'react-native';
 import {useTranslation} from 'i18n';
+import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
   formatOptionalScore,
@@ -110,10 +111,7 @@ function Tile({
 }: TileProps): ReactElement {
   const {t} = useTranslation();
   const {styles, fontSizes} = tileStyles;
-  const attemptSuffix =
-    routine && routine.attempt > 1
-      ? ` · ${t('terms.columns.attempt')} ${routine.attempt}`
-      : '';
+  const program = useProgram();
   return (
     <View role="group" aria-label={apparatus.name} style={styles.tile}>
       {routine && isNewest && (
@@ -127,7 +125,9 @@ function Tile({
           fontSize={fontSizes.apparatus}
           tone="accent"
           style={styles.apparatus}>
-          {apparatus.name + attemptSuffix}
+          {routine
+            ? formatRoutineApparatus(t, program, routine)
+            : apparatus.name}
         </HallText>
         {routine && <CurrentRank routine={routine} tileStyles={tileStyles} />}
       </View>

@@ -1,8 +1,8 @@
 import type {RankingRow} from '@chalkmark/scoring';
-import {compact} from 'es-toolkit';
 import {memo, useState, type ReactElement} from 'react';
 import {Animated, View} from 'react-native';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {
   findRowStatus,
   formatApparatusCount,
@@ -47,11 +47,11 @@ const HallRow = memo(
       MOVE_DURATION_MS,
     );
     const status = findRowStatus(row);
-    const details = compact([
+    const details = joinDetails(
       status && t(`terms.statuses.${status}`),
       startNo && `${t('terms.columns.startNumberShort')} ${startNo}`,
       clubName,
-    ]).join(' · ');
+    );
     return (
       <Animated.View
         role="row"

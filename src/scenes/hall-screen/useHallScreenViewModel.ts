@@ -5,6 +5,7 @@ import {useQueries, useQuery} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import {compact, maxBy} from 'es-toolkit';
 import {useMemo} from 'react';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
   getTableRows,
@@ -82,7 +83,10 @@ export function useHallScreenViewModel(pageSize: number): HallScreenViewModel {
   const current = rankings.find(({id}) => id === page?.rankingId);
 
   return {
-    title: [program.competition, ...rounds].map(({name}) => name).join(' · '),
+    title: joinDetails(
+      program.competition.name,
+      ...rounds.map(round => round.name),
+    ),
     tiles,
     newestRoutine: maxBy(compact(tiles.map(tile => tile.routine)), routine =>
       Date.parse(routine.updatedAt),

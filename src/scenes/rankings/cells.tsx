@@ -1,11 +1,11 @@
 import type {RankingRow} from '@chalkmark/scoring';
-import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Row} from 'components/Row';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {
   findRowStatus,
@@ -41,7 +41,7 @@ export function RowNotes({row}: CellProps): ReactElement {
       )}
       {row.tieBreak && (
         <Text variant="caption" tone="info">
-          {t(`rankings.tieBreaks.${row.tieBreak}`)}
+          {t(`terms.tieBreaks.${row.tieBreak}`)}
         </Text>
       )}
       {status && (
@@ -59,10 +59,10 @@ export function NameCell({row}: CellProps): ReactElement {
   const {isPhone, isWide} = useTheme();
   const {name, startNo, clubName} = getRowLabels(t, useProgram(), row.id);
   const isMuted = row.total === null;
-  const details = compact([
+  const details = joinDetails(
     isPhone && startNo && `${t('terms.columns.startNumberShort')} ${startNo}`,
     !isWide && clubName,
-  ]);
+  );
   return (
     <>
       <Text
@@ -72,7 +72,7 @@ export function NameCell({row}: CellProps): ReactElement {
       </Text>
       {details.length > 0 && (
         <Text variant="caption" tone={isMuted ? 'secondary' : 'neutral'}>
-          {details.join(' · ')}
+          {details}
         </Text>
       )}
       <RowNotes row={row} />

@@ -83,6 +83,9 @@ export function CategoryCard({
   const {category, gymnastCount, routineCount, unfinishedRoutines} = progress;
   const unfinishedCount = unfinishedRoutines.length;
   const isFinished = unfinishedCount === 0;
+  const isUnderReview = unfinishedRoutines.some(
+    ({cause}) => cause === 'underReview',
+  );
   const isLive = model.status === 'live';
   const isClosed = model.status === 'closed';
   // Routines that have not started are normal during the competition, so only the last few are named.
@@ -103,7 +106,7 @@ export function CategoryCard({
         subtitle={t('common.gymnastCount', {count: gymnastCount})}>
         <StatusPill
           status={
-            category.isFinal || (isClosed && isFinished)
+            category.isFinal || (isClosed && !isUnderReview)
               ? 'final'
               : 'provisional'
           }

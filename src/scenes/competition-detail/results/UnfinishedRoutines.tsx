@@ -1,12 +1,12 @@
 import {findRoutineSetup, type UnfinishedRoutine} from '@chalkmark/contract';
 import {formatRoutineKey, type RoutineKey} from '@chalkmark/scoring';
-import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {ListRow, type ListRowProps} from 'components/ListRow';
 import {Stack} from 'components/Stack';
 import {StatusPill} from 'components/StatusPill';
 import {useTranslation} from 'i18n';
 import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
+import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 
 interface RoutineLinkProps extends Pick<ListRowProps, 'trailing'> {
@@ -27,11 +27,7 @@ export function RoutineLink({
       <ListRow
         variant="plain"
         title={formatGymnastLabel(t, setup.gymnast)}
-        subtitle={compact([
-          program.apparatusById.get(routine.apparatusId)?.name,
-          setup.panel.attemptCount > 1 &&
-            `${t('terms.columns.attempt')} ${routine.attempt}`,
-        ]).join(' · ')}
+        subtitle={formatRoutineApparatus(t, program, routine)}
         trailing={trailing}
         onPress={() => onOpenRoutine(routine)}
       />

@@ -4,11 +4,10 @@ import {
   type OpenUnlockRequest,
   type Pass,
 } from '@chalkmark/contract';
-import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
-import {createDashboardQuery} from 'data/queries/dashboardQueries';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import type {QueryProgress} from 'scenes/shared/QueryFallback';
+import {useDashboard} from 'scenes/shared/useDashboard';
 import {usePasses} from 'scenes/shared/usePasses';
 import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import {useClient} from 'services/ClientProvider';
@@ -47,9 +46,7 @@ export function useFinaliseViewModel(
   const {competition, gymnastsById} = useProgram();
   const params = {competitionId: competition.id, categoryId: category.id};
   const passes = usePasses();
-  const dashboard = useQuery(
-    createDashboardQuery(repositories, competition.id),
-  );
+  const dashboard = useDashboard();
   const mutation = useProgramMutation();
   const [isConfirmingDidNotStart, setIsConfirmingDidNotStart] = useState(false);
   return {

@@ -1,11 +1,12 @@
 import type {CompetitionStatus, TeamRanking} from '@chalkmark/contract';
-import {pickRoutineKey, type RoutineKey} from '@chalkmark/scoring';
+import type {RoutineKey} from '@chalkmark/scoring';
 import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {useSceneNavigation} from 'scenes/routes';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import type {QueryProgress} from 'scenes/shared/QueryFallback';
 import {useHoldBack} from 'scenes/shared/rankings/useHoldBack';
+import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
 import {listCategoryProgress, type CategoryProgress} from './categoryProgress';
 
 type DialogName = 'finalise' | 'reopen';
@@ -28,6 +29,7 @@ export interface ResultsViewModel {
 
 export function useResultsViewModel(): ResultsViewModel {
   const navigation = useSceneNavigation();
+  const openScoreDetail = useOpenScoreDetail();
   const program = useProgram();
   const {id: competitionId, status} = program.competition;
   const query = useQuery(useLiveQueries().scores);
@@ -56,10 +58,7 @@ export function useResultsViewModel(): ResultsViewModel {
     setHeldBack,
     openRoutine: key => {
       setSelection(null);
-      navigation.navigate('ScoreDetail', {
-        competitionId,
-        ...pickRoutineKey(key),
-      });
+      openScoreDetail(key);
     },
     openRankings: rankingId =>
       navigation.navigate('Rankings', {competitionId, rankingId}),

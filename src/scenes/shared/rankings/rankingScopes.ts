@@ -62,7 +62,7 @@ export function getTableRows(
   );
 }
 
-/** A ranking is final once its categories are, or once the competition is closed with no row left open. */
+/** A ranking is final once its categories are, or once the competition is closed with no row under review. */
 export function isRankingFinal(
   program: IndexedProgram,
   {categories}: RankingScope,
@@ -74,8 +74,6 @@ export function isRankingFinal(
   return (
     program.competition.status === 'closed' &&
     ranking !== undefined &&
-    ranking.tables.every(({rows}) =>
-      rows.every(row => row.status !== 'incomplete' && !row.isUnderReview),
-    )
+    ranking.tables.every(({rows}) => rows.every(row => !row.isUnderReview))
   );
 }

@@ -16,6 +16,7 @@ import {
 } from '../tables/commonColumns';
 import {createColumn, formatCell} from '../tables/table';
 import {createStartNoColumn, type PdfColumn} from './pdfTable';
+import {STYLES} from './theme';
 
 /** A category with more apparatus continues in another table. */
 const APPARATUS_PER_TABLE = 6;
@@ -33,7 +34,7 @@ function renderComponentTitles(): Content {
       {text: ''},
       ...['D', 'E', 'NS'].map(text => ({text, width: COMPONENT_WIDTH})),
     ],
-    style: 'caption',
+    ...STYLES.caption,
   };
 }
 
@@ -49,7 +50,7 @@ function renderComponents(
   const text = values
     .map(value => formatScore(value, language))
     .join(COMPONENT_SEPARATOR);
-  return text ? {text, style: 'caption'} : [];
+  return text ? {text, ...STYLES.caption} : [];
 }
 
 /** Returns a column for each attempt, or none if `panel` has a single attempt. */
@@ -175,7 +176,7 @@ export function listCategoryColumns(
     createStartNoColumn(context),
     {
       ...name,
-      renderSubtitle: () => ({text: club.title, style: 'caption'}),
+      renderSubtitle: () => ({text: club.title, ...STYLES.caption}),
       renderLines: ({gymnast, row}, text) => [
         {text, bold: true},
         {
@@ -183,7 +184,7 @@ export function listCategoryColumns(
             gymnast.clubName,
             formatRowNote(context, row, gymnast),
           ),
-          style: 'caption',
+          ...STYLES.caption,
         },
       ],
     },

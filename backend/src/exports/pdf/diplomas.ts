@@ -119,8 +119,7 @@ function renderDiploma(
   const wreathColor = MEDAL_COLORS[row.rank ?? 0] ?? COLORS.accent;
   return {
     background: () => ({
-      svg: drawDiplomaBackground(wreathColor, row.rank === null),
-      width: PAGE_WIDTH,
+      canvas: drawDiplomaBackground(wreathColor, row.rank === null),
     }),
     section: [
       {

@@ -5,7 +5,7 @@ import type {ExportContext} from '../exportJob';
 import {formatFinality, formatVenueAndDates, joinLabels} from '../labels';
 import {createTimeFormatter} from '../tables/table';
 import {createLogo} from './artwork';
-import {PAGE_MARGIN} from './theme';
+import {PAGE_MARGIN, STYLES} from './theme';
 import type {PdfDocument} from './writePdf';
 
 const SIGNATURE_WIDTH = 160;
@@ -48,7 +48,7 @@ export function createDocument(
           alignment: 'right',
         },
       ],
-      style: 'caption',
+      ...STYLES.caption,
       margin: [PAGE_MARGIN, 12, PAGE_MARGIN, 0],
     }),
     content: sections.map(section => ({section})),
@@ -65,7 +65,7 @@ export function createResultHeading(
   const finalityWidth = 90;
   return {
     columns: [
-      {text: heading, style: 'heading', width: width - finalityWidth},
+      {text: heading, ...STYLES.heading, width: width - finalityWidth},
       {
         text: formatFinality(context, isFinal).toUpperCase(),
         bold: true,
@@ -89,7 +89,7 @@ export function createBlankLine(
           {type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth: 0.5},
         ],
       },
-      {text: label, style: 'caption', marginTop: 2},
+      {text: label, ...STYLES.caption, marginTop: 2},
     ],
   };
 }

@@ -7,7 +7,7 @@ import type {PrintedPass} from '../loadIssuedPasses';
 import {PRODUCT_NAME} from './artwork';
 import {createDocument} from './pageLayout';
 import {SLIP_LAYOUT, SLIP_PADDING} from './pdfTable';
-import {CONTENT_WIDTHS} from './theme';
+import {CONTENT_WIDTHS, STYLES} from './theme';
 import type {PdfDocument} from './writePdf';
 
 const SLIP_WIDTH = CONTENT_WIDTHS.portrait - 2 * SLIP_PADDING - 1;
@@ -18,8 +18,8 @@ function renderCredential(label: string, value: string, width: number): Column {
   return {
     width,
     stack: [
-      {text: label, style: 'caption'},
-      {text: value, style: 'heading', characterSpacing: 0.5},
+      {text: label, ...STYLES.caption},
+      {text: value, ...STYLES.heading, characterSpacing: 0.5},
     ],
   };
 }
@@ -43,8 +43,8 @@ function renderSlip(
       {
         width: SLIP_WIDTH - QR_SIZE - QR_GAP,
         stack: [
-          {text: joinLabels(PRODUCT_NAME, name), style: 'caption'},
-          {text: pass.label, style: 'heading'},
+          {text: joinLabels(PRODUCT_NAME, name), ...STYLES.caption},
+          {text: pass.label, ...STYLES.heading},
           joinLabels(
             terms.roles[pass.role],
             getApparatusName(context, pass.apparatusId),

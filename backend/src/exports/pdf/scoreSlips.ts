@@ -5,7 +5,7 @@ import type {Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
 import {createBlankLine, createDocument} from './pageLayout';
 import {SLIP_LAYOUT, SLIP_PADDING} from './pdfTable';
-import {CONTENT_WIDTHS} from './theme';
+import {CONTENT_WIDTHS, STYLES} from './theme';
 import type {PdfDocument} from './writePdf';
 
 const COLUMN_COUNT = 2;
@@ -41,7 +41,7 @@ function renderSlip(
   );
   const hasAttempts = panels.some(panel => panel.attemptCount > 1);
   return [
-    {text: apparatusName, style: 'subheading'},
+    {text: apparatusName, ...STYLES.subheading},
     renderBlankLines([columns.startNumber], columns.name),
     {
       table: {

@@ -9,7 +9,7 @@ import {createGymnastColumns} from '../tables/commonColumns';
 import {createColumn} from '../tables/table';
 import {createDocument} from './pageLayout';
 import {createPdfTable, createStartNoColumn} from './pdfTable';
-import {CONTENT_WIDTHS} from './theme';
+import {CONTENT_WIDTHS, STYLES} from './theme';
 import type {PdfDocument} from './writePdf';
 
 /** A longer squad may continue on the next page. */
@@ -54,7 +54,7 @@ function renderHeading(context: ExportContext, rotation: Rotation): Content {
         getApparatusName(context, rotation.apparatusId) || texts.rest,
         squadName,
       ),
-      style: 'subheading',
+      ...STYLES.subheading,
     },
     round
       ? {
@@ -63,7 +63,7 @@ function renderHeading(context: ExportContext, rotation: Rotation): Content {
             formatDay(round.date, language),
             round.startTime,
           ),
-          style: 'caption',
+          ...STYLES.caption,
         }
       : [],
   ];

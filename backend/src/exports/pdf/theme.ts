@@ -22,8 +22,9 @@ export const CONTENT_WIDTHS: Record<PageOrientation, number> = {
   landscape: PAGE_HEIGHT - 2 * PAGE_MARGIN,
 };
 
-export const STYLES: StyleDictionary = {
+/** Spread into a node, because pdfmake resolves a named style anew for every property of every word. */
+export const STYLES = {
   heading: {font: 'NunitoBlack', fontSize: 15},
   subheading: {font: 'NunitoBlack', fontSize: 11},
   caption: {fontSize: 7, color: COLORS.secondaryText},
-};
+} satisfies StyleDictionary;

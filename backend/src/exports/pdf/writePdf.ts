@@ -5,7 +5,6 @@ import type {ExportContext} from '../exportJob';
 import {buildFileName, type FileLabel} from '../fileName';
 import {joinLabels} from '../labels';
 import {PRODUCT_NAME} from './artwork';
-import {STYLES} from './theme';
 
 export type PdfDocument = TDocumentDefinitions & {content: Content[]};
 
@@ -39,7 +38,6 @@ export async function writePdf(
       creationDate: context.createdAt,
     },
     defaultStyle: {font: 'Nunito', fontSize: 9},
-    styles: STYLES,
     ...document,
   });
   return {

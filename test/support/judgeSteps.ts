@@ -1,4 +1,5 @@
 import {expect, signInPass} from './browserTest';
+import {createTestCompetition} from './testCompetition';
 
 /** Creates a pass and opens its console in a browser context of its own. */
 export async function openConsole(
@@ -97,4 +98,25 @@ export async function sendMarks(page, startNo, values, attempt = 1) {
   await openRoutine(page, startNo, attempt);
   await sendOpenMarks(page, values);
   await showStartOrder(page);
+}
+
+/** Creates a competition and opens its first routine with a new pass. `fetchFields` reads that routine from the server. */
+export async function startJudging(
+  server,
+  openPage,
+  passOptions: object = {fields: ['E2']},
+  size = 'phone',
+) {
+  const competition = await createTestCompetition(server);
+  const page = await openConsole(openPage, competition, passOptions, size);
+  await openRoutine(page, 1);
+  const routineKey = competition.getRoutineKey();
+  return {
+    competition,
+    page,
+    routineKey,
+    routineParams: {...competition.params, ...routineKey},
+    fetchFields: async () =>
+      (await competition.fetchRoutine(routineKey))?.fields ?? {},
+  };
 }

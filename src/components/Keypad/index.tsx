@@ -1,7 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {AccentGradient} from 'components/AccentGradient';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -89,7 +88,6 @@ export function Keypad({onKeyPress, actions}: KeypadProps): ReactElement {
             onPress={() => onPress()}
             hoverStyle={isPrimary ? styles.hoveredPrimaryKey : undefined}
             style={[styles.key, isPrimary && styles.primaryKey]}>
-            {isPrimary && <AccentGradient borderRadius={0} />}
             <Icon icon={icon} size={24} />
             <Text
               variant="label"

@@ -38,11 +38,15 @@ export const createStyles = ({
     },
     primaryKey: {
       borderColor: colors.accentBorder,
-      backgroundColor: colors.accentGradient[0],
+      backgroundColor: colors.accent,
     },
     hoveredPrimaryKey: {filter: 'brightness(0.9)'},
     digit: {fontSize: isCompact ? fontSizes.headline : fontSizes.display},
-    actionLabel: {fontFamily: fonts.extraBold, fontSize: fontSizes.body},
+    actionLabel: {
+      paddingHorizontal: spacing.xs,
+      fontFamily: fonts.extraBold,
+      fontSize: fontSizes.body,
+    },
     // Safari zooms in on a focused input whose font is smaller than 16.
     hiddenInput: {
       position: 'absolute',

@@ -41,17 +41,21 @@ export function Confirmation({
         <GymnastHeading slot={slot} isConfirming />
         <View style={[styles.display, styles.confirmedValues]}>
           {drafts.map(({field, value}) => (
-            <View key={field} accessible style={styles.confirmedValue}>
-              <Text variant={isSingle ? 'title' : 'label'} tone="neutral">
+            <View
+              key={field}
+              accessible
+              style={isSingle ? styles.singleValue : styles.listedValue}>
+              <Text
+                variant={isSingle ? 'title' : 'subtitle'}
+                tone="neutral"
+                style={styles.valueLabel}>
                 {formatField(t, field)}
               </Text>
               <Text
-                variant={isSingle ? 'score' : 'display'}
+                variant="score"
                 isNumeric
                 style={
-                  isSingle
-                    ? styles.confirmedNumerals
-                    : styles.confirmedListNumerals
+                  isSingle ? styles.singleNumerals : styles.listedNumerals
                 }>
                 {formatMark(value)}
               </Text>

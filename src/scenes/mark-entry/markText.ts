@@ -38,7 +38,7 @@ export function parseMarkText(field: Field, text: string): Thousandths | null {
 export function getDecimalPadding(decimal: string): string {
   const [whole, fraction] = decimal.split('.');
   if (fraction === undefined) {
-    return whole ? '.00' : '–.––';
+    return whole ? '.00' : '-.--';
   }
   return '00'.slice(fraction.length);
 }

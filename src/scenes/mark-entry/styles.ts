@@ -16,6 +16,8 @@ export const createStyles = ({
   const isLandscapePhone = isLandscape && isShort && !isWide;
   const gap = isPhone || isShort ? spacing.sm : spacing.md;
   const numeralSize = isShort ? fontSizes.score : fontSizes.scoreLarge;
+  const listedSize =
+    isPhone || isShort || isLandscape ? fontSizes.display : fontSizes.score;
   const column = isLandscapePhone ? {flexGrow: 1, flexBasis: 0} : {};
   return StyleSheet.create({
     panel: {flex: 1, paddingBottom: isShort ? spacing.sm : gutter},
@@ -44,7 +46,8 @@ export const createStyles = ({
       flexGrow: 1,
       justifyContent: 'space-between',
       paddingHorizontal: spacing.md,
-      paddingVertical: isShort ? spacing.sm : spacing.md,
+      paddingTop: isShort ? spacing.sm : spacing.md,
+      paddingBottom: isShort ? 0 : spacing.md,
       borderRadius: radii.lg,
       borderWidth: 1,
       borderColor: colors.accentBorder,
@@ -52,22 +55,23 @@ export const createStyles = ({
     },
     displayHeader: {minHeight: 28},
     displayMessage: {minHeight: 38, justifyContent: 'center'},
-    numerals: {fontSize: numeralSize, lineHeight: numeralSize * 1.1},
+    numerals: {fontSize: numeralSize, lineHeight: numeralSize * 1.05},
     padding: {color: colors.borderControl},
     confirmation: {flex: 1, gap},
     confirmationBody: {gap, paddingBottom: 0},
-    confirmedValues: {
+    confirmedValues: {justifyContent: 'center', paddingBottom: spacing.sm},
+    singleValue: {alignItems: 'center'},
+    listedValue: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignContent: 'center',
-      justifyContent: 'center',
-      rowGap: gap,
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap,
     },
-    confirmedValue: {alignItems: 'center', minWidth: '50%'},
-    confirmedNumerals: {
+    valueLabel: {flexShrink: 1},
+    singleNumerals: {
       fontSize: isLandscapePhone ? fontSizes.display : fontSizes.scoreLarge,
     },
-    confirmedListNumerals: {lineHeight: fontSizes.display * 1.1},
+    listedNumerals: {fontSize: listedSize, lineHeight: listedSize * 1.15},
     confirmButton: {flex: 1, minHeight: sizes.keypadKey},
   });
 };

@@ -1,7 +1,11 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Dialog} from 'components/Dialog';
 import {Stack} from 'components/Stack';
-import {StatusPill} from 'components/StatusPill';
+import {
+  STATUS_APPEARANCES,
+  StatusPill,
+  type StatusAppearance,
+} from 'components/StatusPill';
 import {Touchable} from 'components/Touchable';
 import {selectStoredMarks} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
@@ -12,7 +16,6 @@ import {formatRotation} from './formatJudging';
 import type {JudgeRotation} from './judgeSchedule';
 import {describeStatus} from './judgeStatus';
 import {useJudging, useUnlockRequests} from './JudgingProvider';
-import type {JudgeStatus} from './routineView';
 import {UnlockRequestCard} from './UnlockRequestCard';
 import {
   useMarkAnnouncements,
@@ -22,21 +25,20 @@ import {
 interface CountButtonProps {
   count: number;
   label: string;
-  status: JudgeStatus;
+  appearance: StatusAppearance;
   onPress: () => void;
 }
 
 function CountButton({
   count,
   label,
-  status,
+  appearance,
   onPress,
-}: CountButtonProps): ReactElement | null {
-  const {t} = useTranslation();
-  return count === 0 ? null : (
+}: CountButtonProps): ReactElement {
+  return (
     <Touchable aria-label={label} onPress={onPress}>
       <Stack isFlexible justify="center">
-        <StatusPill {...describeStatus(t, status)} label={String(count)} />
+        <StatusPill {...appearance} label={String(count)} />
       </Stack>
     </Touchable>
   );
@@ -63,6 +65,10 @@ export function JudgeHeader({
   if (isShowingRequests && requests.length === 0) {
     setIsShowingRequests(false);
   }
+  const queueAppearance = describeStatus(
+    t,
+    marks.some(({status}) => status === 'rejected') ? 'rejected' : 'queued',
+  );
   const requestsLabel = t('console.unlock.requestCount', {
     count: requests.length,
   });
@@ -76,19 +82,21 @@ export function JudgeHeader({
         hasStaleBanner={false}
         actions={
           <>
-            <CountButton
-              count={requests.length}
-              label={requestsLabel}
-              status="unlocked"
-              onPress={() => setIsShowingRequests(true)}
-            />
+            {requests.length > 0 && (
+              <CountButton
+                count={requests.length}
+                label={requestsLabel}
+                appearance={STATUS_APPEARANCES.unlocked}
+                onPress={() => setIsShowingRequests(true)}
+              />
+            )}
             <CountButton
               count={marks.length}
               label={t('markQueue.markCount', {count: marks.length})}
-              status={
-                marks.some(({status}) => status === 'rejected')
-                  ? 'rejected'
-                  : 'queued'
+              appearance={
+                marks.length > 0
+                  ? queueAppearance
+                  : {...queueAppearance, tone: 'neutral'}
               }
               onPress={() => navigation.navigate('MarkQueue')}
             />

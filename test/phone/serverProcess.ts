@@ -1,0 +1,24 @@
+import {once} from 'node:events';
+import {createTestCompetition} from '../support/testCompetition';
+import {startTestServer} from '../support/testServer';
+
+// The child process of startServerProcess.ts. It answers each command with one message.
+const server = await startTestServer();
+let competition;
+
+const commands = {
+  async createCompetition() {
+    competition = await createTestCompetition(server);
+    return {competitionId: competition.id, admin: competition.club.admin};
+  },
+  createPass: options => competition.createPass(options),
+  fetchRoutine: gymnastIndex =>
+    competition.fetchRoutine(competition.getRoutineKey(gymnastIndex)),
+};
+
+process.on('message', async ({name, argument}) => {
+  process.send({result: await commands[name](argument)});
+});
+process.send({result: server.url});
+await once(process, 'disconnect');
+await server.close();

@@ -42,7 +42,6 @@ test('the preview and the import follow a changed mapping', async ({
     'Ida',
     'Hill',
     'U10',
-    '',
   ]);
 
   await clickButton(page, 'Import 2 valid rows');
@@ -122,9 +121,7 @@ test('another sheet of a workbook can be chosen', async ({
     '9',
     'Tom',
     'Reed',
-    '',
     'Open',
-    '',
   ]);
 });
 

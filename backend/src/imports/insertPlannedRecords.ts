@@ -1,5 +1,5 @@
 import {
-  IMPORTED_COUNTING_SCORE_COUNT,
+  DEFAULT_COUNTING_SCORE_COUNT,
   MAX_ROUND_COUNT,
   MAX_SQUADS_PER_ROUND,
   MAX_TEAM_COUNT,
@@ -102,14 +102,12 @@ export async function insertPlannedTeams(
       'team rankings',
     );
     const {id, name, categoryIds} = plan.teamRanking;
-    await database
-      .insert(teamRankings)
-      .values({
-        id,
-        name,
-        competitionId: program.competition.id,
-        countingScoreCount: IMPORTED_COUNTING_SCORE_COUNT,
-      });
+    await database.insert(teamRankings).values({
+      id,
+      name,
+      competitionId: program.competition.id,
+      countingScoreCount: DEFAULT_COUNTING_SCORE_COUNT,
+    });
     await insertRows(
       database,
       teamRankingCategories,

@@ -21,8 +21,8 @@ export const MAX_TABLE_COLUMN_COUNT = 200;
 /** Longer cells are cut. No field accepts this length, so none is imported cut. */
 export const MAX_CELL_LENGTH = 500;
 
-/** How many totals count per apparatus in a team ranking that an import creates. */
-export const IMPORTED_COUNTING_SCORE_COUNT = 3;
+/** How many totals count per apparatus in a new team ranking. */
+export const DEFAULT_COUNTING_SCORE_COUNT = 3;
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 

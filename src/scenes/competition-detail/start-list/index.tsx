@@ -2,10 +2,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {EmptyState} from 'components/EmptyState';
-import {List} from 'components/List';
+import {List, type ListRef} from 'components/List';
 import {Row} from 'components/Row';
 import {ScrollArea} from 'components/ScrollArea';
 import {Stack} from 'components/Stack';
@@ -62,6 +62,10 @@ function GymnastList({
 }): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const listRef = useRef<ListRef<StartListItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [viewModel.query]);
 
   function renderItem({item}: {item: StartListItem}): ReactElement {
     return item.type === 'gymnast' ? (
@@ -95,6 +99,7 @@ function GymnastList({
         />
       ) : null}
       <List
+        ref={listRef}
         data={viewModel.items}
         keyExtractor={item => item.id}
         getItemType={item => item.type}

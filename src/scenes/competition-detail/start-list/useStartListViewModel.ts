@@ -53,8 +53,8 @@ export function useStartListViewModel(): StartListViewModel {
     [program, deferredQuery],
   );
   const squadLabelsById = useMemo(
-    () => mapSquadLabels(program.rounds),
-    [program.rounds],
+    () => mapSquadLabels(t, program.rounds),
+    [t, program.rounds],
   );
 
   function reinstateGymnast(gymnast: Gymnast): void {

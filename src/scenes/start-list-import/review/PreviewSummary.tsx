@@ -1,4 +1,4 @@
-import {IMPORTED_COUNTING_SCORE_COUNT} from '@chalkmark/contract';
+import {DEFAULT_COUNTING_SCORE_COUNT} from '@chalkmark/contract';
 import type {NamedRecord} from '@chalkmark/start-list';
 import {compact, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
@@ -51,7 +51,7 @@ export function PreviewSummary({
     )
     .join(' · ');
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Text
         variant="subtitle"
         tone={preview.gymnasts.length > 0 ? 'success' : 'secondary'}>
@@ -69,7 +69,7 @@ export function PreviewSummary({
       {plan.teamRanking && (
         <Text variant="caption" tone="secondary">
           {t('startListImport.created.teamRanking', {
-            scoreCount: IMPORTED_COUNTING_SCORE_COUNT,
+            scoreCount: DEFAULT_COUNTING_SCORE_COUNT,
           })}
         </Text>
       )}

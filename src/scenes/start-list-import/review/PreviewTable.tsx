@@ -12,15 +12,16 @@ import {useTheme} from 'theme';
 import {getFieldLabel} from '../labels';
 import type {ImportPreview} from './buildPreview';
 
+/** A column without a value in any previewed row is left out. */
 const FIELD_COLUMNS = [
-  {field: 'firstName', width: 104},
-  {field: 'lastName', width: 124},
-  {field: 'club', width: 150},
-  {field: 'category', width: 140},
-  {field: 'birthYear', width: 92},
-  {field: 'round', width: 100, isOptional: true},
-  {field: 'squad', width: 90, isOptional: true},
-  {field: 'team', width: 130, isOptional: true},
+  {field: 'firstName', width: 100},
+  {field: 'lastName', width: 116},
+  {field: 'club', width: 130},
+  {field: 'category', width: 134},
+  {field: 'birthYear', width: 88},
+  {field: 'round', width: 96},
+  {field: 'squad', width: 76},
+  {field: 'team', width: 120},
 ] as const;
 
 function RowNumberCell({row}: {row: PreviewRow}): ReactElement {
@@ -62,17 +63,16 @@ function createColumns(
       variant: 'label',
       renderCell: row => row.startNo,
     },
-    ...FIELD_COLUMNS.filter(
-      column =>
-        !('isOptional' in column) || rows.some(row => row[column.field]),
-    ).map(({field, width}): Column<PreviewRow> => ({
-      key: field,
-      title: getFieldLabel(t, field),
-      width,
-      flex: width,
-      variant: field === 'lastName' ? 'label' : 'caption',
-      renderCell: row => row[field] ?? '',
-    })),
+    ...FIELD_COLUMNS.filter(column => rows.some(row => row[column.field])).map(
+      ({field, width}): Column<PreviewRow> => ({
+        key: field,
+        title: getFieldLabel(t, field),
+        width,
+        flex: width,
+        variant: field === 'lastName' ? 'label' : 'caption',
+        renderCell: row => row[field] ?? '',
+      }),
+    ),
   ];
 }
 

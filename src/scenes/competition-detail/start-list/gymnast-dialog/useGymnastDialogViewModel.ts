@@ -70,10 +70,12 @@ export function useGymnastDialogViewModel({
     value: id,
     label: name,
   }));
-  const squads = [...mapSquadLabels(program.rounds)].map(([value, label]) => ({
-    value,
-    label,
-  }));
+  const squads = [...mapSquadLabels(t, program.rounds)].map(
+    ([value, label]) => ({
+      value,
+      label,
+    }),
+  );
   const teams = program.teamRankings
     .flatMap(ranking =>
       ranking.teams.map(({id, name}) => ({

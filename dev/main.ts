@@ -6,11 +6,15 @@ import {createServer as createViteServer} from 'vite';
 import {systemClock} from '../backend/src/clock';
 import {startServer} from '../backend/src/server';
 import {prepareDevDatabase} from './localDatabase';
+import {formatSampleLogins} from './sample/sampleLogins';
 import {seedSampleData} from './sample/seedSampleData';
 import {PROJECT_DIRECTORY, SOURCE_RESOURCE_PATHS} from './sourcePaths';
 
+const WILDCARD_HOSTS = ['0.0.0.0', '::'];
+
 async function startDevServer(): Promise<void> {
   const databaseUrl = await prepareDevDatabase();
+  const host = process.env.HOST || '127.0.0.1';
   const httpServer = createServer();
   const vite = await createViteServer({
     configFile: path.join(PROJECT_DIRECTORY, 'web/vite.config.ts'),
@@ -19,7 +23,7 @@ async function startDevServer(): Promise<void> {
   });
   const server = await startServer({
     httpServer,
-    host: process.env.HOST || '127.0.0.1',
+    host,
     port: Number(process.env.PORT || 3000),
     databaseUrl,
     clock: systemClock,
@@ -35,8 +39,9 @@ async function startDevServer(): Promise<void> {
       vite.middlewares(request, response, next);
     }),
   });
-  const serverUrl = `http://localhost:${server.port}`;
-  const logins = await seedSampleData(server.context, serverUrl);
+  const serverUrl = `http://${WILDCARD_HOSTS.includes(host) ? '127.0.0.1' : host}:${server.port}`;
+  const {code} = await seedSampleData(server.context.database, serverUrl);
+  const logins = formatSampleLogins(code);
   console.log(`\nChalkmark is running at ${serverUrl}/app/\n\n${logins}\n`);
 }
 

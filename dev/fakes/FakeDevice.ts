@@ -93,7 +93,7 @@ export class FakeDevice {
       profileSelection: {
         getActiveKey: () => storage.getItem('active-profile'),
         setActiveKey: profileKey =>
-          storage.setItem('active-profile', profileKey),
+          storage.setItem('active-profile', profileKey ?? ''),
         acquireLock: async () => noop,
       },
       lifecycle: {

@@ -2,24 +2,18 @@ import type {IndexedProgram} from '@chalkmark/contract';
 import {FIELDS} from '@chalkmark/scoring';
 import {QueryObserver} from '@tanstack/react-query';
 import {noop, range} from 'es-toolkit';
-import {pino} from 'pino';
 import {createLiveQueries} from 'data/queries/liveQueries';
-import {
-  openDatabase,
-  type PooledDatabase,
-} from '../../backend/src/database/database';
 import {signInAdminClient} from '../apiClient';
 import {FakeDevice} from '../fakes/FakeDevice';
 import {insertClub} from '../fixtures/insertClub';
 import {insertCompetition} from '../fixtures/insertCompetition';
 import {insertPass, type PassOptions} from '../fixtures/insertPass';
-import {createScratchDatabase} from '../localDatabase';
-import type {SeededRandom} from '../SeededRandom';
 import {
-  createTemporaryBuild,
-  startServerProcess,
-  type ServerProcess,
-} from '../serverProcess';
+  createScratchDeployment,
+  type ScratchDeployment,
+} from '../scratchDeployment';
+import type {SeededRandom} from '../SeededRandom';
+import type {ServerProcess} from '../serverProcess';
 import {FaultProxy} from './FaultProxy';
 import {SimulatedJudge} from './SimulatedJudge';
 
@@ -30,17 +24,13 @@ const SCREEN_COUNT = 10;
 const REQUEST_TIMEOUT_MS = 3000;
 const STORAGE_WRITE_DELAY_MS = 15;
 
-export interface FaultEnvironment {
-  databaseUrl: string;
-  database: PooledDatabase;
+export interface FaultEnvironment extends ScratchDeployment {
   program: IndexedProgram;
   adminToken: string | null;
   servers: ServerProcess[];
-  startServer(): Promise<ServerProcess>;
   proxy: FaultProxy;
   judges: SimulatedJudge[];
   screens: FakeDevice[];
-  close(): Promise<void>;
 }
 
 function observeRankings({client}: FakeDevice, program: IndexedProgram): void {
@@ -60,15 +50,8 @@ export async function startFaultEnvironment(
   random: SeededRandom,
   fieldCount: number,
 ): Promise<FaultEnvironment> {
-  const [build, scratchDatabase] = await Promise.all([
-    createTemporaryBuild(),
-    createScratchDatabase(),
-  ]);
-  const startServer = (): Promise<ServerProcess> =>
-    startServerProcess(['server.js'], {
-      cwd: build.directory,
-      env: {DATABASE_URL: scratchDatabase.url},
-    });
+  const deployment = await createScratchDeployment();
+  const {database, startServer} = deployment;
   const servers = await Promise.all([startServer(), startServer()]);
   const proxy = new FaultProxy(
     () => servers.map(server => server.port),
@@ -76,7 +59,6 @@ export async function startFaultEnvironment(
   );
   const proxyUrl = await proxy.listen();
 
-  const database = openDatabase(scratchDatabase.url, pino({level: 'silent'}));
   const club = await insertClub(database);
   const program = await insertCompetition(database, club, {
     apparatusNames: APPARATUS_NAMES,
@@ -120,12 +102,10 @@ export async function startFaultEnvironment(
   screens.forEach(screen => observeRankings(screen, program));
 
   return {
-    databaseUrl: scratchDatabase.url,
-    database,
+    ...deployment,
     program,
     adminToken: (await signInAdminClient(proxyUrl, club.admin)).token,
     servers,
-    startServer,
     proxy,
     judges,
     screens,
@@ -134,11 +114,7 @@ export async function startFaultEnvironment(
         device.killApp(),
       );
       proxy.close();
-      await Promise.all([
-        ...servers.map(server => server.stop()),
-        database.$client.end(),
-      ]);
-      await Promise.all([scratchDatabase.drop(), build.remove()]);
+      await deployment.close();
     },
   };
 }

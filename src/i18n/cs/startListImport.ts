@@ -29,6 +29,8 @@ export const startListImport: Translation<typeof source> = {
   replaceList: 'Změnit',
   sheet: 'List',
   showMore: 'Zobrazit další (%{count})',
+  limitReached:
+    'Nic se neimportovalo. Závod může mít nejvýše %{gymnastCount} závodníků, %{categoryCount} kategorií, %{teamCount} družstev a %{roundCount} sledů po %{squadCount} skupinách. Zkontrolujte sloupce.',
   source: {
     fileTitle: 'Ze souboru',
     fileHint:
@@ -102,6 +104,7 @@ export const startListImport: Translation<typeof source> = {
     title: 'Náhled',
     range: 'Prvních %{shownCount} z %{totalCount} řádků',
     row: 'Řádek',
+    scrollHint: 'Další sloupce zobrazíte posunutím do strany',
     invalid: 'Obsahuje chyby',
   },
   errors: {
@@ -141,6 +144,6 @@ export const startListImport: Translation<typeof source> = {
       few: '%{count} řádky se neimportovaly',
       other: '%{count} řádků se neimportovalo',
     },
-    hint: 'Opravte a vložte jen tyto řádky, nebo závodníky přidejte ručně.',
+    hint: 'Opravte a vložte jen tyto řádky s názvy sloupců, nebo závodníky přidejte ručně.',
   },
 };

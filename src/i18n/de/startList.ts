@@ -26,7 +26,7 @@ export const startList: Translation<typeof source> = {
   },
   actions: {
     edit: 'Bearbeiten',
-    withdraw: 'Abmelden',
+    withdraw: 'Vom Wettkampf abmelden',
     reinstate: 'Abmeldung zurücknehmen',
     showAuditLog: 'Protokoll',
     delete: 'Löschen',

@@ -22,6 +22,8 @@ export const startListImport: Translation<typeof source> = {
   replaceList: 'Ändern',
   sheet: 'Tabellenblatt',
   showMore: '%{count} weitere anzeigen',
+  limitReached:
+    'Nichts wurde importiert. Ein Wettkampf fasst höchstens %{gymnastCount} Meldungen, %{categoryCount} Wettkampfklassen, %{teamCount} Mannschaften und %{roundCount} Durchgänge mit je %{squadCount} Riegen. Prüfen Sie die Spalten.',
   source: {
     fileTitle: 'Aus einer Datei',
     fileHint:
@@ -82,6 +84,7 @@ export const startListImport: Translation<typeof source> = {
     title: 'Vorschau',
     range: 'Die ersten %{shownCount} von %{totalCount} Zeilen',
     row: 'Zeile',
+    scrollHint: 'Für weitere Spalten seitlich wischen',
     invalid: 'Enthält Fehler',
   },
   errors: {
@@ -119,6 +122,6 @@ export const startListImport: Translation<typeof source> = {
       one: '%{count} Zeile wurde nicht importiert',
       other: '%{count} Zeilen wurden nicht importiert',
     },
-    hint: 'Korrigieren Sie diese Zeilen und fügen Sie nur sie ein, oder ergänzen Sie die Meldungen von Hand.',
+    hint: 'Korrigieren Sie diese Zeilen und fügen Sie nur sie samt Spaltentiteln ein, oder ergänzen Sie die Meldungen von Hand.',
   },
 };

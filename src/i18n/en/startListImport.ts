@@ -16,6 +16,8 @@ export const startListImport = {
   replaceList: 'Change',
   sheet: 'Sheet',
   showMore: 'Show %{count} more',
+  limitReached:
+    'Nothing was imported. A competition holds at most %{gymnastCount} gymnasts, %{categoryCount} categories, %{teamCount} teams and %{roundCount} rounds of %{squadCount} squads. Check the columns.',
   source: {
     fileTitle: 'From a file',
     fileHint:
@@ -73,6 +75,7 @@ export const startListImport = {
     title: 'Preview',
     range: 'The first %{shownCount} of %{totalCount} rows',
     row: 'Row',
+    scrollHint: 'Swipe sideways for more columns',
     invalid: 'Has errors',
   },
   errors: {
@@ -103,6 +106,6 @@ export const startListImport = {
       one: '%{count} row was not imported',
       other: '%{count} rows were not imported',
     },
-    hint: 'Correct and paste only these rows, or add the gymnasts by hand.',
+    hint: 'Correct and paste only these rows with the column titles, or add the gymnasts by hand.',
   },
 };

@@ -20,7 +20,7 @@ export const startListErrors: Translation<typeof source> = {
   SHEET_TOO_LARGE:
     'Dieses Blatt hat Werte hinter Zeile 10.000 oder Spalte 200. Kopieren Sie nur die Startliste in eine neue Datei.',
   TOO_MANY_ROWS:
-    'Diese Liste hat mehr als 2.000 Zeilen. Ein Wettkampf fasst höchstens 2.000 Aktive.',
+    'Diese Liste hat mehr als 2.000 Zeilen. Ein Wettkampf fasst höchstens 2.000 Meldungen.',
   WORKBOOK_TOO_LARGE:
     'Diese Arbeitsmappe ist entpackt größer als 20 MB oder hat zu viele Blätter oder Zellen. Kopieren Sie nur die Startliste in eine neue Arbeitsmappe.',
 };

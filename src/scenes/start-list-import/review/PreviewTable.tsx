@@ -8,6 +8,7 @@ import {Section} from 'components/Section';
 import {Table, type Column} from 'components/Table';
 import {Text} from 'components/Text';
 import {useTranslation, type Translate} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useTheme} from 'theme';
 import {getFieldLabel} from '../labels';
 import type {ImportPreview} from './buildPreview';
@@ -82,19 +83,20 @@ export function PreviewTable({
   preview: ImportPreview;
 }): ReactElement {
   const {t} = useTranslation();
+  const {isPhone} = useTheme();
   const rows = preview.previewRows;
   const totalCount = preview.gymnasts.length + preview.invalidRowCount;
   return (
     <Section
       title={t('startListImport.preview.title')}
-      description={
-        totalCount > rows.length
-          ? t('startListImport.preview.range', {
-              shownCount: rows.length,
-              totalCount,
-            })
-          : undefined
-      }>
+      description={joinDetails(
+        totalCount > rows.length &&
+          t('startListImport.preview.range', {
+            shownCount: rows.length,
+            totalCount,
+          }),
+        isPhone && t('startListImport.preview.scrollHint'),
+      )}>
       <Table
         layout="plain"
         label={t('startListImport.preview.title')}

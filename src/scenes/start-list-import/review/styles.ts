@@ -7,7 +7,7 @@ export const createStyles = ({fontScale, isPhone}: Theme) =>
     gridField: {
       flexGrow: 1,
       flexShrink: 1,
-      flexBasis: (isPhone ? 130 : 160) * fontScale,
+      flexBasis: 160 * fontScale,
     },
     fileName: {flex: 1},
     importButton: {alignSelf: isPhone ? 'stretch' : 'flex-end'},

@@ -1,4 +1,12 @@
-import type {Program, StartListSheet} from '@chalkmark/contract';
+import {
+  MAX_CATEGORY_COUNT,
+  MAX_GYMNAST_COUNT,
+  MAX_ROUND_COUNT,
+  MAX_SQUADS_PER_ROUND,
+  MAX_TEAM_COUNT,
+  type Program,
+  type StartListSheet,
+} from '@chalkmark/contract';
 import {
   guessImportOptions,
   listColumns,
@@ -8,11 +16,19 @@ import {
 } from '@chalkmark/start-list';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'i18n';
-import {isRetryableError} from 'repositories/AppError';
+import {getErrorCode, isRetryableError} from 'repositories/AppError';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import type {FinishedImport, LoadedList} from '../types';
 import {buildPreview, type ImportPreview} from './buildPreview';
+
+const LIMITS = {
+  gymnastCount: MAX_GYMNAST_COUNT,
+  categoryCount: MAX_CATEGORY_COUNT,
+  roundCount: MAX_ROUND_COUNT,
+  squadCount: MAX_SQUADS_PER_ROUND,
+  teamCount: MAX_TEAM_COUNT,
+};
 
 interface Selection {
   sheet: StartListSheet;
@@ -93,7 +109,10 @@ export function useReviewViewModel(
     preview,
     canImport: selection === deferredSelection && preview.gymnasts.length > 0,
     isImporting: mutation.isPending,
-    errorMessage: mutation.errorMessage,
+    errorMessage:
+      getErrorCode(mutation.error) === 'LIMIT_REACHED'
+        ? t('startListImport.limitReached', LIMITS)
+        : mutation.errorMessage,
     selectSheet: index => setSelection(createSelection(sheets[index])),
     changeOptions: changes =>
       setSelection(current => ({

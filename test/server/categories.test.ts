@@ -82,14 +82,23 @@ describe('deleting', () => {
     ).rejects.toMatchObject({code: 'CATEGORY_NOT_EMPTY'});
   });
 
-  test('a pass whose only category is deleted gains no other', async () => {
-    const {callRoute, categoryId, createPassApi, getRoutineKey} =
+  test('a pass whose only category is deleted is revoked', async () => {
+    const {callRoute, categoryId, createPass, fetchPass} =
       await createEmptyCategory();
-    const judge = await createPassApi({categoryIds: [categoryId]});
+    const pass = await createPass({categoryIds: [categoryId]});
     await callRoute('deleteCategory', {}, {categoryId});
-    await expect(
-      judge.submitMark({body: createSubmission(getRoutineKey(), 'D', 4000)}),
-    ).rejects.toMatchObject({code: 'FORBIDDEN'});
+    expect(await fetchPass(pass.id)).toMatchObject({revoked: true});
+  });
+
+  test('a pass keeps its other categories', async () => {
+    const {callRoute, categoryId, categoryIds, createPass, fetchPass} =
+      await createEmptyCategory();
+    const pass = await createPass({categoryIds: [categoryId, ...categoryIds]});
+    await callRoute('deleteCategory', {}, {categoryId});
+    expect(await fetchPass(pass.id)).toMatchObject({
+      revoked: false,
+      categoryIds,
+    });
   });
 
   test('a team ranking goes with its only category', async () => {

@@ -11,8 +11,8 @@ import {requireCategory} from '../categories/categories';
 import type {Database} from '../database/database';
 import {getIdPosition} from '../database/getIdPosition';
 import {ApiError, requireFound} from '../http/ApiError';
-import {notifyAccessChanged} from '../live/notifications';
 import {marks} from '../marks/tables';
+import {revokePass} from '../passes/passChanges';
 import {accessPasses} from '../passes/tables';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
 import {
@@ -42,14 +42,12 @@ export async function insertApparatus(
   name: string,
 ): Promise<Apparatus> {
   const id = randomUUID();
-  await transaction.database
-    .insert(apparatus)
-    .values({
-      id,
-      competitionId: transaction.program.competition.id,
-      name,
-      order: 0,
-    });
+  await transaction.database.insert(apparatus).values({
+    id,
+    competitionId: transaction.program.competition.id,
+    name,
+    order: 0,
+  });
   transaction.recordAudit({
     action: 'apparatusAdded',
     targetId: id,
@@ -172,28 +170,20 @@ export async function hasRecordedResults(
   return markCount + scoreCount > 0;
 }
 
-async function revokeApparatusPasses(
-  transaction: CompetitionTransaction,
+export async function loadActivePassIds(
+  database: Database,
   apparatusId: string,
-): Promise<void> {
-  const passes = await transaction.database
-    .update(accessPasses)
-    .set({revoked: true})
+): Promise<string[]> {
+  const passes = await database
+    .select({id: accessPasses.id})
+    .from(accessPasses)
     .where(
       and(
         eq(accessPasses.apparatusId, apparatusId),
         eq(accessPasses.revoked, false),
       ),
-    )
-    .returning({id: accessPasses.id, label: accessPasses.label});
-  for (const {id, label} of passes) {
-    await notifyAccessChanged(transaction.database, id);
-    transaction.recordAudit({
-      action: 'passRevoked',
-      targetId: id,
-      valueBefore: label,
-    });
-  }
+    );
+  return passes.map(pass => pass.id);
 }
 
 export async function deleteApparatus(
@@ -208,7 +198,9 @@ export async function deleteApparatus(
       details: {name},
     });
   }
-  await revokeApparatusPasses(transaction, id);
+  for (const passId of await loadActivePassIds(database, id)) {
+    await revokePass(transaction, passId);
+  }
   // An undone outcome leaves empty rows, which no foreign key ties to the apparatus.
   for (const table of [routines, scores]) {
     await database

@@ -5,15 +5,14 @@ import {
   type ApparatusSet,
   type Category,
 } from '@chalkmark/contract';
-import {and, eq} from 'drizzle-orm';
 import {difference, union, uniqBy} from 'es-toolkit';
-import {accessPasses} from '../passes/tables';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
 import {assertWithinLimit, requireCategories} from '../program/setupChecks';
 import {
   deleteApparatus,
   hasRecordedResults,
   insertApparatus,
+  loadActivePassIds,
   storeApparatusOrder,
 } from './apparatus';
 import {listApparatusIds, storeCategoryApparatus} from './panels';
@@ -30,14 +29,8 @@ async function isApparatusInUse(
   ) {
     return true;
   }
-  const passCount = await transaction.database.$count(
-    accessPasses,
-    and(
-      eq(accessPasses.apparatusId, apparatusId),
-      eq(accessPasses.revoked, false),
-    ),
-  );
-  return passCount > 0 || hasRecordedResults(transaction, apparatusId);
+  const passIds = await loadActivePassIds(transaction.database, apparatusId);
+  return passIds.length > 0 || hasRecordedResults(transaction, apparatusId);
 }
 
 /** An apparatus outside the set is deleted unless another category, a pass or a mark needs it. */

@@ -1,6 +1,7 @@
 import {and, arrayContains, eq, not, sql} from 'drizzle-orm';
 import {insertRows} from '../database/insertRows';
 import {notifyAccessChanged} from '../live/notifications';
+import {revokePass} from '../passes/passChanges';
 import {accessPasses} from '../passes/tables';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
 import {teamRankingCategories} from '../teams/tables';
@@ -39,11 +40,12 @@ export async function copyCategoryReferences(
   );
 }
 
-/** A pass that named only `categoryId` is left with no category, never with all of them. */
+/** A pass that named only `categoryId` is revoked. */
 export async function removeCategoryFromPasses(
-  {database, program}: CompetitionTransaction,
+  transaction: CompetitionTransaction,
   categoryId: string,
 ): Promise<void> {
+  const {database, program} = transaction;
   const passes = await database
     .update(accessPasses)
     .set({
@@ -55,8 +57,14 @@ export async function removeCategoryFromPasses(
         arrayContains(accessPasses.categoryIds, [categoryId]),
       ),
     )
-    .returning({id: accessPasses.id});
-  await Promise.all(passes.map(pass => notifyAccessChanged(database, pass.id)));
+    .returning({id: accessPasses.id, categoryIds: accessPasses.categoryIds});
+  for (const {id, categoryIds} of passes) {
+    if (categoryIds?.length === 0) {
+      await revokePass(transaction, id);
+    } else {
+      await notifyAccessChanged(database, id);
+    }
+  }
 }
 
 /** Deletes the team rankings that span no category but `categoryId`. */

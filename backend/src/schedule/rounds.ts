@@ -24,9 +24,12 @@ function formatRound({
   startTime,
   isStartOrderRotated,
 }: RoundDetails): string {
-  return compact([name, date, startTime, isStartOrderRotated && '↻']).join(
-    ' · ',
-  );
+  return compact([
+    name,
+    date,
+    startTime,
+    isStartOrderRotated && '123 → 231',
+  ]).join(' · ');
 }
 
 function assertCompetitionDay(
@@ -58,14 +61,12 @@ export async function addRound(
       .where(eq(rounds.competitionId, competitionId)),
   );
   const id = randomUUID();
-  await database
-    .insert(rounds)
-    .values({
-      ...details,
-      id,
-      competitionId,
-      sortOrder: (maxSortOrder ?? 0) + 1,
-    });
+  await database.insert(rounds).values({
+    ...details,
+    id,
+    competitionId,
+    sortOrder: (maxSortOrder ?? 0) + 1,
+  });
   transaction.recordAudit({
     action: 'scheduleChanged',
     targetId: id,

@@ -4,10 +4,10 @@ import type {
   Squad,
   SquadMembers,
 } from '@chalkmark/contract';
-import {eq, inArray, max, sql} from 'drizzle-orm';
+import {inArray, sql} from 'drizzle-orm';
 import {intersection, union} from 'es-toolkit';
-import {getSingleRow} from '../database/database';
 import {getIdPosition} from '../database/getIdPosition';
+import {loadNextStartOrder} from '../gymnasts/gymnastQueries';
 import {gymnasts} from '../gymnasts/tables';
 import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
@@ -27,17 +27,15 @@ export async function appendToSquad(
   {database, program}: CompetitionTransaction,
   {squadId, gymnastIds}: SquadMembers,
 ): Promise<void> {
-  const {maxStartOrder} = getSingleRow(
-    await database
-      .select({maxStartOrder: max(gymnasts.startOrder)})
-      .from(gymnasts)
-      .where(eq(gymnasts.competitionId, program.competition.id)),
+  const nextStartOrder = await loadNextStartOrder(
+    database,
+    program.competition.id,
   );
   await database
     .update(gymnasts)
     .set({
       squadId,
-      startOrder: sql`${getIdPosition(gymnasts.id, gymnastIds)} + ${maxStartOrder ?? 0}`,
+      startOrder: sql`${getIdPosition(gymnasts.id, gymnastIds)} + ${nextStartOrder - 1}`,
     })
     .where(inArray(gymnasts.id, gymnastIds));
 }

@@ -12,7 +12,7 @@ export const categories: Translation<typeof source> = {
   orderHint: 'V tomto pořadí se kategorie uvádějí ve výsledcích a exportech.',
   deleteHint: 'Jen kategorii bez závodníků',
   deleteMessage:
-    'Kategorie se odebere i z přístupů a soutěží družstev, které ji uvádějí.',
+    'Přístup určený jen pro tuto kategorii se zruší a soutěž družstev jen této kategorie se smaže.',
   noApparatus:
     'Tato kategorie zatím nemá žádné nářadí, a tak v ní nelze nikoho hodnotit.',
   usedApparatus: 'Závodí na nářadí',

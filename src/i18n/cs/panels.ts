@@ -27,7 +27,7 @@ export const panels: Translation<typeof source> = {
   },
   panel: 'Panel rozhodčích',
   editPanel: 'Upravit panel',
-  editAllPanels: 'Všechny panely',
+  editAllPanels: 'Upravit všechny panely',
   allApparatus: 'Všechna nářadí',
   eJudges: 'Rozhodčí E',
   eJudgeCount: {

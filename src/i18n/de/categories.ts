@@ -11,7 +11,7 @@ export const categories: Translation<typeof source> = {
   orderHint: 'Ranglisten und Exporte zeigen die Klassen in dieser Reihenfolge.',
   deleteHint: 'Nur eine Klasse ohne Teilnehmende',
   deleteMessage:
-    'Die Klasse wird auch aus den Zugängen und Mannschaftswertungen entfernt, die sie nennen.',
+    'Ein Zugang nur für diese Klasse wird widerrufen, eine Mannschaftswertung nur dieser Klasse gelöscht.',
   noApparatus:
     'Diese Klasse hat noch keine Geräte. Deshalb kann darin niemand gewertet werden.',
   usedApparatus: 'Turnt an',

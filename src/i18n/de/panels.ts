@@ -27,7 +27,7 @@ export const panels: Translation<typeof source> = {
   },
   panel: 'Kampfgericht',
   editPanel: 'Kampfgericht ändern',
-  editAllPanels: 'Kampfgerichte',
+  editAllPanels: 'Alle Kampfgerichte ändern',
   allApparatus: 'Alle Geräte',
   eJudges: 'E-Kampfrichter',
   eJudgeCount: {

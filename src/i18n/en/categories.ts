@@ -8,7 +8,7 @@ export const categories = {
   orderHint: 'Rankings and exports list the categories in this order.',
   deleteHint: 'Only a category with no gymnasts',
   deleteMessage:
-    'It is also taken off the passes and team rankings that name it.',
+    'A pass for only this category is revoked, and a team ranking of only this category is deleted.',
   noApparatus:
     'This category has no apparatus yet, so nobody in it can be scored.',
   usedApparatus: 'Competes on',

@@ -24,7 +24,7 @@ export const panels = {
   },
   panel: 'Panel',
   editPanel: 'Edit panel',
-  editAllPanels: 'All panels',
+  editAllPanels: 'Edit all panels',
   allApparatus: 'Every apparatus',
   eJudges: 'E judges',
   eJudgeCount: {
@@ -41,7 +41,7 @@ export const panels = {
   mixedPanels:
     'These panels differ at the moment. Saving gives them all the settings above.',
   unassigned: 'No judge',
-  partlyAssigned: 'Some categories',
+  partlyAssigned: 'Not all categories',
   assign: {
     title: 'Who marks %{field}?',
     noPasses:

@@ -1,4 +1,3 @@
-import {compact} from 'es-toolkit';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,6 +10,7 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {formatPanel} from 'scenes/shared/setup/panelSettings';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
@@ -41,7 +41,7 @@ export function CategoryCard({
   return (
     <SetupCard
       title={category.name}
-      subtitle={compact([
+      subtitle={joinDetails(
         t('common.gymnastCount', {count: gymnastCount}),
         t(
           presetName
@@ -49,7 +49,7 @@ export function CategoryCard({
             : 'categories.rules.custom',
         ),
         category.isFinal && t('terms.statuses.final'),
-      ]).join(' · ')}
+      )}
       buttons={[
         {
           label: t('categories.rules.title'),

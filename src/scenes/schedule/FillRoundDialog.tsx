@@ -34,7 +34,9 @@ export function FillRoundDialog({
         : gymnasts.filter(gymnast => !gymnast.squadId);
     return [...new Set(initialGymnasts.map(gymnast => gymnast.categoryId))];
   });
-  const [chosenSquadCount, setChosenSquadCount] = useState<number | null>(null);
+  const [chosenSquadCount, setChosenSquadCount] = useState(
+    round.squads.length || null,
+  );
 
   const candidates = gymnasts.filter(gymnast =>
     categoryIds.includes(gymnast.categoryId),

@@ -1,5 +1,5 @@
 import type {Round} from '@chalkmark/contract';
-import {compact, sumBy} from 'es-toolkit';
+import {sumBy} from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -10,6 +10,7 @@ import {Section} from 'components/Section';
 import {Switch} from 'components/Switch';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';
@@ -38,13 +39,13 @@ export function RoundView({
       <SetupCard
         variant="accent"
         title={round.name}
-        subtitle={compact([
+        subtitle={joinDetails(
           formatDay(round.date),
           round.startTime,
           t('common.gymnastCount', {
             count: sumBy(squads, ({members}) => members.length),
           }),
-        ]).join(' · ')}
+        )}
         buttons={[
           {
             label: t('schedule.fill.title'),

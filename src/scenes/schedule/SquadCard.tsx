@@ -1,11 +1,11 @@
 import type {Round} from '@chalkmark/contract';
-import {compact} from 'es-toolkit';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {SquadMembers} from './SquadMembers';
@@ -34,13 +34,13 @@ export function SquadCard({
   return (
     <SetupCard
       title={squad.name}
-      subtitle={compact([
+      subtitle={joinDetails(
         t('common.gymnastCount', {count: members.length}),
         firstRotation &&
           t('schedule.squad.start', {
             name: firstApparatus?.name ?? t('schedule.plan.rest'),
           }),
-      ]).join(' · ')}
+      )}
       buttons={[
         {
           label: t('schedule.squad.addMembers'),

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_COUNTING_SCORE_COUNT,
   MAX_COUNTING_SCORE_COUNT,
   teamRankingDetailsSchema,
   type TeamRanking,
@@ -13,8 +14,6 @@ import {useProgram} from 'scenes/shared/ProgramProvider';
 import {CategoryPicker} from 'scenes/shared/setup/CategoryPicker';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
 import {useProgramMutation} from 'scenes/shared/useProgramMutation';
-
-const DEFAULT_COUNTING_SCORE_COUNT = 3;
 
 interface RankingDialogProps {
   /** Null adds a team ranking. */

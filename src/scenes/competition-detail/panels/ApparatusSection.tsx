@@ -13,7 +13,7 @@ import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {toOptions} from 'scenes/shared/setup/options';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
 import {ApparatusCard} from './ApparatusCard';
 import {createStyles} from './styles';
 import type {PanelsViewModel} from './usePanelsViewModel';
@@ -24,33 +24,34 @@ export function ApparatusSection({
   viewModel: PanelsViewModel;
 }): ReactElement {
   const {t} = useTranslation();
+  const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
   const {categories} = useProgram();
   const isEditable = useIsEditable();
   const {category, overviews, passesError, setDialog} = viewModel;
+  const allPanelsAction = {
+    label: t('panels.editAllPanels'),
+    icon: SlidersHorizontal,
+    isDisabled: categories.length === 0,
+    onPress: () => setDialog({type: 'editAllPanels'}),
+  };
   return (
     <Section
       title={t('panels.title')}
       actions={
         isEditable && (
           <>
+            {!isPhone && <Button isCompact {...allPanelsAction} />}
             <Button
               isCompact
               icon={LayoutGrid}
               label={t('panels.sets.title')}
               onPress={() => setDialog({type: 'applySet'})}
             />
-            {categories.length > 0 && (
-              <Button
-                isCompact
-                icon={SlidersHorizontal}
-                label={t('panels.editAllPanels')}
-                onPress={() => setDialog({type: 'editAllPanels'})}
-              />
-            )}
             <ActionMenu
               title={t('panels.title')}
               actions={[
+                ...(isPhone ? [allPanelsAction] : []),
                 {
                   label: t('panels.add'),
                   icon: Plus,

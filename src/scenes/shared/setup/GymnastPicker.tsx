@@ -1,5 +1,5 @@
 import type {Gymnast} from '@chalkmark/contract';
-import {compact, union, without} from 'es-toolkit';
+import {union, without} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {Checkbox} from 'components/Checkbox';
@@ -8,6 +8,7 @@ import {SearchField} from 'components/SearchField';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {joinDetails} from '../formatRoutine';
 import {formatGymnastLabel} from '../formatGymnast';
 import {useProgram} from '../ProgramProvider';
 import {searchGymnasts} from '../searchGymnasts';
@@ -63,11 +64,11 @@ export function GymnastPicker({
         <Checkbox
           key={gymnast.id}
           label={formatGymnastLabel(t, gymnast)}
-          hint={compact([
+          hint={joinDetails(
             gymnast.clubName,
             categoriesById.get(gymnast.categoryId)?.name,
             getGroupName(gymnast),
-          ]).join(' · ')}
+          )}
           value={value.includes(gymnast.id)}
           onChange={isChecked =>
             onChange(

@@ -1,5 +1,4 @@
 import type {Gymnast} from '@chalkmark/contract';
-import {compact} from 'es-toolkit';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Button} from 'components/Button';
 import {NumberTile} from 'components/NumberTile';
@@ -7,6 +6,7 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {joinDetails} from '../formatRoutine';
 import {formatGymnastName} from '../formatGymnast';
 import {useProgram} from '../ProgramProvider';
 
@@ -37,13 +37,13 @@ export function MemberList({
               tone={gymnast.isWithdrawn ? 'secondary' : 'default'}>
               {formatGymnastName(t, gymnast)}
             </Text>
-            <Text variant="caption" tone="secondary">
-              {compact([
+            <Text variant="caption" tone="secondary" numberOfLines={2}>
+              {joinDetails(
                 gymnast.isWithdrawn && t('terms.statuses.withdrawn'),
                 gymnast.isGuest && t('terms.statuses.guest'),
                 gymnast.clubName,
                 categoriesById.get(gymnast.categoryId)?.name,
-              ]).join(' · ')}
+              )}
             </Text>
           </Stack>
           {renderAction?.(gymnast)}

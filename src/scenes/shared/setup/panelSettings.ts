@@ -6,8 +6,9 @@ import {
   type Field,
   type Panel,
 } from '@chalkmark/scoring';
-import {compact, union} from 'es-toolkit';
+import {union} from 'es-toolkit';
 import type {Translate} from 'i18n';
+import {joinDetails} from '../formatRoutine';
 
 export function listPanels(
   categories: readonly Category[],
@@ -40,9 +41,9 @@ export function formatPanel(
   t: Translate,
   {fields, attemptCount}: Pick<Panel, 'attemptCount' | 'fields'>,
 ): string {
-  return compact([
+  return joinDetails(
     t('panels.eJudgeCount', {count: countEFields(fields)}),
     !fields.includes('NS') && t('panels.withoutNs'),
     attemptCount > 1 && t('panels.twoAttempts'),
-  ]).join(' · ');
+  );
 }

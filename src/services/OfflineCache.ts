@@ -28,10 +28,20 @@ export const PROGRAM_FORMAT: CacheFormat<IndexedProgram> = {
   decode: json => indexProgram(programSchema.parse(json)),
 };
 
+/** The index is stored after every mark, so only the gymnasts whose routines changed are encoded again. */
+const encodedRoutineLists = new WeakMap<readonly Routine[], unknown[]>();
+
+function encodeRoutineList(routines: readonly Routine[]): unknown[] {
+  const encoded =
+    encodedRoutineLists.get(routines) ??
+    z.encode(routineListSchema, [...routines]);
+  encodedRoutineLists.set(routines, encoded);
+  return encoded;
+}
+
 export const ROUTINES_FORMAT: CacheFormat<RoutineIndex<Routine>> = {
   name: 'routines',
-  encode: routines =>
-    z.encode(routineListSchema, [...routines.values()].flat()),
+  encode: routines => [...routines.values()].flatMap(encodeRoutineList),
   decode: json => mergeRoutines(undefined, routineListSchema.parse(json)),
 };
 

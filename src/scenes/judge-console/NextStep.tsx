@@ -4,10 +4,10 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {TapGuard} from 'components/TapGuard';
 import {useTranslation} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {
   formatAttempt,
   formatRotation,
-  joinDetails,
 } from 'scenes/shared/judging/formatJudging';
 import {useJudging} from 'scenes/shared/judging/JudgingProvider';
 import {useStyles} from 'theme';

@@ -9,7 +9,8 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
 import {formatGymnastName} from 'scenes/shared/formatGymnast';
-import {formatAttempt, joinDetails} from 'scenes/shared/judging/formatJudging';
+import {joinDetails} from 'scenes/shared/formatRoutine';
+import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 import {describeStatus} from 'scenes/shared/judging/judgeStatus';
 import {

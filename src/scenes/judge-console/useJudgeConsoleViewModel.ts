@@ -1,6 +1,13 @@
 import {PLAIN_DATE_FORMAT} from '@chalkmark/terms';
 import dayjs from 'dayjs';
-import {useCallback, useMemo, useRef, useState, type RefObject} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type {DiscardGuardHandle} from 'scenes/mark-entry/DiscardGuard';
 import {useSceneNavigation} from 'scenes/routes';
 import {
@@ -56,7 +63,8 @@ export function useJudgeConsoleViewModel(): JudgeConsoleViewModel {
   const navigation = useSceneNavigation();
   const program = useProgram();
   const {schedule, getView} = useJudging();
-  const isSplit = isWide || !(isPhone || isShort);
+  const canSplit = isWide || !(isPhone || isShort);
+  const [isSplit, setIsSplit] = useState(canSplit);
   const guardRef = useRef<DiscardGuardHandle>(null);
   const [searchText, setSearchText] = useState('');
   // The selection is state, so that only the judge changes it and a live update never does.
@@ -84,6 +92,13 @@ export function useJudgeConsoleViewModel(): JudgeConsoleViewModel {
     rotation && findNextRotation(schedule, getView, rotation);
   const isNextRotationDue =
     !currentSlot || nextRotation?.slots.some(slot => getView(slot).isStarted);
+
+  // When the window narrows, the keypad pane stays until what is typed in it has been sent.
+  useEffect(() => {
+    if (canSplit || !guardRef.current?.isDirty) {
+      setIsSplit(canSplit);
+    }
+  }, [canSplit, selection]);
 
   const changeSelection = useCallback((nextSelection: typeof selection) => {
     function applySelection(): void {

@@ -1,5 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {
+  useEffect,
   useImperativeHandle,
   useState,
   type ReactElement,
@@ -12,6 +13,7 @@ import {formatSlotLabel} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 
 export interface DiscardGuardHandle {
+  isDirty: boolean;
   /** Calls `leave` at once if opening `nextSlotId` loses nothing, and otherwise once the judge agrees. */
   requestLeave(nextSlotId: string | undefined, leave: () => void): void;
 }
@@ -19,6 +21,8 @@ export interface DiscardGuardHandle {
 interface DiscardGuardProps {
   isDirty: boolean;
   slot: RoutineSlot;
+  /** Called when the routine stays open, so that its input takes the focus back. */
+  onStay: () => void;
   ref?: Ref<DiscardGuardHandle>;
 }
 
@@ -26,6 +30,7 @@ interface DiscardGuardProps {
 export function DiscardGuard({
   isDirty,
   slot,
+  onStay,
   ref,
 }: DiscardGuardProps): ReactElement | null {
   const {t} = useTranslation();
@@ -37,11 +42,25 @@ export function DiscardGuard({
   useImperativeHandle(
     ref,
     () => ({
-      requestLeave: (nextSlotId, leave) =>
-        isDirty && nextSlotId !== slot.id ? setRequest({leave}) : leave(),
+      isDirty,
+      requestLeave: (nextSlotId, leave) => {
+        if (nextSlotId === slot.id) {
+          leave();
+          onStay();
+        } else if (isDirty) {
+          setRequest({leave});
+        } else {
+          leave();
+        }
+      },
     }),
-    [isDirty, slot.id],
+    [isDirty, onStay, slot.id],
   );
+  useEffect(() => {
+    if (!request) {
+      onStay();
+    }
+  }, [onStay, request]);
   return (
     request && (
       <ConfirmDialog

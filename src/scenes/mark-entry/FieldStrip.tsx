@@ -6,7 +6,7 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/judging/formatJudging';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {describeFieldState} from 'scenes/shared/judging/judgeStatus';
 import type {FieldView} from 'scenes/shared/judging/routineView';
 import {useStyles, useTheme} from 'theme';

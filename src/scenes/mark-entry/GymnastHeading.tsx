@@ -5,11 +5,12 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useSceneNavigation} from 'scenes/routes';
 import {formatGymnastName} from 'scenes/shared/formatGymnast';
-import {formatAttempt, joinDetails} from 'scenes/shared/judging/formatJudging';
+import {joinDetails} from 'scenes/shared/formatRoutine';
+import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 import {usePassIdentity} from 'scenes/shared/useIdentity';
+import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
 import {useTheme} from 'theme';
 
 interface GymnastHeadingProps {
@@ -24,8 +25,8 @@ export const GymnastHeading = memo(function GymnastHeadingRow({
 }: GymnastHeadingProps): ReactElement {
   const {t} = useTranslation();
   const {isPhone, isShort} = useTheme();
-  const {role, competitionId} = usePassIdentity();
-  const navigation = useSceneNavigation();
+  const {role} = usePassIdentity();
+  const openScoreDetail = useOpenScoreDetail();
   const {gymnast, category, key} = slot;
   const attempt = formatAttempt(t, slot);
   const compactVariant = isConfirming ? 'title' : 'subtitle';
@@ -50,7 +51,7 @@ export const GymnastHeading = memo(function GymnastHeadingRow({
               variant={isConfirming ? 'subtitle' : 'label'}
               tone="gold">{`${attempt} · `}</Text>
           )}
-          {joinDetails(gymnast.clubName, category.name)}
+          {joinDetails(gymnast.clubName, !isConfirming && category.name)}
         </Text>
       </Stack>
       {role === 'panelHead' && !isConfirming && (
@@ -58,9 +59,7 @@ export const GymnastHeading = memo(function GymnastHeadingRow({
           icon={ClipboardList}
           variant="secondary"
           label={t('markEntry.scoreDetail')}
-          onPress={() =>
-            navigation.navigate('ScoreDetail', {competitionId, ...key})
-          }
+          onPress={() => openScoreDetail(key)}
         />
       )}
     </Row>

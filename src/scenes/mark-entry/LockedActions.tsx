@@ -19,6 +19,7 @@ import {
 import {useUnlockMutation} from 'scenes/shared/judging/useUnlockMutation';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
 import {ScorePreview} from './ScorePreview';
 import type {MarkEntryViewModel} from './useMarkEntryViewModel';
 
@@ -63,6 +64,7 @@ export function LockedActions({
 }: LockedActionsProps): ReactElement {
   const {t, formatMark} = useTranslation();
   const navigation = useSceneNavigation();
+  const openScoreDetail = useOpenScoreDetail();
   const {competition} = useProgram();
   const isPanelHead = useJudging().pass.role === 'panelHead';
   const {activeField, drafts, nextField, previewScore} = viewModel;
@@ -101,12 +103,7 @@ export function LockedActions({
         <Button
           icon={LockOpen}
           label={t('markEntry.unlockInScoreDetail')}
-          onPress={() =>
-            navigation.navigate('ScoreDetail', {
-              competitionId: competition.id,
-              ...view.slot.key,
-            })
-          }
+          onPress={() => openScoreDetail(view.slot.key)}
         />
       )}
       {activeField?.storedMark && (

@@ -5,11 +5,11 @@ import {Row} from 'components/Row';
 import {StatusPill} from 'components/StatusPill';
 import {Text, type TextTone} from 'components/Text';
 import {useTranslation, type Translator} from 'i18n';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import {
   formatField,
   formatRejection,
   getFieldKind,
-  joinDetails,
 } from 'scenes/shared/judging/formatJudging';
 import {
   describeFieldState,
@@ -83,8 +83,10 @@ export function MarkDisplay({
         styles.display,
         storedValue !== null && {borderColor: colors.status[state.tone].border},
       ]}>
-      <Row justify="space-between" canWrap style={styles.displayHeader}>
-        <Text variant="strong">{formatField(t, fieldView.field)}</Text>
+      <Row justify="space-between" style={styles.displayHeader}>
+        <Text variant="strong" numberOfLines={1} style={styles.fieldLabel}>
+          {formatField(t, fieldView.field)}
+        </Text>
         {storedValue !== null && <StatusPill {...state} />}
         {storedValue === null && previousView && (
           <StatusPill

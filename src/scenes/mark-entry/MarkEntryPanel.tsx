@@ -139,6 +139,7 @@ export function MarkEntryPanel({
       )}
       <DiscardGuard
         ref={guardRef}
+        onStay={viewModel.focusInput}
         isDirty={drafts.length > 0 && step !== 'done'}
         slot={view.slot}
       />

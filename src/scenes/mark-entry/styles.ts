@@ -53,6 +53,7 @@ export const createStyles = ({
       borderColor: colors.accentBorder,
       backgroundColor: colors.surfaceSunken,
     },
+    fieldLabel: {flex: 1, minWidth: sizes.touchTarget},
     displayHeader: {minHeight: 28},
     displayMessage: {minHeight: 38, justifyContent: 'center'},
     numerals: {fontSize: numeralSize, lineHeight: numeralSize * 1.05},

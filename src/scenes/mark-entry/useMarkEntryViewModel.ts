@@ -19,9 +19,9 @@ import type {KeypadKey} from 'components/Keypad';
 import {useTranslation} from 'i18n';
 import {useJudging} from 'scenes/shared/judging/JudgingProvider';
 import type {FieldView, RoutineView} from 'scenes/shared/judging/routineView';
+import {formatValueError, formatValueWarning} from 'scenes/shared/markChecks';
 import {formatError} from 'scenes/shared/useErrorMessage';
 import {useClient} from 'services/ClientProvider';
-import {formatValueError, formatValueWarning} from './markChecks';
 import {useDrafts, type Draft} from './useDrafts';
 
 export interface MarkEntryViewModel {

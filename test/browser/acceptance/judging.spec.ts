@@ -1,4 +1,4 @@
-import {expect, signInAdmin, test} from '../../support/browserTest';
+import {expect, test} from '../../support/browserTest';
 import {
   getButton,
   getFieldButton,
@@ -9,6 +9,7 @@ import {
   pressKeys,
   sendMarks,
 } from '../../support/judgeSteps';
+import {expectProgress, openProgress} from '../../support/progressSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 const GREEN_TEXT = 'rgb(86, 223, 166)';
@@ -96,25 +97,19 @@ test('acceptance 7: a mark sent offline is queued, then turns green and reaches 
   openPage,
 }) => {
   const competition = await createTestCompetition(server);
-  const adminPage = await openPage();
-  await signInAdmin(
-    adminPage,
-    competition.club.admin,
-    `competitions/${competition.id}/progress`,
-  );
-  const cell = adminPage.getByRole('button', {name: /^1 Ada Albrecht.*Beam/});
-  await expect(cell).toHaveAccessibleName(/Not started/);
+  const adminPage = await openProgress(openPage, competition);
+  await expectProgress(adminPage, 1, 'Not started');
   const page = await openConsole(openPage, competition, {fields: ['D']});
 
   await page.context().setOffline(true);
   await sendMarks(page, 1, {D: '4.0'});
   await expect(getRoutineRow(page, 1)).toContainText('Queued');
-  await expect(cell).toHaveAccessibleName(/Not started/);
+  await expectProgress(adminPage, 1, 'Not started');
 
   await page.context().setOffline(false);
   await expect(getRoutineRow(page, 1).getByText('Sent')).toHaveCSS(
     'color',
     GREEN_TEXT,
   );
-  await expect(cell).toHaveAccessibleName(/Partial/);
+  await expectProgress(adminPage, 1, 'Partial');
 });

@@ -1,7 +1,9 @@
 import {expect, signInPass, test} from '../../support/browserTest';
 import {
   getButton,
+  getMarkEntry,
   getRoutineRow,
+  openRoutine,
   sendMarks,
   sendOpenMarks,
   showStartOrder,
@@ -19,8 +21,10 @@ async function waitForServiceWorker(page) {
 
 /** Gives gymnast N the deduction 0.N, with a reload before the last one. */
 async function sendMarksAcrossReload(page, field) {
+  await openRoutine(page, 1);
   for (const startNo of [1, 2, 3]) {
-    await sendMarks(page, startNo, {[field]: `0.${startNo}`});
+    await page.keyboard.type(`0.${startNo}\n\n`);
+    await expect(getMarkEntry(page, startNo + 1)).toBeVisible();
   }
   await page.reload();
   await sendMarks(page, 4, {[field]: '0.4'});

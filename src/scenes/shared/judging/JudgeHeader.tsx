@@ -1,5 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Dialog} from 'components/Dialog';
+import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {
   STATUS_APPEARANCES,
@@ -81,7 +82,7 @@ export function JudgeHeader({
         }
         hasStaleBanner={false}
         actions={
-          <>
+          <Row gap="xs">
             {requests.length > 0 && (
               <CountButton
                 count={requests.length}
@@ -101,7 +102,7 @@ export function JudgeHeader({
               onPress={() => navigation.navigate('MarkQueue')}
             />
             {actions}
-          </>
+          </Row>
         }
       />
       {isShowingRequests && (

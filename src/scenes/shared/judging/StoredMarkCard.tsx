@@ -6,7 +6,8 @@ import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import type {QueuedMark} from 'data/redux/storedProfile';
 import {useTranslation} from 'i18n';
-import {formatRejection, joinDetails} from './formatJudging';
+import {joinDetails} from 'scenes/shared/formatRoutine';
+import {formatRejection} from './formatJudging';
 import {describeStatus} from './judgeStatus';
 
 interface StoredMarkCardProps {
@@ -36,14 +37,17 @@ export function StoredMarkCard({
       })}
       tone={status.tone}
       gap="xs">
-      <Row justify="space-between" canWrap>
-        <Text variant="label" tone="secondary">
-          {joinDetails(
-            mark.apparatusName,
-            hasSeveralAttempts && t('console.attempt', {number: mark.attempt}),
-            formatTime(mark.clientCreatedAt),
-          )}
-        </Text>
+      <Row>
+        <Stack isFlexible>
+          <Text variant="label" tone="secondary">
+            {joinDetails(
+              mark.apparatusName,
+              hasSeveralAttempts &&
+                t('console.attempt', {number: mark.attempt}),
+              formatTime(mark.clientCreatedAt),
+            )}
+          </Text>
+        </Stack>
         <StatusPill {...status} />
       </Row>
       <Row justify="space-between" align="baseline" canWrap>

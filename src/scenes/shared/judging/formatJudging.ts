@@ -1,15 +1,9 @@
 import {isEField, type Field} from '@chalkmark/scoring';
-import {compact} from 'es-toolkit';
 import type {QueuedMark} from 'data/redux/storedProfile';
 import {isTranslationKey, type Translate} from 'i18n';
 import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
+import {joinDetails} from 'scenes/shared/formatRoutine';
 import type {JudgeRotation, RoutineSlot} from './judgeSchedule';
-
-export function joinDetails(
-  ...details: (string | false | undefined)[]
-): string {
-  return compact(details).join(' · ');
-}
 
 /** Returns undefined on an apparatus with one attempt. */
 export function formatAttempt(

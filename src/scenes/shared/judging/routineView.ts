@@ -136,17 +136,21 @@ export function buildRoutineView(
     },
   );
   const ownFields = fields.filter(({isOwn}) => isOwn);
-  const isSupervising = pass.role === 'panelHead' && ownFields.length === 0;
+  const isPanelHead = pass.role === 'panelHead';
+  const isSupervising = isPanelHead && ownFields.length === 0;
+  const isStarted = fields.some(({state}) => state !== 'empty');
+  const status = getJudgeStatus(slot, routine, ownFields);
   return {
     slot,
     routine,
     fields,
     ownFields,
-    status: getJudgeStatus(slot, routine, ownFields),
+    status:
+      isPanelHead && isStarted && status === 'notStarted' ? 'partial' : status,
     isPending: isSupervising
       ? getRoutineProgress(routine, slot.gymnast.isWithdrawn) === 'pending'
       : ownFields.some(({state, lockCause}) => state === 'empty' && !lockCause),
-    isStarted: fields.some(({state}) => state !== 'empty'),
+    isStarted,
   };
 }
 

@@ -1,6 +1,6 @@
 import type {Routine} from '@chalkmark/contract';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import {mergeRoutines} from 'data/queries/routineIndex';
+import {storeRoutine} from 'data/queries/storeRoutine';
 import {useTranslation} from 'i18n';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
@@ -15,8 +15,8 @@ export function useUnlockMutation({
   revision,
 }: SlotField): UseMutationResult<Routine, Error, UnlockRouteName> {
   const {t} = useTranslation();
-  const {queryClient, repositories} = useClient();
-  const {queryKey} = useLiveQueries().getRoutines(slot.key.apparatusId);
+  const {queryPatcher, repositories} = useClient();
+  const queries = useLiveQueries();
   const params = {competitionId: useProgram().competition.id, ...slot.key};
   return useMutation({
     mutationFn: routeName =>
@@ -29,10 +29,6 @@ export function useUnlockMutation({
             params,
             body: {field, revision},
           }),
-    onSuccess: routine => {
-      queryClient.setQueryData(queryKey, routines =>
-        mergeRoutines(routines, [routine]),
-      );
-    },
+    onSuccess: routine => storeRoutine(queryPatcher, queries, routine),
   });
 }

@@ -17,7 +17,7 @@ export const REASON_TABLES = [auditEntries, disputes, unlockRequests];
 
 type ReasonTable = (typeof REASON_TABLES)[number];
 
-/** The actions whose values are only numbers or codes. The values of any other action, a future one too, count as personal. */
+/** The actions whose values are only numbers, codes or apparatus names. The values of any other action, a future one too, count as personal. */
 const IMPERSONAL_ACTIONS: AuditAction[] = [
   'markQueued',
   'markSent',
@@ -29,6 +29,8 @@ const IMPERSONAL_ACTIONS: AuditAction[] = [
   'outcomeChanged',
   'scoreRecomputed',
   'rulesChanged',
+  'panelsChanged',
+  'teamPenaltyChanged',
 ];
 
 /** Erases the values, other than scores, of the competition's audit entries that match `condition`. */

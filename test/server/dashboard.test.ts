@@ -1,3 +1,4 @@
+import {PREVIEW_GYMNAST_COUNT} from '@chalkmark/contract';
 import {afterAll, expect, test} from 'vitest';
 import {createScoredRoutine, REASON} from '../support/scoredRoutine';
 import {
@@ -95,4 +96,17 @@ test('a routine detail names the author of each current mark', async () => {
   expect(
     Object.fromEntries(marks.map(mark => [mark.field, mark.actor.role])),
   ).toEqual({E1: 'judge', D: 'admin'});
+});
+
+test('the score preview covers only the first gymnasts', async () => {
+  const competition = await createTestCompetition(server, {
+    gymnastsPerCategory: PREVIEW_GYMNAST_COUNT + 1,
+  });
+  const {adminApi, params, program, getRoutineKey} = competition;
+  await competition.enterMarks(getRoutineKey(0));
+  await competition.enterMarks(getRoutineKey(PREVIEW_GYMNAST_COUNT));
+  expect(await adminApi.getScorePreview({params})).toMatchObject({
+    gymnastIds: program.gymnasts.slice(0, -1).map(({id}) => id),
+    scores: [getRoutineKey(0)],
+  });
 });

@@ -7,6 +7,7 @@ import {
 import {readCompetition} from '../program/readCompetition';
 import {loadDashboard} from './loadDashboard';
 import {loadRoutineDetail} from './loadRoutineDetail';
+import {loadScorePreview} from './loadScorePreview';
 import {dismissRejectedMark} from './rejectedMarks';
 
 export const dashboardHandlers: Handlers<typeof dashboardRoutes> = {
@@ -14,6 +15,8 @@ export const dashboardHandlers: Handlers<typeof dashboardRoutes> = {
     readCompetition(context, params.competitionId, snapshot =>
       loadDashboard(snapshot, context.clock.getNow()),
     ),
+  getScorePreview: ({params}, context) =>
+    readCompetition(context, params.competitionId, loadScorePreview),
   dismissRejectedMark: async (request, context) => {
     await runCompetitionTransaction(
       context,

@@ -16,7 +16,11 @@ import {
   ROUTINE_PATH,
   routineKeySchema,
   routineParamsSchema,
+  routineScoreSchema,
 } from './routines';
+
+/** Enough rows to fill the tallest screen. */
+export const PREVIEW_GYMNAST_COUNT = 30;
 
 const openItemSchema = routineKeySchema.extend({
   id: idSchema,
@@ -83,6 +87,18 @@ export const dashboardRoutes = {
     roles: ['admin'],
     params: competitionParamsSchema,
     response: dashboardSchema,
+  },
+  getScorePreview: {
+    method: 'GET',
+    path: '/competitions/:competitionId/scores/preview',
+    summary:
+      'List the scores of the first gymnasts, by category and start order',
+    roles: ['admin'],
+    params: competitionParamsSchema,
+    response: z.object({
+      gymnastIds: z.array(idSchema),
+      scores: z.array(routineScoreSchema),
+    }),
   },
   dismissRejectedMark: {
     method: 'POST',

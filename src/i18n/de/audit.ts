@@ -5,7 +5,7 @@ export const audit: Translation<typeof source> = {
   title: 'Protokoll',
   judge: 'Kampfrichter/in',
   action: 'Aktion',
-  allGymnasts: 'Alle Turner/innen',
+  allGymnasts: 'Alle Aktiven',
   allJudges: 'Alle Zugänge',
   allActions: 'Alle Aktionen',
   refresh: 'Aktualisieren',

@@ -16,16 +16,17 @@ import {formatGymnastName} from 'scenes/shared/formatGymnast';
 import {formatRoutineLabel, joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {getRoutineStatus} from 'scenes/shared/routineStatus';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 import {useSlipFormViewModel, type SlipFormProps} from './useSlipFormViewModel';
 
 export function SlipForm(props: SlipFormProps): ReactElement {
   const {t, formatMark} = useTranslation();
+  const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
   const program = useProgram();
   const form = useSlipFormViewModel(props);
-  const {setup, routine, confirmation} = form;
+  const {setup, routine, error, confirmation} = form;
   const {draft} = props.batch;
   const isSuggested = draft.startNo === null;
 
@@ -44,13 +45,16 @@ export function SlipForm(props: SlipFormProps): ReactElement {
           label={t('terms.columns.startNumber')}
           placeholder={setup ? String(setup.gymnast.startNo) : undefined}
           value={draft.startNo}
-          error={form.getError('startNo')}
+          aria-invalid={error?.inputName === 'startNo'}
           onChange={form.changeStartNo}
           onSubmitEditing={() => form.submitInput('startNo')}
           enterKeyHint="next"
           submitBehavior="submit"
           style={styles.startNo}
-          inputStyle={styles.input}
+          inputStyle={[
+            styles.input,
+            error?.inputName === 'startNo' && styles.invalidInput,
+          ]}
         />
         <Stack gap="none" style={styles.gymnast}>
           {setup && (
@@ -62,7 +66,9 @@ export function SlipForm(props: SlipFormProps): ReactElement {
                       `terms.statuses.${setup.gymnast.isWithdrawn ? 'withdrawn' : getRoutineStatus(routine, false)}`,
                     )}
               </Text>
-              <Text variant="title">{formatGymnastName(t, setup.gymnast)}</Text>
+              <Text variant={isPhone ? 'strong' : 'title'}>
+                {formatGymnastName(t, setup.gymnast)}
+              </Text>
               <Text variant="caption" tone="secondary">
                 {joinDetails(setup.gymnast.clubName, setup.category.name)}
               </Text>
@@ -91,16 +97,20 @@ export function SlipForm(props: SlipFormProps): ReactElement {
             label={field}
             hint={formatSentMark(field)}
             value={draft.values[field] ?? null}
-            error={form.getError(field)}
+            aria-invalid={error?.inputName === field}
             onChange={value => form.changeValue(field, value)}
             onSubmitEditing={() => form.submitInput(field)}
             enterKeyHint="next"
             submitBehavior="submit"
             style={styles.field}
-            inputStyle={styles.input}
+            inputStyle={[
+              styles.input,
+              error?.inputName === field && styles.invalidInput,
+            ]}
           />
         ))}
       </Row>
+      {error && <Banner tone="error" message={error.message} />}
       <Text variant="caption" tone="secondary">
         {t('paperEntry.instructions')}
       </Text>

@@ -14,7 +14,7 @@ export interface SlipDraft {
   startNo: number | null;
   attempt: number;
   values: Partial<Record<Field, Thousandths | null>>;
-  /** The rejected slip that this one replaces once it is saved. */
+  /** The rejected slip that this one replaces, if it is saved for the same routine. */
   reviewedSlipId: string | null;
 }
 

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import type {Theme} from 'theme';
 
 export const createStyles = ({
+  colors,
   fonts,
   fontScale,
   fontSizes,
@@ -17,5 +18,9 @@ export const createStyles = ({
     gymnast: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
     field: {flexGrow: 1, flexBasis: 84 * fontScale},
     input: {fontFamily: fonts.extraBold, fontSize: fontSizes.title},
+    invalidInput: {
+      borderColor: colors.status.danger.text,
+      color: colors.status.danger.text,
+    },
     slipText: {flexGrow: 1, flexShrink: 1, flexBasis: 180},
   });

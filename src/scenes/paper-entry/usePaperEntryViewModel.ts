@@ -1,4 +1,5 @@
 import {reasonSchema} from '@chalkmark/contract';
+import {isSameRoutine} from '@chalkmark/scoring';
 import {unionBy} from 'es-toolkit';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
@@ -64,8 +65,11 @@ export function usePaperEntryViewModel(
     };
     store.dispatch(addPaperSlip(slip));
     setRecentSlips(slips => [slip, ...slips].slice(0, MAX_RECENT_SLIP_COUNT));
-    if (draft.reviewedSlipId) {
-      discardSlip(draft.reviewedSlipId);
+    const reviewedSlip = unsavedSlips.find(
+      ({id}) => id === draft.reviewedSlipId,
+    );
+    if (reviewedSlip && isSameRoutine(reviewedSlip, slip)) {
+      discardSlip(reviewedSlip.id);
     }
     setDraft(EMPTY_DRAFT);
   }

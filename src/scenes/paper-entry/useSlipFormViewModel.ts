@@ -28,6 +28,11 @@ export interface SlipFormProps {
   routines: RoutineIndex<Routine>;
 }
 
+interface InputError {
+  inputName: InputName;
+  message: string;
+}
+
 interface Confirmation {
   content: SlipContent;
   warnings: string[];
@@ -40,9 +45,9 @@ export interface SlipFormViewModel {
   routine: Routine | undefined;
   fields: Field[];
   canSave: boolean;
+  error: InputError | null;
   confirmation: Confirmation | null;
   getInputRef(name: InputName): Ref<TextInput>;
-  getError(name: InputName): string | undefined;
   changeStartNo(startNo: number | null): void;
   changeAttempt(attempt: number): void;
   changeValue(field: Field, value: Thousandths | null): void;
@@ -61,7 +66,7 @@ export function useSlipFormViewModel({
   const {t} = translator;
   const program = useProgram();
   const inputs = useRef<Partial<Record<InputName, TextInput | null>>>({});
-  const [errors, setErrors] = useState<Partial<Record<InputName, string>>>({});
+  const [error, setError] = useState<InputError | null>(null);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const unfinishedKeys = useUnfinishedRoutines(
     apparatusId,
@@ -91,7 +96,7 @@ export function useSlipFormViewModel({
 
   /** Any edit adopts the suggestion, so that a live event cannot change the gymnast under a half-typed slip. */
   function updateDraft(changes: Partial<SlipDraft>): void {
-    setErrors({});
+    setError(null);
     batch.setDraft({
       ...draft,
       startNo: gymnast?.startNo ?? draft.startNo,
@@ -113,7 +118,7 @@ export function useSlipFormViewModel({
   }
 
   function showError(name: InputName, message: string): void {
-    setErrors({[name]: message});
+    setError({inputName: name, message});
     inputs.current[name]?.focus();
   }
 
@@ -166,7 +171,7 @@ export function useSlipFormViewModel({
     getInputRef: name => input => {
       inputs.current[name] = input;
     },
-    getError: name => errors[name],
+    error,
     changeStartNo: startNo => {
       const attempts = unfinishedKeys
         .filter(

@@ -59,7 +59,7 @@ export function FieldSummary({
           variant="title"
           tone={isCounted ? 'default' : 'secondary'}
           isNumeric
-          style={!isCounted && styles.uncountedValue}>
+          style={[styles.value, !isCounted && styles.uncountedValue]}>
           {formatMark(value)}
         </Text>
       )}

@@ -35,6 +35,7 @@ export const EMPTY_FILTER: GridFilter = {
 /** `scores` is read only if `filter.status` is set. */
 export function buildGridItems(
   program: IndexedProgram,
+  allGymnasts: readonly Gymnast[],
   {searchText, roundId, categoryId, status}: GridFilter,
   scores: RoutineIndex<RoutineScore> | undefined,
 ): GridItem[] {
@@ -45,7 +46,7 @@ export function buildGridItems(
         getRoutineStatus(findRoutine(scores, key), gymnast.isWithdrawn) ===
         status,
     );
-  const gymnasts = searchGymnasts(program.gymnasts, searchText).filter(
+  const gymnasts = searchGymnasts(allGymnasts, searchText).filter(
     gymnast =>
       (!categoryId || gymnast.categoryId === categoryId) &&
       (!round || round.squads.some(({id}) => id === gymnast.squadId)) &&

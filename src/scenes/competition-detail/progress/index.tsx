@@ -23,7 +23,7 @@ export function ProgressTab(): ReactElement {
   const {gymnasts, apparatus} = useProgram();
   const openScoreDetail = useOpenScoreDetail();
   const viewModel = useProgressViewModel();
-  const scores = viewModel.scoresQuery.data;
+  const {scores, scoresQuery} = viewModel;
 
   if (gymnasts.length === 0 || apparatus.length === 0) {
     const {topic, icon, tab} =
@@ -43,7 +43,7 @@ export function ProgressTab(): ReactElement {
     );
   }
   if (!scores) {
-    return <QueryFallback query={viewModel.scoresQuery} />;
+    return <QueryFallback query={scoresQuery} />;
   }
   return (
     <List
@@ -74,15 +74,20 @@ export function ProgressTab(): ReactElement {
           />
         </Stack>
       }
+      ListFooterComponent={
+        scoresQuery.data ? null : <QueryFallback query={scoresQuery} />
+      }
       ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          title={t('progress.noMatches')}
-          secondaryAction={{
-            label: t('progress.clearFilters'),
-            onPress: viewModel.clearFilter,
-          }}
-        />
+        scoresQuery.data && (
+          <EmptyState
+            icon={SearchX}
+            title={t('progress.noMatches')}
+            secondaryAction={{
+              label: t('progress.clearFilters'),
+              onPress: viewModel.clearFilter,
+            }}
+          />
+        )
       }
     />
   );

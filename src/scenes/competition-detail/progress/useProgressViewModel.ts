@@ -1,18 +1,17 @@
 import type {RoutineScore} from '@chalkmark/contract';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useDeferredValue, useMemo, useState} from 'react';
 import type {RoutineIndex} from 'data/queries/routineIndex';
 import {useSceneNavigation, type CompetitionTab} from 'scenes/routes';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/ProgramProvider';
 import {
   buildGridItems,
   EMPTY_FILTER,
   type GridFilter,
   type GridItem,
 } from './gridItems';
+import {useGridScores, type GridScores} from './useGridScores';
 
-interface ProgressViewModel {
-  scoresQuery: UseQueryResult<RoutineIndex<RoutineScore>>;
+interface ProgressViewModel extends Omit<GridScores, 'gymnasts'> {
   /** Lags behind the query, so that the grid is drawn before the dashboard walks every routine. */
   deferredScores: RoutineIndex<RoutineScore> | null;
   items: GridItem[];
@@ -26,13 +25,13 @@ interface ProgressViewModel {
 export function useProgressViewModel(): ProgressViewModel {
   const navigation = useSceneNavigation();
   const program = useProgram();
-  const scoresQuery = useQuery(useLiveQueries().scores);
+  const {scoresQuery, scores, gymnasts} = useGridScores();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   // Without a status filter, a score event leaves the list of items as it is.
-  const filteredScores = filter.status ? scoresQuery.data : undefined;
+  const filteredScores = filter.status ? scores : undefined;
   const items = useMemo(
-    () => buildGridItems(program, filter, filteredScores),
-    [program, filter, filteredScores],
+    () => buildGridItems(program, gymnasts, filter, filteredScores),
+    [program, gymnasts, filter, filteredScores],
   );
   const headerIndexes = useMemo(
     () => items.flatMap(({type}, index) => (type === 'category' ? index : [])),
@@ -40,6 +39,7 @@ export function useProgressViewModel(): ProgressViewModel {
   );
   return {
     scoresQuery,
+    scores,
     deferredScores: useDeferredValue(scoresQuery.data ?? null, null),
     items,
     headerIndexes,

@@ -2,6 +2,7 @@ import type {RoutineKey} from '@chalkmark/scoring';
 import type {ReactElement, ReactNode} from 'react';
 import {ReasonDialog} from 'components/ReasonDialog';
 import {useTranslation} from 'i18n';
+import {getErrorCode} from 'repositories/AppError';
 import {formatRoutineLabel} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useErrorMessage} from 'scenes/shared/useErrorMessage';
@@ -49,6 +50,8 @@ export function CorrectionForm({
   const program = useProgram();
   const mutation = useCorrectionMutation(routineKey);
   const errorMessage = useErrorMessage(mutation.error);
+  // The usual sentence for this code refers the reader to the administrator.
+  const isFieldTaken = getErrorCode(mutation.error) === 'ALREADY_SUBMITTED';
   const field = 'field' in draft ? draft.field : '';
 
   function submitCorrection(reason: string): void {
@@ -70,7 +73,7 @@ export function CorrectionForm({
       }
       isDirty={isDirty}
       isLoading={mutation.isPending}
-      error={errorMessage}
+      error={isFieldTaken ? t('errors.REVISION_OUTDATED') : errorMessage}
       onConfirm={submitCorrection}
       onClose={onClose}>
       <ReadOnlyBanner gymnastId={routineKey.gymnastId} />

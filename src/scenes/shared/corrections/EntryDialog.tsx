@@ -1,6 +1,8 @@
 import {useState, type ReactElement} from 'react';
+import {Banner} from 'components/Banner';
 import {NumberField} from 'components/NumberField';
 import {useTranslation} from 'i18n';
+import {formatValueWarning} from 'scenes/mark-entry/markChecks';
 import {CorrectionForm, type CorrectionDialogProps} from './CorrectionForm';
 import type {EntryDraft} from './corrections';
 import {formatMarkError} from './formatMarkError';
@@ -14,6 +16,10 @@ export function EntryDialog(
   const {field, entry} = draft;
   const [value, setValue] = useState(draft.value);
   const error = formatMarkError(translator, field, value);
+  const warning =
+    value === null || error
+      ? undefined
+      : formatValueWarning(translator, field, value);
   return (
     <CorrectionForm
       {...props}
@@ -36,6 +42,7 @@ export function EntryDialog(
         onChange={setValue}
         error={error}
       />
+      {warning && <Banner tone="warning" message={warning} />}
     </CorrectionForm>
   );
 }

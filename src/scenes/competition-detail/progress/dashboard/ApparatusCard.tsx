@@ -57,15 +57,21 @@ function ApparatusCardView({
             {rotationText}
           </Text>
         ) : null}
-        <Row gap="xs">
-          <Icon icon={hasOfflineJudge ? WifiOff : Wifi} tone={tone} size={14} />
-          <Text variant="caption" tone={tone} style={styles.shrinking}>
-            {t('progress.apparatus.onlineCount', {
-              online: onlineCount,
-              total: passes.length,
-            })}
-          </Text>
-        </Row>
+        {passes.length > 0 && (
+          <Row gap="xs">
+            <Icon
+              icon={hasOfflineJudge ? WifiOff : Wifi}
+              tone={tone}
+              size={14}
+            />
+            <Text variant="caption" tone={tone} style={styles.shrinking}>
+              {t('progress.apparatus.onlineCount', {
+                online: onlineCount,
+                total: passes.length,
+              })}
+            </Text>
+          </Row>
+        )}
       </Card>
       {isDialogOpen && (
         <JudgesDialog

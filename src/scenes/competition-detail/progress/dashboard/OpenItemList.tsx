@@ -1,6 +1,5 @@
 import type {RoutineKey} from '@chalkmark/scoring';
 import {useState, type ReactElement} from 'react';
-import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Row} from 'components/Row';
@@ -32,12 +31,13 @@ export function OpenItemList({items}: {items: OpenItem[]}): ReactElement {
     <>
       {items.length > 0 && (
         <Card role="region" aria-label={title} padding="none" gap="none">
-          <Row style={styles.listTitle}>
-            <Text variant="strong" headingLevel={2}>
-              {title}
-            </Text>
-            <Badge count={items.length} />
-          </Row>
+          <Text
+            variant="overline"
+            tone="accent"
+            headingLevel={2}
+            style={styles.listTitle}>
+            {title}
+          </Text>
           {visibleItems.map(item => (
             <OpenItemRow
               key={item.id}

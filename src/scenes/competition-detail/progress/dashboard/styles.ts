@@ -1,7 +1,13 @@
 import {StyleSheet} from 'react-native';
 import type {Theme} from 'theme';
 
-export const createStyles = ({colors, fontScale, isPhone, spacing}: Theme) =>
+export const createStyles = ({
+  colors,
+  fontScale,
+  isPhone,
+  radii,
+  spacing,
+}: Theme) =>
   StyleSheet.create({
     listTitle: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
     item: {
@@ -18,9 +24,10 @@ export const createStyles = ({colors, fontScale, isPhone, spacing}: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
+      borderRadius: radii.sm,
     },
     apparatusCard: isPhone
       ? {width: 152 * fontScale}
-      : {flexGrow: 1, flexBasis: 140 * fontScale},
+      : {flexGrow: 1, flexBasis: 120 * fontScale},
     shrinking: {flexShrink: 1},
   });

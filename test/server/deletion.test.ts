@@ -10,7 +10,8 @@ import {
 } from 'vitest';
 import {adminUsers} from '../../backend/src/accounts/tables';
 import {auditEntries} from '../../backend/src/audit/tables';
-import {authenticateToken} from '../../backend/src/auth/authenticate';
+import {authenticateClient} from '../../backend/src/auth/authenticate';
+import {hashToken} from '../../backend/src/auth/secrets';
 import {sessions} from '../../backend/src/auth/tables';
 import {runCleanup} from '../../backend/src/deletion/cleanupJob';
 import {requestAdminDeletion} from '../../backend/src/deletion/requestAdminDeletion';
@@ -34,7 +35,10 @@ function deleteOwner({adminApi}, transfers = []) {
 
 /** Leaves the database as a server does that dies right after it records the request. */
 async function recordDeletionRequest({adminApi}) {
-  const principal = await authenticateToken(server.context, adminApi.token);
+  const principal = await authenticateClient(
+    server.context,
+    hashToken(adminApi.token),
+  );
   await requestAdminDeletion(server.context, principal, []);
 }
 

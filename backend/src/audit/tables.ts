@@ -15,7 +15,7 @@ import {WITH_TIME_ZONE} from '../database/columns';
 export const auditEntries = pgTable(
   'audit_entries',
   {
-    id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
+    id: bigint({mode: 'number'}).primaryKey().generatedByDefaultAsIdentity(),
     competitionId: uuid().notNull(),
     /** An administrator id or a pass id. Null if the server acted by itself. */
     actorId: uuid(),

@@ -1,23 +1,25 @@
 import type {Identity} from '@chalkmark/contract';
 import {eq, sql} from 'drizzle-orm';
-import {omit} from 'es-toolkit';
+import {omit, uniq} from 'es-toolkit';
 import {adminUsers} from '../accounts/tables';
 import {getLocalDate} from '../clock';
 import {clubs} from '../clubs/tables';
 import {competitions} from '../competitions/tables';
 import type {ServerContext} from '../context';
-import type {Database} from '../database/database';
+import {createBatcher} from '../database/createBatcher';
+import type {Database, PooledDatabase} from '../database/database';
+import {memoizeByIdentity} from '../database/memoizeByIdentity';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {ApiError} from '../http/ApiError';
 import {accessPasses} from '../passes/tables';
 import {assertClubAccess, assertPassAccess} from './accessRules';
 import type {Principal} from './principal';
-import {hashToken} from './secrets';
 import {sessions} from './tables';
 
-const selectSession = definePreparedQuery(database =>
+const selectSessions = definePreparedQuery(database =>
   database
     .select({
+      tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
       club: clubs,
       admin: {
@@ -49,21 +51,32 @@ const selectSession = definePreparedQuery(database =>
       clubs,
       eq(clubs.id, sql`coalesce(${adminUsers.clubId}, ${competitions.clubId})`),
     )
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session'),
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('select_sessions'),
 );
 
-/** Checks the session, the licence, and for a pass its revocation, day and competition. Throws a 401 error otherwise. */
-export async function authenticateSession(
+type SessionRow = Awaited<
+  ReturnType<ReturnType<typeof selectSessions>['execute']>
+>[number];
+
+/** Loads sessions with everything that `toPrincipal` checks, keyed by token hash. */
+export async function loadSessions(
   database: Database,
-  tokenHash: string,
+  tokenHashes: string[],
+): Promise<Map<string, SessionRow>> {
+  const rows = await selectSessions(database).execute({tokenHashes});
+  return new Map(rows.map(row => [row.tokenHash, row]));
+}
+
+/** Checks the session, the licence, and for a pass its revocation, day and competition. Throws a 401 error otherwise. */
+export function toPrincipal(
+  session: SessionRow | undefined,
   now: Date,
-): Promise<Principal> {
-  const [session] = await selectSession(database).execute({tokenHash});
+): Principal {
   if (!session || session.expiresAt <= now) {
     throw new ApiError('SESSION_ENDED', 'the token matches no current session');
   }
-  const {club, admin, pass, competition} = session;
+  const {tokenHash, club, admin, pass, competition} = session;
   const timeZone = competition?.timeZone ?? club.timeZone;
   const localDate = getLocalDate(now, timeZone);
   assertClubAccess(club, localDate);
@@ -92,13 +105,31 @@ export async function authenticateSession(
   };
 }
 
-export function authenticateToken(
-  context: ServerContext,
-  token: string,
+export async function authenticateSession(
+  database: Database,
+  tokenHash: string,
+  now: Date,
 ): Promise<Principal> {
-  return authenticateSession(
-    context.database,
-    hashToken(token),
-    context.clock.getNow(),
+  return toPrincipal(
+    (await loadSessions(database, [tokenHash])).get(tokenHash),
+    now,
+  );
+}
+
+const getSessionBatcher = memoizeByIdentity((pool: PooledDatabase) =>
+  createBatcher<string, SessionRow | undefined>(async (_key, tokenHashes) => {
+    const sessionsByTokenHash = await loadSessions(pool, uniq(tokenHashes));
+    return tokenHashes.map(tokenHash => sessionsByTokenHash.get(tokenHash));
+  }),
+);
+
+/** Authenticates a request or a socket outside a transaction. Those that arrive together share one query. */
+export async function authenticateClient(
+  {clock, database}: ServerContext,
+  tokenHash: string,
+): Promise<Principal> {
+  return toPrincipal(
+    await getSessionBatcher(database)('sessions', tokenHash),
+    clock.getNow(),
   );
 }

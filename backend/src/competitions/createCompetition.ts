@@ -5,7 +5,7 @@ import {
 } from '@chalkmark/contract';
 import {and, eq} from 'drizzle-orm';
 import {adminUsers} from '../accounts/tables';
-import {insertAuditEntry} from '../audit/insertAuditEntry';
+import {insertAuditEntries} from '../audit/insertAuditEntries';
 import type {Principal} from '../auth/principal';
 import {generateCode} from '../auth/secrets';
 import type {ServerContext} from '../context';
@@ -95,14 +95,16 @@ export async function createCompetition(
     if (source) {
       await copySetup(database, source, competitionId);
     }
-    await insertAuditEntry(database, {
-      competitionId,
-      actorId: identity.id,
-      action: 'competitionCreated',
-      targetId: competitionId,
-      valueAfter: details.name,
-      at: context.clock.getNow(),
-    });
+    await insertAuditEntries(database, [
+      {
+        competitionId,
+        actorId: identity.id,
+        action: 'competitionCreated',
+        targetId: competitionId,
+        valueAfter: details.name,
+        at: context.clock.getNow(),
+      },
+    ]);
     return loadProgram(database, competitionId);
   });
 }

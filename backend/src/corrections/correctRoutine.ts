@@ -14,6 +14,7 @@ import {
   type LockedRoutine,
   type RoutineUpdate,
 } from '../routines/changeRoutines';
+import {redactRoutine} from '../routines/redactRoutine';
 
 export interface CorrectionRequest<Body> {
   principal: Principal;
@@ -50,10 +51,11 @@ export function correctRoutine<Body>(
     'shared',
     async transaction => {
       const locked = await lockCorrectableRoutine(transaction, request.params);
-      return saveRoutines(context, transaction, {
-        locked,
-        update: await correction(transaction, locked, request.body),
-      });
+      const update = await correction(transaction, locked, request.body);
+      const [routine] = await saveRoutines(context, transaction, [
+        {locked, update},
+      ]);
+      return redactRoutine(routine, transaction.identity);
     },
   );
 }

@@ -16,7 +16,7 @@ import {
   findWriteConflict,
 } from '../marks/markConflicts';
 import {
-  insertMark,
+  insertMarks,
   matchCurrentMarks,
   supersedeMarks,
   type MarkRow,
@@ -141,7 +141,7 @@ export async function enterMarks(
       serverReceivedAt: now,
     };
     await supersedeMarks(database, row, [field], 'replaced');
-    await insertMark(database, mark);
+    await insertMarks(database, [mark]);
     transaction.recordAudit({
       action: 'markEntered',
       ...describeMarkChange(mark, entry.value, value),

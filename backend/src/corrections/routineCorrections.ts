@@ -17,7 +17,7 @@ import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {describeMarkChange} from '../marks/auditMark';
-import {insertMark, supersedeMarks, type MarkRow} from '../marks/markRows';
+import {insertMarks, supersedeMarks, type MarkRow} from '../marks/markRows';
 import {
   getCompetitionScope,
   runCompetitionTransaction,
@@ -131,7 +131,7 @@ async function copyMarks(
       supersedeCause: null,
     };
     if (copy) {
-      await insertMark(transaction.database, copy);
+      await insertMarks(transaction.database, [copy]);
     }
     const auditedMark = copy ?? outgoingMark;
     if (auditedMark) {
@@ -214,9 +214,7 @@ export function transferMarks(
           'moved',
         ),
       };
-      return saveRoutines(
-        context,
-        transaction,
+      const [sourceRoutine] = await saveRoutines(context, transaction, [
         await copyMarks(
           transaction,
           targetSide,
@@ -231,7 +229,8 @@ export function transferMarks(
           action,
           body.reason,
         ),
-      );
+      ]);
+      return sourceRoutine;
     },
   );
 }

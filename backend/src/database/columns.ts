@@ -12,7 +12,6 @@ export const thousandths = customType<{
   config: {scale: 2 | 3};
 }>({
   dataType: config => `numeric(7, ${config?.scale ?? 3})`,
-  // Drizzle passes null through this function when it fills a prepared statement's placeholder.
   toDriver: (value: Thousandths | null) =>
     value === null ? null : formatDecimal(value),
   fromDriver: text => parseDecimal(text ?? '') ?? Number.NaN,

@@ -1,4 +1,3 @@
-import {sql, type Placeholder} from 'drizzle-orm';
 import type {Database} from './database';
 import {memoizeByIdentity} from './memoizeByIdentity';
 
@@ -7,12 +6,4 @@ export function definePreparedQuery<Query>(
   build: (database: Database) => Query,
 ): (database: Database) => Query {
   return memoizeByIdentity(build);
-}
-
-export function createPlaceholders<Name extends string>(
-  ...names: Name[]
-): Record<Name, Placeholder> {
-  return Object.fromEntries(
-    names.map(name => [name, sql.placeholder(name)]),
-  ) as Record<Name, Placeholder<Name>>;
 }

@@ -39,10 +39,11 @@ async function runWithBeginStatement<Result>(
 export function runTransaction<Result>(
   pool: PooledDatabase,
   work: Work<Result>,
+  lockStatement = '',
 ): Promise<Result> {
   return runWithBeginStatement(
     pool,
-    'BEGIN ISOLATION LEVEL READ COMMITTED',
+    `BEGIN ISOLATION LEVEL READ COMMITTED; ${lockStatement}`,
     work,
   );
 }

@@ -3,7 +3,7 @@ import {and, desc, eq} from 'drizzle-orm';
 import {deleteAccountCodes} from '../accounts/accountCodes';
 import {listColleagues} from '../accounts/admins';
 import {adminUsers} from '../accounts/tables';
-import {insertAuditEntry} from '../audit/insertAuditEntry';
+import {insertAuditEntries} from '../audit/insertAuditEntries';
 import type {Principal} from '../auth/principal';
 import {endSessions} from '../auth/sessions';
 import {clubs} from '../clubs/tables';
@@ -63,13 +63,15 @@ async function transferCompetitions(
       )
       .returning({id: competitions.id});
     requireFound(competition, `transfers.${index}.competitionId`);
-    await insertAuditEntry(database, {
-      competitionId,
-      actorId: ownerId,
-      action: 'competitionTransferred',
-      targetId: adminId,
-      at: now,
-    });
+    await insertAuditEntries(database, [
+      {
+        competitionId,
+        actorId: ownerId,
+        action: 'competitionTransferred',
+        targetId: adminId,
+        at: now,
+      },
+    ]);
   }
 }
 

@@ -45,3 +45,15 @@ export function ignoreApiErrors(
     }
   };
 }
+
+/** Returns the result of `work`, or the ApiError that it throws. */
+export function catchApiError<Result>(work: () => Result): Result | ApiError {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return error;
+    }
+    throw error;
+  }
+}

@@ -8,9 +8,10 @@ import {
 import express, {type Request, type RequestHandler, type Router} from 'express';
 import {promisify} from 'node:util';
 import type * as z from 'zod';
-import {authenticateToken} from '../auth/authenticate';
+import {authenticateClient} from '../auth/authenticate';
 import {assertCompetitionAccess, assertRole} from '../auth/authorize';
 import type {Principal} from '../auth/principal';
+import {hashToken} from '../auth/secrets';
 import type {ServerContext} from '../context';
 import {ApiError} from './ApiError';
 import {handlers} from './handlers';
@@ -44,7 +45,7 @@ async function authorizeRequest(
     return null;
   }
   const token = request.get('authorization')?.replace(/^Bearer /i, '') ?? '';
-  const principal = await authenticateToken(context, token);
+  const principal = await authenticateClient(context, hashToken(token));
   assertRole(principal, route.roles);
   if (request.params.competitionId !== undefined) {
     await assertCompetitionAccess(

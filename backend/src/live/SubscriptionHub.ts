@@ -4,13 +4,13 @@ import {
   type EncodedLiveEvent,
 } from '@chalkmark/contract';
 import type {WebSocket} from 'ws';
-import {authenticateSession} from '../auth/authenticate';
+import {authenticateClient} from '../auth/authenticate';
 import {assertCompetitionAccess} from '../auth/authorize';
 import {isPrincipalCurrent, type Principal} from '../auth/principal';
 import type {ServerContext} from '../context';
 import {describeError} from '../describeError';
 import {ApiError} from '../http/ApiError';
-import {loadProgramVersion} from '../program/loadProgram';
+import {readProgramVersion} from '../program/readCompetition';
 import {getAudienceKey, projectEvent} from './audience';
 import type {Notification, ScopedEvent} from './notifications';
 import {PresenceTracker} from './PresenceTracker';
@@ -46,16 +46,12 @@ export class SubscriptionHub {
     tokenHash: string,
     competitionId: string,
   ): Promise<void> {
-    const {database, clock} = this.context;
+    const {database} = this.context;
     const changeCountBefore = this.changeCount;
     try {
-      const principal = await authenticateSession(
-        database,
-        tokenHash,
-        clock.getNow(),
-      );
+      const principal = await authenticateClient(this.context, tokenHash);
       await assertCompetitionAccess(database, principal, competitionId);
-      const programVersion = await loadProgramVersion(database, competitionId);
+      const programVersion = await readProgramVersion(database, competitionId);
       if (!this.context.isListening()) {
         socket.close(CLOSE_CODE_TRY_AGAIN);
       } else if (this.changeCount !== changeCountBefore) {

@@ -6,10 +6,11 @@ import {
 import {sql} from 'drizzle-orm';
 import * as z from 'zod';
 import type {Database} from '../database/database';
+import {definePreparedQuery} from '../database/preparedQuery';
 
 export const NOTIFICATION_CHANNEL = 'chalkmark';
-/** PostgreSQL rejects a payload of this size or more. */
-const PAYLOAD_LIMIT_BYTES = 8000;
+/** PostgreSQL rejects a payload of 8,000 bytes. This leaves room for the envelope. Events hold only ASCII. */
+const MAX_EVENTS_LENGTH = 7800;
 
 /** What decides an event's audience, as of its transaction. */
 export interface EventScope {
@@ -34,48 +35,55 @@ export type Notification =
     }
   | {type: 'access'; subjectId: string};
 
-async function sendPayload(database: Database, payload: string): Promise<void> {
-  await database.execute(
-    sql`SELECT pg_notify(${NOTIFICATION_CHANNEL}, ${payload})`,
-  );
+const selectNotifications = definePreparedQuery(database =>
+  database
+    .select({result: sql`pg_notify(${NOTIFICATION_CHANNEL}, payload::text)`})
+    .from(sql`json_array_elements(${sql.placeholder('payloads')}) as payload`)
+    .prepare('notify'),
+);
+
+/** Each of `payloads` is JSON text. */
+async function sendPayloads(
+  database: Database,
+  payloads: string[],
+): Promise<void> {
+  if (payloads.length > 0) {
+    await selectNotifications(database).execute({
+      payloads: `[${payloads.join()}]`,
+    });
+  }
 }
 
-/** Serialises `events` into one payload if they fit, otherwise into one each. */
-function serializeEvents(
-  competitionId: string,
-  events: ScopedEvent[],
-): string[] {
-  const notification: Notification = {
-    type: 'events',
-    competitionId,
-    events: events.map(({event, scope}) => ({
-      event: z.encode(liveEventSchema, event),
-      scope,
-    })),
-  };
-  const payload = JSON.stringify(notification);
-  if (Buffer.byteLength(payload) < PAYLOAD_LIMIT_BYTES) {
-    return [payload];
-  }
-  const [first] = events;
-  if (events.length === 1 && first?.event.type === 'ranking.changed') {
-    return serializeEvents(competitionId, [
-      {...first, event: {...first.event, tables: null}},
-    ]);
-  }
-  return events.flatMap(event => serializeEvents(competitionId, [event]));
+/** A ranking change that is too large for a payload is sent without its rows. */
+function serializeEvent({event, scope}: ScopedEvent): string {
+  const json = JSON.stringify({event: z.encode(liveEventSchema, event), scope});
+  return json.length > MAX_EVENTS_LENGTH && event.type === 'ranking.changed'
+    ? serializeEvent({event: {...event, tables: null}, scope})
+    : json;
 }
 
-export async function notifyEvents(
+/** Sends `events` in order, in as few payloads as they fit in. */
+export function notifyEvents(
   database: Database,
   competitionId: string,
   events: ScopedEvent[],
 ): Promise<void> {
-  for (const payload of events.length > 0
-    ? serializeEvents(competitionId, events)
-    : []) {
-    await sendPayload(database, payload);
+  const eventLists: string[] = [];
+  for (const json of events.map(serializeEvent)) {
+    const lastList = eventLists.at(-1);
+    if (lastList && lastList.length + json.length < MAX_EVENTS_LENGTH) {
+      eventLists[eventLists.length - 1] = `${lastList},${json}`;
+    } else {
+      eventLists.push(json);
+    }
   }
+  return sendPayloads(
+    database,
+    eventLists.map(
+      list =>
+        `{"type":"events","competitionId":"${competitionId}","events":[${list}]}`,
+    ),
+  );
 }
 
 /**
@@ -86,8 +94,7 @@ export function notifyAccessChanged(
   database: Database,
   subjectId: string,
 ): Promise<void> {
-  return sendPayload(
-    database,
+  return sendPayloads(database, [
     JSON.stringify({type: 'access', subjectId} satisfies Notification),
-  );
+  ]);
 }

@@ -1,61 +1,30 @@
 import type {Mark, SupersedeCause} from '@chalkmark/contract';
 import type {Field, RoutineKey} from '@chalkmark/scoring';
-import {and, eq, inArray, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, inArray, isNull, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../database/database';
-import {
-  createPlaceholders,
-  definePreparedQuery,
-} from '../database/preparedQuery';
-import {matchRoutine, ROUTINE_PLACEHOLDERS} from '../routines/routineRows';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {defineRowWriter} from '../database/rowWriter';
+import {matchRoutine} from '../routines/routineRows';
 import {marks} from './tables';
 
 export type MarkRow = typeof marks.$inferSelect;
 
-const selectById = definePreparedQuery(database =>
+const selectByIds = definePreparedQuery(database =>
   database
     .select()
     .from(marks)
-    .where(eq(marks.id, sql.placeholder('id')))
-    .prepare('select_mark'),
+    .where(sql`${marks.id} = any(${sql.placeholder('ids')})`)
+    .prepare('select_marks'),
 );
 
-const insertIfNew = definePreparedQuery(database =>
-  database
-    .insert(marks)
-    .values({
-      ...ROUTINE_PLACEHOLDERS,
-      ...createPlaceholders(
-        'id',
-        'field',
-        'value',
-        'revision',
-        'state',
-        'accessPassId',
-        'adminId',
-        'clientCreatedAt',
-        'serverReceivedAt',
-      ),
-    })
-    .onConflictDoNothing({target: marks.id})
-    .prepare('insert_mark'),
-);
-
-export async function findMark(
+export function loadMarks(
   database: Database,
-  id: string,
-): Promise<MarkRow | undefined> {
-  const [row] = await selectById(database).execute({id});
-  return row;
+  ids: string[],
+): Promise<MarkRow[]> {
+  return selectByIds(database).execute({ids});
 }
 
-/** Returns false if a mark with the same id exists. */
-export async function insertMark(
-  database: Database,
-  row: MarkRow,
-): Promise<boolean> {
-  const {rowCount} = await insertIfNew(database).execute(row);
-  return rowCount === 1;
-}
+export const insertMarks = defineRowWriter(marks);
 
 export function matchCurrentMarks(
   key: RoutineKey,

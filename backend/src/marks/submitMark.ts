@@ -1,154 +1,127 @@
-import {
-  getFieldEntry,
-  type MarkReceipt,
-  type MarkSubmission,
+import type {
+  IndexedProgram,
+  MarkReceipt,
+  MarkSubmission,
+  PassIdentity,
+  RoutineSetup,
 } from '@chalkmark/contract';
-import {isSameRoutine} from '@chalkmark/scoring';
+import {formatRoutineKey} from '@chalkmark/scoring';
+import {loadSessions, toPrincipal} from '../auth/authenticate';
 import {requirePassIdentity, type Principal} from '../auth/principal';
 import type {ServerContext} from '../context';
-import {ApiError} from '../http/ApiError';
+import {createBatcher} from '../database/createBatcher';
+import {memoizeByIdentity} from '../database/memoizeByIdentity';
+import {ApiError, catchApiError} from '../http/ApiError';
 import {
   runCompetitionTransaction,
   type CompetitionTransaction,
 } from '../program/competitionTransaction';
-import {
-  lockRoutine,
-  saveRoutines,
-  type LockedRoutine,
-} from '../routines/changeRoutines';
+import {saveRoutines} from '../routines/changeRoutines';
 import {redactRoutine} from '../routines/redactRoutine';
-import {assertOwnField} from '../routines/routineAccess';
-import {toRoutine} from '../routines/routineRows';
-import {describeMarkChange} from './auditMark';
-import {findSubmissionConflict} from './markConflicts';
-import {
-  findMark,
-  insertMark,
-  supersedeMarks,
-  toMark,
-  type MarkRow,
-} from './markRows';
-import {rejectedMarks} from './tables';
+import {assertOwnField, requireRoutineSetup} from '../routines/routineAccess';
+import {lockRoutineRows, toRoutine} from '../routines/routineRows';
+import {MarkBatch} from './MarkBatch';
+import {loadMarks, toMark} from './markRows';
 
-function createReusedIdError(): ApiError {
-  return new ApiError(
-    'MARK_ID_REUSED',
-    'id belongs to a mark with other content',
-    {field: 'id'},
-  );
+const MAX_BATCH_SIZE = 100;
+
+interface MarkRequest {
+  principal: Principal;
+  submission: MarkSubmission;
 }
 
-function hasSameContent(stored: MarkRow, submission: MarkSubmission): boolean {
-  return (
-    isSameRoutine(stored, submission) &&
-    stored.field === submission.field &&
-    stored.value === submission.value &&
-    stored.revision === submission.revision
-  );
+function authorizeMark(
+  program: IndexedProgram,
+  {principal, submission}: MarkRequest,
+): {pass: PassIdentity; setup: RoutineSetup} {
+  const pass = requirePassIdentity(principal.identity);
+  assertOwnField(pass, submission.field);
+  return {pass, setup: requireRoutineSetup(program, pass, submission)};
 }
 
-async function storeMark(
+/** A rejection is returned and not thrown, so that the other marks, and the record of the rejection, commit. */
+async function storeMarks(
   context: ServerContext,
   transaction: CompetitionTransaction,
-  locked: LockedRoutine,
-  mark: MarkRow,
-  wasQueued: boolean,
-): Promise<MarkReceipt> {
-  const {field, value, revision} = mark;
-  const entryBefore = getFieldEntry(locked.row, field);
-  if (entryBefore.state === 'unlocked') {
-    await supersedeMarks(transaction.database, mark, [field], 'replaced');
-  }
-  if (!(await insertMark(transaction.database, mark))) {
-    throw createReusedIdError();
-  }
-  if (wasQueued) {
-    transaction.recordAudit({
-      action: 'markQueued',
-      ...describeMarkChange(mark, null, value),
-      deviceTime: mark.clientCreatedAt,
-    });
-  }
-  transaction.recordAudit({
-    action: 'markSent',
-    ...describeMarkChange(mark, entryBefore.value, value),
+  requests: MarkRequest[],
+): Promise<(MarkReceipt | ApiError)[]> {
+  const {database, now, program} = transaction;
+  // A forbidden mark must not lock or create a routine.
+  const authorizations = requests.map(request =>
+    catchApiError(() => authorizeMark(program, request)),
+  );
+  const submissions = requests
+    .filter((_request, index) => !(authorizations[index] instanceof ApiError))
+    .map(request => request.submission);
+  const [sessions, lockedRows, storedMarks] = await Promise.all([
+    loadSessions(
+      database,
+      requests.map(request => request.principal.tokenHash),
+    ),
+    lockRoutineRows(database, program.competition.id, submissions, now),
+    // Statements run in this order, so this one sees the marks of any transaction that held those locks.
+    loadMarks(
+      database,
+      submissions.map(submission => submission.id),
+    ),
+  ]);
+
+  const batch = new MarkBatch(transaction, lockedRows, storedMarks);
+  const decisions = requests.map(({principal, submission}, index) => {
+    const authorization = authorizations[index];
+    return authorization instanceof ApiError
+      ? authorization
+      : catchApiError(() => {
+          // The pass is checked again under the competition's lock, which a revocation must wait for.
+          const {pass, setup} = authorizeMark(program, {
+            principal: toPrincipal(sessions.get(principal.tokenHash), now),
+            submission,
+          });
+          return {pass, setup, ...batch.addMark(submission, pass, setup)};
+        });
   });
-  const fields = {
-    ...locked.row.fields,
-    [field]: {revision, state: 'sent', value},
-  };
-  return {
-    mark: toMark(mark),
-    routine: await saveRoutines(context, transaction, {
-      locked,
-      update: {fields},
-    }),
-  };
+
+  const savedRoutines = await saveRoutines(
+    context,
+    transaction,
+    await batch.writeMarks(),
+  );
+  const savedRoutinesByKey = new Map(
+    savedRoutines.map(routine => [formatRoutineKey(routine), routine]),
+  );
+  return decisions.map(decision => {
+    if (decision instanceof ApiError) {
+      return decision;
+    }
+    const {lockedRow, mark, pass, setup} = decision;
+    const routine =
+      savedRoutinesByKey.get(formatRoutineKey(mark)) ??
+      toRoutine(lockedRow, setup.category.ruleSet);
+    return {mark: toMark(mark), routine: redactRoutine(routine, pass)};
+  });
 }
 
-/** Stores a judge's mark exactly once. The promise resolves only after the commit. */
-export async function submitMark(
+const getMarkBatcher = memoizeByIdentity((context: ServerContext) =>
+  createBatcher<MarkRequest, MarkReceipt>(
+    (competitionId, requests) =>
+      runCompetitionTransaction(
+        context,
+        {principal: null, competitionId},
+        'shared',
+        transaction => storeMarks(context, transaction, requests),
+      ),
+    MAX_BATCH_SIZE,
+  ),
+);
+
+/** Stores a judge's mark exactly once, and resolves only after the commit. Marks that arrive together share a transaction. */
+export function submitMark(
   context: ServerContext,
   principal: Principal,
   submission: MarkSubmission,
 ): Promise<MarkReceipt> {
-  const {id: accessPassId, competitionId} = requirePassIdentity(
-    principal.identity,
+  return getMarkBatcher(context)(
+    requirePassIdentity(principal.identity).competitionId,
+    {principal, submission},
   );
-  const result = await runCompetitionTransaction(
-    context,
-    {principal, competitionId},
-    'shared',
-    async transaction => {
-      const {database, identity, now} = transaction;
-      assertOwnField(identity, submission.field);
-      const locked = await lockRoutine(transaction, submission);
-
-      const storedMark = await findMark(database, submission.id);
-      if (storedMark) {
-        if (!hasSameContent(storedMark, submission)) {
-          throw createReusedIdError();
-        }
-        return {
-          mark: toMark(storedMark),
-          routine: redactRoutine(
-            toRoutine(locked.row, locked.category.ruleSet),
-            identity,
-          ),
-        };
-      }
-
-      const mark = {
-        ...submission,
-        competitionId,
-        accessPassId,
-        adminId: null,
-        state: 'sent',
-        supersedeCause: null,
-        clientCreatedAt: new Date(submission.clientCreatedAt),
-        serverReceivedAt: now,
-      } satisfies MarkRow;
-      const conflict = findSubmissionConflict(locked, submission);
-      if (conflict) {
-        // The conflict is returned and not thrown, so that its record commits.
-        await database
-          .insert(rejectedMarks)
-          .values({...mark, errorCode: conflict.body.code})
-          .onConflictDoNothing();
-        transaction.publishEvent({type: 'dashboard.changed'});
-        return conflict;
-      }
-      return storeMark(
-        context,
-        transaction,
-        locked,
-        mark,
-        submission.wasQueued ?? false,
-      );
-    },
-  );
-  if (result instanceof ApiError) {
-    throw result;
-  }
-  return result;
 }

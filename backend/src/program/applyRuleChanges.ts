@@ -18,10 +18,10 @@ import {getTeamRules} from '../rankings/rankingState';
 import {
   loadGymnastRoutines,
   toRoutine,
-  updateRoutine,
+  upsertRoutines,
   type RoutineRow,
 } from '../routines/routineRows';
-import {loadScores, upsertScore} from '../routines/scoreRows';
+import {loadScores, upsertScores} from '../routines/scoreRows';
 import type {CompetitionTransaction} from './competitionTransaction';
 
 /** `panelShrink` only removes fields from panels, as when a judge leaves. It needs no reason. */
@@ -147,12 +147,10 @@ async function rescoreRoutine(
       !isEqual(row.panelFields, rowAfter.panelFields)
     ) {
       await Promise.all([
-        updateRoutine(database, rowAfter),
-        upsertScore(
-          database,
-          row.competitionId,
+        upsertRoutines(database, [rowAfter]),
+        upsertScores(database, row.competitionId, [
           toRoutine(rowAfter, setupAfter.category.ruleSet),
-        ),
+        ]),
       ]);
     }
   }

@@ -1,6 +1,8 @@
 import type {Identity, IndexedProgram, LiveEvent} from '@chalkmark/contract';
-import {sql} from 'drizzle-orm';
-import {insertAuditEntry, type NewAuditEntry} from '../audit/insertAuditEntry';
+import {
+  insertAuditEntries,
+  type NewAuditEntry,
+} from '../audit/insertAuditEntries';
 import {authenticateSession} from '../auth/authenticate';
 import type {Principal} from '../auth/principal';
 import type {ServerContext} from '../context';
@@ -34,6 +36,8 @@ export interface CompetitionTransaction {
   recordAudit(record: AuditRecord): void;
   /** Sends `event` if and only if the transaction commits. */
   publishEvent(event: LiveEvent, scope?: EventScope): void;
+  /** Runs `write` just before the commit, in one round trip with the audit entries and events. */
+  deferWrite(write: () => Promise<unknown>): void;
   runAfterCommit(callback: () => void): void;
 }
 
@@ -48,17 +52,13 @@ export function getCompetitionScope(request: {
   };
 }
 
-export async function lockCompetition(
-  database: Database,
-  competitionId: string,
-  lockMode: LockMode,
-): Promise<void> {
-  const lockKey = sql`hashtextextended(${competitionId}, 0)`;
-  await database.execute(
-    lockMode === 'shared'
-      ? sql`SELECT pg_advisory_xact_lock_shared(${lockKey})`
-      : sql`SELECT pg_advisory_xact_lock(${lockKey})`,
+/** The lock's key is the first 48 bits of `competitionId`. Two competitions with equal keys would only share a lock. */
+function buildLockStatement(competitionId: string, lockMode: LockMode): string {
+  const lockKey = Number.parseInt(
+    competitionId.replace('-', '').slice(0, 12),
+    16,
   );
+  return `SELECT pg_advisory_xact_lock${lockMode === 'shared' ? '_shared' : ''}(${lockKey})`;
 }
 
 /** Runs `work` under the competition's lock, and commits its audit entries and events with it. */
@@ -70,42 +70,49 @@ export async function runCompetitionTransaction<Result>(
 ): Promise<Result> {
   const auditRecords: AuditRecord[] = [];
   const events: ScopedEvent[] = [];
+  const deferredWrites: (() => Promise<unknown>)[] = [];
   const commitCallbacks: (() => void)[] = [];
 
-  const result = await runTransaction(context.database, async database => {
-    await lockCompetition(database, competitionId, lockMode);
-    const now = context.clock.getNow();
-    const [programVersion, currentPrincipal] = await Promise.all([
-      loadProgramVersion(database, competitionId),
-      principal && authenticateSession(database, principal.tokenHash, now),
-    ]);
-    const identity = currentPrincipal?.identity ?? null;
-    const workResult = await work({
-      database,
-      program: await context.programCache.getProgram(
+  const result = await runTransaction(
+    context.database,
+    async database => {
+      const now = context.clock.getNow();
+      const [programVersion, currentPrincipal] = await Promise.all([
+        loadProgramVersion(database, competitionId),
+        principal && authenticateSession(database, principal.tokenHash, now),
+      ]);
+      const identity = currentPrincipal?.identity ?? null;
+      const workResult = await work({
         database,
-        competitionId,
-        programVersion,
-      ),
-      identity,
-      now,
-      recordAudit: record => auditRecords.push(record),
-      publishEvent: (event, scope) => events.push({event, scope}),
-      runAfterCommit: callback => commitCallbacks.push(callback),
-    });
-    await Promise.all([
-      ...auditRecords.map(record =>
-        insertAuditEntry(database, {
-          actorId: identity?.id,
-          ...record,
+        program: await context.programCache.getProgram(
+          database,
           competitionId,
-          at: now,
-        }),
-      ),
-      notifyEvents(database, competitionId, events),
-    ]);
-    return workResult;
-  });
+          programVersion,
+        ),
+        identity,
+        now,
+        recordAudit: record => auditRecords.push(record),
+        publishEvent: (event, scope) => events.push({event, scope}),
+        deferWrite: write => deferredWrites.push(write),
+        runAfterCommit: callback => commitCallbacks.push(callback),
+      });
+      await Promise.all([
+        ...deferredWrites.map(write => write()),
+        insertAuditEntries(
+          database,
+          auditRecords.map(record => ({
+            actorId: identity?.id,
+            ...record,
+            competitionId,
+            at: now,
+          })),
+        ),
+        notifyEvents(database, competitionId, events),
+      ]);
+      return workResult;
+    },
+    buildLockStatement(competitionId, lockMode),
+  );
 
   commitCallbacks.forEach(callback => callback());
   return result;

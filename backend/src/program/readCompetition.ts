@@ -1,6 +1,7 @@
 import type {IndexedProgram} from '@chalkmark/contract';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
+import {defineSharedRead} from '../database/defineSharedRead';
 import {runSnapshot} from '../database/transaction';
 import {loadProgramVersion} from './loadProgram';
 
@@ -28,11 +29,13 @@ export function readCompetition<Result>(
   });
 }
 
+export const readProgramVersion = defineSharedRead(loadProgramVersion);
+
 export async function readProgram(
   context: ServerContext,
   competitionId: string,
 ): Promise<IndexedProgram> {
-  const version = await loadProgramVersion(context.database, competitionId);
+  const version = await readProgramVersion(context.database, competitionId);
   return (
     context.programCache.findProgram(competitionId, version) ??
     readCompetition(context, competitionId, async ({program}) => program)

@@ -2,6 +2,7 @@ import type {IndexedProgram, Ranking, Role} from '@chalkmark/contract';
 import {eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
+import {defineSharedRead} from '../database/defineSharedRead';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {readCompetition, readProgram} from '../program/readCompetition';
 import {omitHiddenMembers} from './hiddenMembers';
@@ -24,6 +25,8 @@ async function loadRankingVersion(
   return row?.version ?? 0;
 }
 
+const readRankingVersion = defineSharedRead(loadRankingVersion);
+
 function redactRanking(
   ranking: Ranking,
   program: IndexedProgram,
@@ -45,7 +48,7 @@ export async function readRanking(
   role: Role,
 ): Promise<Ranking> {
   const currentProgram = await readProgram(context, competitionId);
-  const version = await loadRankingVersion(context.database, rankingId);
+  const version = await readRankingVersion(context.database, rankingId);
   const cached = context.rankingCache.findState({
     rankingId,
     programVersion: currentProgram.version,

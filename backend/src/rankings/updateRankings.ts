@@ -2,11 +2,8 @@ import type {IndexedProgram, RankingChangedEvent} from '@chalkmark/contract';
 import {diffRankingRows, type KeyedRoutineResult} from '@chalkmark/scoring';
 import {sql} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
-import {getSingleRow} from '../database/database';
-import {
-  createPlaceholders,
-  definePreparedQuery,
-} from '../database/preparedQuery';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {selectJsonRows} from '../database/rowWriter';
 import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
 import {hasHiddenMembers} from './hiddenMembers';
@@ -25,16 +22,16 @@ interface RowResult {
   result: KeyedRoutineResult;
 }
 
-const incrementVersion = definePreparedQuery(database =>
+const incrementVersions = definePreparedQuery(database =>
   database
     .insert(rankingVersions)
-    .values({...createPlaceholders('rankingId', 'competitionId'), version: 1})
+    .select(selectJsonRows(rankingVersions))
     .onConflictDoUpdate({
       target: rankingVersions.rankingId,
       set: {version: sql`${rankingVersions.version} + 1`},
     })
-    .returning({version: rankingVersions.version})
-    .prepare('increment_ranking_version'),
+    .returning()
+    .prepare('increment_ranking_versions'),
 );
 
 function listRowResults(
@@ -85,20 +82,26 @@ export async function updateRankings(
   transaction: CompetitionTransaction,
   results: KeyedRoutineResult[],
 ): Promise<void> {
+  if (results.length === 0) {
+    return;
+  }
   const {database, program} = transaction;
   const rowResultsByRankingId = groupBy(
     results.flatMap(result => listRowResults(program, result)),
     rowResult => rowResult.rankingId,
   );
   // A fixed lock order prevents deadlocks.
-  for (const rankingId of Object.keys(rowResultsByRankingId).sort()) {
+  const firstVersions = Object.keys(rowResultsByRankingId)
+    .sort()
+    .map(rankingId => ({
+      rankingId,
+      competitionId: program.competition.id,
+      version: 1,
+    }));
+  for (const {rankingId, version} of await incrementVersions(database).execute({
+    rows: JSON.stringify(firstVersions),
+  })) {
     const rowResults = rowResultsByRankingId[rankingId] ?? [];
-    const {version} = getSingleRow(
-      await incrementVersion(database).execute({
-        rankingId,
-        competitionId: program.competition.id,
-      }),
-    );
     const before = await cache.getState(
       database,
       program,

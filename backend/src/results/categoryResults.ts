@@ -16,8 +16,8 @@ import {
   getCompetitionScope,
   type CompetitionTransaction,
 } from '../program/competitionTransaction';
-import {toRoutine, updateRoutine} from '../routines/routineRows';
-import {loadCategoryScores, upsertScore} from '../routines/scoreRows';
+import {toRoutine, upsertRoutines} from '../routines/routineRows';
+import {loadCategoryScores, upsertScores} from '../routines/scoreRows';
 
 interface CategoryRequest {
   principal: Principal;
@@ -139,12 +139,10 @@ export async function setRemainingDidNotStart(
       updatedAt: now,
     };
     await Promise.all([
-      updateRoutine(database, row),
-      upsertScore(
-        database,
-        row.competitionId,
+      upsertRoutines(database, [row]),
+      upsertScores(database, row.competitionId, [
         toRoutine(row, category.ruleSet),
-      ),
+      ]),
     ]);
   }
 }

@@ -14,19 +14,19 @@ import {and, eq, isNull} from 'drizzle-orm';
 import {isEqual} from 'es-toolkit';
 import type {ServerContext} from '../context';
 import {unlockRequests} from '../corrections/tables';
+import {getSingleRow} from '../database/database';
 import {ApiError} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
 import {updateRankings} from '../rankings/updateRankings';
-import {redactRoutine} from './redactRoutine';
 import {requireRoutineSetup} from './routineAccess';
 import {
-  lockRoutineRow,
+  lockRoutineRows,
   matchRoutine,
   toRoutine,
-  updateRoutine,
+  upsertRoutines,
   type RoutineRow,
 } from './routineRows';
-import {upsertScore} from './scoreRows';
+import {upsertScores} from './scoreRows';
 
 export interface LockedRoutine extends RoutineSetup {
   row: RoutineRow;
@@ -41,6 +41,8 @@ export interface RoutineChange {
   update: RoutineUpdate;
 }
 
+type SavedRoutines<Changes> = {[Index in keyof Changes]: Routine};
+
 interface DerivedChange {
   locked: LockedRoutine;
   row: RoutineRow;
@@ -51,7 +53,7 @@ interface DerivedChange {
 
 /** Checks that the actor may change the routine `key` now, and locks it. Lock several routines in key order. */
 export async function lockRoutine(
-  {database, program, identity}: CompetitionTransaction,
+  {database, program, identity, now}: CompetitionTransaction,
   key: RoutineKey,
 ): Promise<LockedRoutine> {
   const {id, status} = program.competition;
@@ -62,7 +64,10 @@ export async function lockRoutine(
       `the competition's status is ${status}`,
     );
   }
-  return {...setup, row: await lockRoutineRow(database, id, key)};
+  return {
+    ...setup,
+    row: getSingleRow(await lockRoutineRows(database, id, [key], now)),
+  };
 }
 
 function deriveChange(
@@ -142,40 +147,41 @@ function publishChange(
   }
 }
 
-async function writeChange(
-  transaction: CompetitionTransaction,
-  change: DerivedChange,
-): Promise<void> {
-  const {database} = transaction;
-  await Promise.all([
-    updateRoutine(database, change.row),
-    change.isResultChanged &&
-      upsertScore(database, change.row.competitionId, change.routine),
-    resolveUnlockRequests(transaction, change),
-  ]);
-}
-
-/** Stores each change with its score, rankings and events. Returns the routine of `change` as the actor may see it. */
-export async function saveRoutines(
+/** Stores each change with its score, rankings and events. Returns the changed routines, unredacted, in the same order. */
+export async function saveRoutines<
+  const Changes extends readonly RoutineChange[],
+>(
   context: ServerContext,
   transaction: CompetitionTransaction,
-  change: RoutineChange,
-  ...otherChanges: RoutineChange[]
-): Promise<Routine> {
-  const firstChange = deriveChange(change, transaction.now);
-  const changes = [
-    firstChange,
-    ...otherChanges.map(other => deriveChange(other, transaction.now)),
-  ];
-  changes.forEach(derived => publishChange(transaction, derived));
-  // Rankings come first: on a cache miss they load their previous state from the scores that are about to change.
+  routineChanges: Changes,
+): Promise<SavedRoutines<Changes>> {
+  const {database, now, program} = transaction;
+  const changes = routineChanges.map(change => deriveChange(change, now));
+  for (const change of changes) {
+    publishChange(transaction, change);
+    await resolveUnlockRequests(transaction, change);
+  }
   await updateRankings(
     context.rankingCache,
     transaction,
     changes
-      .filter(derived => derived.isRankingAffected)
-      .map(derived => derived.routine),
+      .filter(change => change.isRankingAffected)
+      .map(change => change.routine),
   );
-  await Promise.all(changes.map(derived => writeChange(transaction, derived)));
-  return redactRoutine(firstChange.routine, transaction.identity);
+  transaction.deferWrite(() =>
+    upsertRoutines(
+      database,
+      changes.map(change => change.row),
+    ),
+  );
+  transaction.deferWrite(() =>
+    upsertScores(
+      database,
+      program.competition.id,
+      changes
+        .filter(change => change.isResultChanged)
+        .map(change => change.routine),
+    ),
+  );
+  return changes.map(change => change.routine) as SavedRoutines<Changes>;
 }

@@ -1,8 +1,11 @@
 import type {routineRoutes} from '@chalkmark/contract';
+import {defineSharedRead} from '../database/defineSharedRead';
 import type {Handlers} from '../http/handlerTypes';
 import {readCompetition} from '../program/readCompetition';
 import {listApparatusRoutines, listLatestScores} from './listRoutines';
 import {loadScores} from './scoreRows';
+
+const readLatestScores = defineSharedRead(listLatestScores);
 
 export const routineHandlers: Handlers<typeof routineRoutes> = {
   listRoutines: ({params, principal}, context) =>
@@ -12,5 +15,5 @@ export const routineHandlers: Handlers<typeof routineRoutes> = {
   listScores: ({params}, context) =>
     loadScores(context.database, params.competitionId),
   listLatestScores: ({params}, context) =>
-    listLatestScores(context.database, params.competitionId),
+    readLatestScores(context.database, params.competitionId),
 };

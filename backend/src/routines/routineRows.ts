@@ -1,39 +1,24 @@
 import type {Routine} from '@chalkmark/contract';
 import {
   deriveRoutineResult,
+  formatRoutineKey,
   pickRoutineKey,
   type RoutineKey,
   type RuleSet,
 } from '@chalkmark/scoring';
-import {
-  and,
-  eq,
-  inArray,
-  sql,
-  type Column,
-  type Placeholder,
-  type SQL,
-} from 'drizzle-orm';
-import {getSingleRow, type Database} from '../database/database';
-import {
-  createPlaceholders,
-  definePreparedQuery,
-} from '../database/preparedQuery';
+import {and, eq, inArray, sql, type Column, type SQL} from 'drizzle-orm';
+import {sortBy, uniqBy} from 'es-toolkit';
+import type {Database} from '../database/database';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {defineRowWriter, selectJsonRows} from '../database/rowWriter';
 import {routines} from './tables';
 
 export type RoutineRow = typeof routines.$inferSelect;
 
-export const ROUTINE_PLACEHOLDERS = createPlaceholders(
-  'competitionId',
-  'gymnastId',
-  'apparatusId',
-  'attempt',
-);
-
 /** Selects the rows of `table` that belong to the routine `key`. */
 export function matchRoutine(
   table: Record<keyof RoutineKey, Column>,
-  key: RoutineKey | Record<keyof RoutineKey, Placeholder | Column>,
+  key: RoutineKey | Record<keyof RoutineKey, Column>,
 ): SQL | undefined {
   return and(
     eq(table.gymnastId, key.gymnastId),
@@ -42,53 +27,49 @@ export function matchRoutine(
   );
 }
 
-const upsertAndLock = definePreparedQuery(database =>
+const KEY_COLUMNS = [
+  routines.gymnastId,
+  routines.apparatusId,
+  routines.attempt,
+];
+const UNTOUCHED_ROUTINE = {
+  version: 0,
+  fields: {},
+  outcome: 'judged',
+  isDisputed: false,
+};
+
+const insertOrLock = definePreparedQuery(database =>
   database
     .insert(routines)
-    .values(ROUTINE_PLACEHOLDERS)
+    .select(selectJsonRows(routines))
     .onConflictDoUpdate({
-      target: [routines.gymnastId, routines.apparatusId, routines.attempt],
+      target: KEY_COLUMNS,
       set: {version: sql`${routines.version}`},
     })
     .returning()
-    .prepare('lock_routine'),
+    .prepare('lock_routines'),
 );
 
-const updateByKey = definePreparedQuery(database =>
-  database
-    .update(routines)
-    .set({
-      version: sql`${sql.placeholder('version')}`,
-      panelFields: sql`${sql.placeholder('panelFields')}`,
-      fields: sql`${sql.placeholder('fields')}`,
-      outcome: sql`${sql.placeholder('outcome')}`,
-      isDisputed: sql`${sql.placeholder('isDisputed')}`,
-      updatedAt: sql`${sql.placeholder('updatedAt')}`,
-    })
-    .where(matchRoutine(routines, ROUTINE_PLACEHOLDERS))
-    .prepare('update_routine'),
-);
-
-/** Locks the routine `key` until the transaction ends, creating its row if there is none. */
-export async function lockRoutineRow(
+/** Locks the routines `keys` until the transaction ends, creating missing rows. Locking in key order prevents deadlocks. */
+export function lockRoutineRows(
   database: Database,
   competitionId: string,
-  key: RoutineKey,
-): Promise<RoutineRow> {
-  return getSingleRow(
-    await upsertAndLock(database).execute({
-      competitionId,
+  keys: readonly RoutineKey[],
+  now: Date,
+): Promise<RoutineRow[]> {
+  const rows = sortBy(uniqBy(keys, formatRoutineKey), [formatRoutineKey]).map(
+    key => ({
       ...pickRoutineKey(key),
+      ...UNTOUCHED_ROUTINE,
+      competitionId,
+      updatedAt: now,
     }),
   );
+  return insertOrLock(database).execute({rows: JSON.stringify(rows)});
 }
 
-export async function updateRoutine(
-  database: Database,
-  row: RoutineRow,
-): Promise<void> {
-  await updateByKey(database).execute(row);
-}
+export const upsertRoutines = defineRowWriter(routines, KEY_COLUMNS);
 
 export function loadGymnastRoutines(
   database: Database,

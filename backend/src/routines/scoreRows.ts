@@ -1,60 +1,30 @@
 import type {RoutineScore} from '@chalkmark/contract';
-import {eq, inArray, sql} from 'drizzle-orm';
-import {mapValues} from 'es-toolkit';
+import {eq, inArray} from 'drizzle-orm';
 import type {Database} from '../database/database';
-import {
-  createPlaceholders,
-  definePreparedQuery,
-} from '../database/preparedQuery';
+import {defineRowWriter} from '../database/rowWriter';
 import {gymnasts} from '../gymnasts/tables';
-import {ROUTINE_PLACEHOLDERS} from './routineRows';
 import {scores} from './tables';
 
-const NO_SCORE = {
-  eDeduction: null,
-  eScore: null,
-  dScore: null,
-  nsPenalty: null,
-  total: null,
-};
+const writeScoreRows = defineRowWriter(scores, [
+  scores.gymnastId,
+  scores.apparatusId,
+  scores.attempt,
+]);
 
-const upsertByKey = definePreparedQuery(database => {
-  const values = createPlaceholders(
-    'version',
-    'status',
-    'outcome',
-    'isUnderReview',
-    'eDeduction',
-    'eScore',
-    'dScore',
-    'nsPenalty',
-    'total',
-    'updatedAt',
-  );
-  return database
-    .insert(scores)
-    .values({...ROUTINE_PLACEHOLDERS, ...values})
-    .onConflictDoUpdate({
-      target: [scores.gymnastId, scores.apparatusId, scores.attempt],
-      set: mapValues(
-        values,
-        (placeholder, name) => sql`${sql.param(placeholder, scores[name])}`,
-      ),
-    })
-    .prepare('upsert_score');
-});
-
-export async function upsertScore(
+export function upsertScores(
   database: Database,
   competitionId: string,
-  routine: RoutineScore,
+  routines: readonly RoutineScore[],
 ): Promise<void> {
-  await upsertByKey(database).execute({
-    ...routine,
-    ...(routine.score ?? NO_SCORE),
-    competitionId,
-    updatedAt: new Date(routine.updatedAt),
-  });
+  return writeScoreRows(
+    database,
+    routines.map(routine => ({
+      ...routine,
+      ...routine.score,
+      competitionId,
+      updatedAt: new Date(routine.updatedAt),
+    })),
+  );
 }
 
 export function toRoutineScore(row: typeof scores.$inferSelect): RoutineScore {

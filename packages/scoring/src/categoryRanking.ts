@@ -91,6 +91,21 @@ function createAllAroundEntry(
   };
 }
 
+// A standing is immutable and belongs to one rule set. After a score, only the changed gymnast's entries are built again.
+const entriesBySource = new WeakMap<Standing | ApparatusResult, RankingEntry>();
+
+function getEntry(
+  source: Standing | ApparatusResult,
+  createEntry: () => RankingEntry,
+): RankingEntry {
+  let entry = entriesBySource.get(source);
+  if (!entry) {
+    entry = createEntry();
+    entriesBySource.set(source, entry);
+  }
+  return entry;
+}
+
 /** Ranks a category on `apparatusId`, or in the all-around if it is null. */
 export function rankCategory(
   standings: readonly Standing[],
@@ -100,13 +115,15 @@ export function rankCategory(
   const tieBreaks = TIE_BREAKS_BY_RULE[ruleSet.tieRule];
   if (apparatusId === null) {
     const entries = standings.map(standing =>
-      createAllAroundEntry(standing, ruleSet),
+      getEntry(standing, () => createAllAroundEntry(standing, ruleSet)),
     );
     return {apparatusId, rows: rankEntries(entries, tieBreaks.allAround)};
   }
   const entries = standings.flatMap(({competitor, apparatusResults}) => {
     const result = apparatusResults.get(apparatusId);
-    return result ? createApparatusEntry(competitor, result) : [];
+    return result
+      ? getEntry(result, () => createApparatusEntry(competitor, result))
+      : [];
   });
   return {apparatusId, rows: rankEntries(entries, tieBreaks.apparatus)};
 }

@@ -9,6 +9,7 @@ import {DatePicker} from 'components/DatePicker';
 import {Dialog} from 'components/Dialog';
 import {NumberField} from 'components/NumberField';
 import {ReasonDialog} from 'components/ReasonDialog';
+import {Table} from 'components/Table';
 import {I18nProvider} from 'i18n';
 import {ThemeProvider} from 'theme';
 
@@ -123,4 +124,23 @@ test('the calendar returns a plain date', () => {
   pressButton('Next month');
   fireEvent.press(screen.getByRole('radio', {name: '29 Feb 2028'}));
   expect(onChange).toHaveBeenCalledWith('2028-02-29');
+});
+
+test('a table renders only the rows that changed', () => {
+  const renderCell = jest.fn(row => row.total);
+  const columns = [{key: 'total', title: 'Total', width: 80, renderCell}];
+  const createTable = rows => (
+    <Table
+      layout="plain"
+      label="Totals"
+      data={rows}
+      keyExtractor={row => row.id}
+      columns={columns}
+    />
+  );
+  const unchangedRow = {id: 'a', total: 3};
+  render(createTable([unchangedRow, {id: 'b', total: 1}]), RENDER_OPTIONS);
+  renderCell.mockClear();
+  screen.rerender(createTable([unchangedRow, {id: 'b', total: 2}]));
+  expect(renderCell.mock.calls).toEqual([[{id: 'b', total: 2}, 1]]);
 });

@@ -219,3 +219,17 @@ test("another competition's pass is not printed", async () => {
     {code: 'NOT_FOUND', field: 'passes.0.id'},
   );
 });
+
+test('a protocol lists gymnasts and teams before any apparatus is set up', async () => {
+  const competition = await createExportCompetition(server, {
+    status: 'draft',
+    apparatusNames: [],
+  });
+  await competition.addTeam();
+  expect(
+    await exportPages(competition, 'exportResults', {format: 'pdf'}),
+  ).toEqual([
+    expect.stringContaining(formatFullName(competition.program.gymnasts[0])),
+    expect.stringContaining('Swifts'),
+  ]);
+});

@@ -1,4 +1,5 @@
 import {
+  areResultsFinal,
   isScopeFinal,
   listScopeCategories,
   type Category,
@@ -61,10 +62,11 @@ function buildCategoryResults(
   );
   return {
     category,
-    isFinal: isScopeFinal(
-      program,
-      {rankingId: category.id, apparatusId},
+    isFinal: areResultsFinal(
+      program.competition,
+      [category],
       scores,
+      apparatusId,
     ),
     entries: (tables[apparatusId ?? '']?.rows ?? []).map(row => ({
       gymnast: requireFound(program.gymnastsById.get(row.id), 'gymnastId'),

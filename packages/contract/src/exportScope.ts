@@ -1,6 +1,6 @@
 import type {KeyedRoutineResult} from '@chalkmark/scoring';
 import type {ExportScope} from './exports';
-import type {Category} from './program';
+import type {Category, Competition} from './program';
 import type {IndexedProgram} from './programIndex';
 
 /** Lists the categories in `scope` that have gymnasts, each with only its panels in `scope`. */
@@ -27,7 +27,25 @@ export function listScopeCategories(
     });
 }
 
-/** Results are final if each category in `scope` is final or the competition is closed, and no routine in `scope` is under review. */
+/** Results are final if each of `categories` is final or the competition is closed, and none of their `scores` is under review. */
+export function areResultsFinal(
+  {status}: Competition,
+  categories: readonly Category[],
+  scores: readonly KeyedRoutineResult[],
+  apparatusId?: string,
+): boolean {
+  const hasEnded =
+    status === 'closed' ||
+    (categories.length > 0 && categories.every(({isFinal}) => isFinal));
+  const isUnderReview = scores.some(
+    score =>
+      score.isUnderReview &&
+      (!apparatusId || score.apparatusId === apparatusId),
+  );
+  return hasEnded && !isUnderReview;
+}
+
+/** `scores` may include routines outside `scope`. */
 export function isScopeFinal(
   program: IndexedProgram,
   scope: ExportScope,
@@ -35,16 +53,13 @@ export function isScopeFinal(
 ): boolean {
   const categories = listScopeCategories(program, scope);
   const categoryIds = new Set(categories.map(({id}) => id));
-  const isUnderReview = scores.some(
-    score =>
-      score.isUnderReview &&
-      score.apparatusId === (scope.apparatusId ?? score.apparatusId) &&
-      categoryIds.has(
-        program.gymnastsById.get(score.gymnastId)?.categoryId ?? '',
-      ),
+  const categoryScores = scores.filter(({gymnastId}) =>
+    categoryIds.has(program.gymnastsById.get(gymnastId)?.categoryId ?? ''),
   );
-  const hasEnded =
-    program.competition.status === 'closed' ||
-    (categories.length > 0 && categories.every(({isFinal}) => isFinal));
-  return hasEnded && !isUnderReview;
+  return areResultsFinal(
+    program.competition,
+    categories,
+    categoryScores,
+    scope.apparatusId,
+  );
 }

@@ -23,8 +23,8 @@ const APPARATUS_PER_TABLE = 6;
 
 const APPARATUS_WIDTH = 74;
 /** The width of `0.000` and `COMPONENT_SEPARATOR` in the caption style. */
-const COMPONENT_WIDTH = 24;
-const COMPONENT_SEPARATOR = '   ';
+const COMPONENT_WIDTH = 22;
+const COMPONENT_SEPARATOR = '  ';
 
 type Components = Pick<RankingRow, 'dScore' | 'eScore' | 'nsPenalty'>;
 

@@ -1,5 +1,5 @@
 import {
-  isScopeFinal,
+  areResultsFinal,
   listScopeCategories,
   type Category,
   type Gymnast,
@@ -139,9 +139,9 @@ function renderSheet(
     category.name,
     getApparatusName(context, apparatusId),
   );
-  const isFinal = isScopeFinal(
-    context.program,
-    {rankingId: category.id, apparatusId},
+  const isFinal = areResultsFinal(
+    context.program.competition,
+    [category],
     lines.flatMap(line => line.routine ?? []),
   );
   const width = CONTENT_WIDTHS.portrait;

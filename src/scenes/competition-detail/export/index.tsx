@@ -40,7 +40,7 @@ export function ExportTab(): ReactElement {
     <>
       <ScrollArea>
         <Card variant="accent">
-          <Row canWrap>
+          <Row canWrap align="flex-start">
             <View style={styles.wrappingItem}>
               <Select label={t('exports.scope')} {...model.rankingSelect} />
             </View>

@@ -60,6 +60,13 @@ export function useExportViewModel(): ExportViewModel {
       : 'underReview';
   }, [program, rankingId, apparatusId, scores]);
 
+  /** An error belongs to the scope that it was raised for. */
+  function clearError(): void {
+    if (!isPending) {
+      setSelection(null);
+    }
+  }
+
   return {
     hasGymnasts: program.gymnasts.length > 0,
     rankingSelect: {
@@ -72,7 +79,10 @@ export function useExportViewModel(): ExportViewModel {
         })),
       ],
       value: rankingId ?? null,
-      onChange: setRankingId,
+      onChange: id => {
+        setRankingId(id);
+        clearError();
+      },
     },
     apparatusSelect: {
       options: [
@@ -80,7 +90,10 @@ export function useExportViewModel(): ExportViewModel {
         ...apparatus.map(({id, name}) => ({value: id, label: name})),
       ],
       value: apparatusId ?? null,
-      onChange: setApparatusId,
+      onChange: id => {
+        setApparatusId(id);
+        clearError();
+      },
     },
     finality,
     selection,

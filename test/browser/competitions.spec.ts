@@ -28,7 +28,7 @@ for (const [timezoneId, instant] of [
     await clickButton(page, 'New competition');
     await page.getByLabel('Name', {exact: true}).fill('Harbour Cup');
     await page.getByRole('button', {name: 'Last day'}).click();
-    await page.getByRole('button', {name: '12 Mar 2090'}).click();
+    await page.getByRole('radio', {name: '12 Mar 2090'}).click();
     await submitDialog(page, 'Create');
     await expect(page.getByText('10–12 Mar 2090')).toBeVisible();
     await clickButton(page, 'Back');

@@ -1,4 +1,4 @@
-import {expect, test} from '../support/browserTest';
+import {expect, signInAdmin, test} from '../support/browserTest';
 import {getButton} from '../support/judgeSteps';
 import {
   expectProgress,
@@ -28,6 +28,32 @@ test('the status filter follows live scores', async ({server, openPage}) => {
 
   await expectProgress(page, 3, 'Partial');
   await expect(getProgressCell(page, 1)).toBeHidden();
+});
+
+test('the first rows appear before all scores, and no later row appears without its scores', async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server, {
+    gymnastsPerCategory: 40,
+  });
+  await competition.enterMarks(competition.getRoutineKey(0));
+  await competition.enterMarks(competition.getRoutineKey(39));
+  const page = await openPage();
+  await page.route('**/scores', route => route.abort());
+  await signInAdmin(
+    page,
+    competition.club.admin,
+    `competitions/${competition.id}/progress`,
+  );
+  await expectProgress(page, 1, 'Complete · 13.150');
+  await page.getByLabel('Number, name or club').fill('40');
+  await expect(getProgressCell(page, 1)).toBeHidden();
+  await expect(getProgressCell(page, 40)).toBeHidden();
+
+  await page.unroute('**/scores');
+
+  await expectProgress(page, 40, 'Complete · 13.150');
 });
 
 test('a skipped routine needs action until it is set to did not start', async ({

@@ -21,7 +21,7 @@ const {database} = server;
 afterAll(() => server.close());
 
 const SETUP_ACTIONS = AUDIT_ACTIONS.filter(action =>
-  /^(gymnast|pass|team|schedule|startList|competition)/.test(action),
+  /^(gymnast|pass|teams|schedule|startList|competition)/.test(action),
 );
 
 function createUniqueText(prefix) {
@@ -29,16 +29,14 @@ function createUniqueText(prefix) {
 }
 
 function insertAuditEntries(competition, entries) {
-  return database
-    .insert(auditEntries)
-    .values(
-      entries.map(entry => ({
-        competitionId: competition.id,
-        targetId: competition.id,
-        at: new Date(),
-        ...entry,
-      })),
-    );
+  return database.insert(auditEntries).values(
+    entries.map(entry => ({
+      competitionId: competition.id,
+      targetId: competition.id,
+      at: new Date(),
+      ...entry,
+    })),
+  );
 }
 
 /** Stores unique personal data about the gymnast at `index` in every table that can hold it. */
@@ -79,24 +77,20 @@ async function insertGymnastData(competition, index = 0) {
 async function insertTeamAndSquad({id: competitionId, program}) {
   const [teamName, squadName] = ['Team', 'Squad'].map(createUniqueText);
   const [teamRankingId, roundId] = [randomUUID(), randomUUID()];
-  await database
-    .insert(teamRankings)
-    .values({
-      id: teamRankingId,
-      competitionId,
-      name: 'Teams',
-      countingScoreCount: 3,
-    });
+  await database.insert(teamRankings).values({
+    id: teamRankingId,
+    competitionId,
+    name: 'Teams',
+    countingScoreCount: 3,
+  });
   await database.insert(teams).values({teamRankingId, name: teamName});
-  await database
-    .insert(rounds)
-    .values({
-      id: roundId,
-      competitionId,
-      name: 'Morning',
-      date: program.competition.startDate,
-      sortOrder: 0,
-    });
+  await database.insert(rounds).values({
+    id: roundId,
+    competitionId,
+    name: 'Morning',
+    date: program.competition.startDate,
+    sortOrder: 0,
+  });
   await database
     .insert(squads)
     .values({roundId, name: squadName, sortOrder: 0});

@@ -204,3 +204,16 @@ test('every gymnast is listed exactly once on each of her apparatus', () => {
     {seed: 1},
   );
 });
+
+test('a late entry changes no slot and nobody else’s order', () => {
+  const schedule = createSchedule(FIVE_SQUADS);
+  const gymnasts = [
+    ...schedule.gymnasts,
+    {id: 'late', categoryId: 'girls', squadId: 's1'},
+  ];
+  const actual = buildRotations({...schedule, gymnasts}).map(rotation => ({
+    ...rotation,
+    gymnastIds: rotation.gymnastIds.filter(id => id !== 'late'),
+  }));
+  expect(actual).toEqual(buildRotations(schedule));
+});

@@ -52,8 +52,8 @@ export const panels = {
     title: 'A judge leaves',
     hint: 'Carry on with a smaller panel',
     message:
-      'Routines that have her mark keep it. All others are scored without her field. Let her send any waiting marks first.',
-    field: 'Her field',
+      'Routines that have this judge’s mark keep it. All others are scored without the field. Have any waiting marks sent first.',
+    field: 'The judge’s field',
     confirm: 'Remove field',
   },
   links: {

@@ -1,4 +1,6 @@
 import {addDays} from '@chalkmark/contract';
+import {eq} from 'drizzle-orm';
+import {competitions} from '../../backend/src/competitions/tables';
 import {signInAdminClient} from '../../dev/apiClient';
 import {insertClub} from '../../dev/fixtures/insertClub';
 import {expect, signInAdmin, test} from '../support/browserTest';
@@ -145,4 +147,38 @@ test('an anonymised competition offers no Reopen', async ({
   await submitDialog(page, 'Anonymise');
   await expect(page.getByText('Anonymised', {exact: true})).toBeVisible();
   await expect(page.getByRole('button', {name: 'Reopen'})).toBeHidden();
+});
+
+test('Close offers the export before it anonymises', async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server);
+  await server.database
+    .update(competitions)
+    .set({isAnonymisationPending: true})
+    .where(eq(competitions.id, competition.id));
+  const page = await openCompetition(openPage, competition);
+  await clickButton(page, 'Close competition');
+  const download = page.waitForEvent('download');
+  await page.getByRole('dialog').getByRole('button', {name: 'Export'}).click();
+  expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
+  await submitDialog(page, 'Close and anonymise');
+  await expect(page.getByText('Anonymised', {exact: true})).toBeVisible();
+});
+
+test("a new competition can copy an earlier one's set-up", async ({
+  server,
+  openPage,
+}) => {
+  const {club} = await createTestCompetition(server);
+  const page = await openPage();
+  await signInAdmin(page, club.admin);
+  await clickButton(page, 'New competition');
+  await page.getByLabel('Name', {exact: true}).fill('Summer Cup');
+  await page.getByRole('button', {name: 'Copy the set-up from'}).click();
+  await page.getByRole('radio', {name: 'Spring Cup'}).click();
+  await submitDialog(page, 'Create');
+  await page.getByRole('tab', {name: 'Apparatus & panels'}).click();
+  await expect(page.getByRole('tabpanel')).toContainText(/Beam.*Floor/);
 });

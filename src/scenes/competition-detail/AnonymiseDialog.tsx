@@ -8,7 +8,6 @@ import type {CompetitionDialogProps} from './dialogProps';
 
 export function AnonymiseDialog({
   onClose,
-  onOpenTab,
 }: CompetitionDialogProps): ReactElement {
   const {t} = useTranslation();
   const {competition} = useProgram();

@@ -143,12 +143,14 @@ export class MarkBatch {
     if (wasQueued) {
       this.transaction.recordAudit({
         action: 'markQueued',
+        actorId: mark.accessPassId,
         ...describeMarkChange(mark, null, mark.value),
         deviceTime: mark.clientCreatedAt,
       });
     }
     this.transaction.recordAudit({
       action: 'markSent',
+      actorId: mark.accessPassId,
       ...describeMarkChange(mark, entryBefore.value, mark.value),
     });
   }

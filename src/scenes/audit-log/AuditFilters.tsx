@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {Row} from 'components/Row';
 import {Select} from 'components/Select';
 import {useTranslation} from 'i18n';
+import {formatPassLabel} from 'scenes/shared/formatPassLabel';
 import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {usePasses} from 'scenes/shared/usePasses';
@@ -49,7 +50,7 @@ export function AuditFilters({
             .filter(pass => pass.role !== 'viewer')
             .map(pass => ({
               value: pass.id,
-              label: pass.label || t(`terms.roles.${pass.role}`),
+              label: formatPassLabel(t, pass),
               hint: apparatusById.get(pass.apparatusId ?? '')?.name,
             })),
         ]}

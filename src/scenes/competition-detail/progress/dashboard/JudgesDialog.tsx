@@ -8,6 +8,7 @@ import {Stack} from 'components/Stack';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {formatPassLabel} from 'scenes/shared/formatPassLabel';
 import {joinDetails} from 'scenes/shared/formatRoutine';
 
 interface JudgesDialogProps {
@@ -24,7 +25,7 @@ function JudgeRow({pass}: {pass: Pass}): ReactElement {
     : t('progress.apparatus.neverConnected');
   return (
     <ListRow
-      title={pass.label || t(`terms.roles.${pass.role}`)}
+      title={formatPassLabel(t, pass)}
       subtitle={joinDetails(pass.fields.join(' '), !isOnline && contactText)}
       trailing={
         <StatusPill

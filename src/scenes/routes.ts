@@ -1,51 +1,13 @@
 import type {Role} from '@chalkmark/contract';
-import type {Field, RoutineKey} from '@chalkmark/scoring';
 import {useNavigation, type PathConfigMap} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {SceneName, SceneParams} from './sceneParams';
 
-export const COMPETITION_TABS = [
-  'start-list',
-  'panels',
-  'access',
-  'progress',
-  'results',
-  'export',
-] as const;
-export type CompetitionTab = (typeof COMPETITION_TABS)[number];
+export * from './sceneParams';
 
-interface CompetitionParams {
-  competitionId: string;
-}
-
-export type SceneParams = {
-  SignIn: undefined;
-  AccountCode: {step?: 'request' | 'redeem'} | undefined;
-  OrphanedMarks: undefined;
-  Settings: undefined;
-  AccountDeletion: undefined;
-  CompetitionList: undefined;
-  CompetitionDetail: CompetitionParams & {tab?: CompetitionTab};
-  StartListImport: CompetitionParams;
-  Categories: CompetitionParams;
-  Schedule: CompetitionParams;
-  Teams: CompetitionParams;
-  ScoreDetail: CompetitionParams & RoutineKey;
-  PaperEntry: CompetitionParams & {apparatusId?: string};
-  AuditLog: CompetitionParams & {gymnastId?: string};
-  JudgeReport: CompetitionParams;
-  Rankings: CompetitionParams & {rankingId?: string; apparatusId?: string};
-  HallScreen: CompetitionParams;
-  Awards: CompetitionParams & {rankingId: string; apparatusId?: string};
-  JudgeConsole: undefined;
-  /** In `single` mode the scene closes after sending, instead of opening the next routine. */
-  MarkEntry: Omit<RoutineKey, 'apparatusId'> & {field?: Field; mode?: 'single'};
-  MarkQueue: undefined;
-};
-
-export type SceneName = keyof SceneParams;
 export type SceneProps<Name extends SceneName> = NativeStackScreenProps<
   SceneParams,
   Name

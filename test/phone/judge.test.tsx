@@ -7,6 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {AccessibilityInfo, Dimensions, StyleSheet} from 'react-native';
+import * as judging from 'scenes/shared/judging/JudgingProvider';
 import appConfig from '../../app.json';
 import {installNetworkSwitch} from './fakes/network';
 import {renderPhoneApp} from './renderPhoneApp';
@@ -104,4 +105,19 @@ test('killed and relaunched offline, the app shows the start order and takes mar
   renderPhoneApp();
   await screen.findByText('Sent');
   await expectServerValue(1250);
+});
+
+test('a key press renders neither the scene nor the console behind it', async () => {
+  // The header of each scene calls this hook whenever its scene renders.
+  const headerHook = jest.spyOn(judging, 'useUnlockRequests');
+  await pressButton('Mark no. 1');
+  await pressButton('Delete last digit');
+  expect(headerHook).toHaveBeenCalled();
+  headerHook.mockClear();
+
+  await pressButton('1');
+  await pressButton('2');
+
+  expect(screen.getByTestId('mark-display')).toHaveTextContent('1.20');
+  expect(headerHook).not.toHaveBeenCalled();
 });

@@ -8,6 +8,7 @@ import {
   sendOpenMarks,
   startJudging,
 } from '../../support/judgeSteps';
+import {getScoreSummary} from '../../support/progressSteps';
 
 const PANEL_HEAD = {role: 'panelHead', fields: ['D', 'NS']};
 
@@ -119,4 +120,18 @@ test('a denied unlock request leaves the field locked and tells the judge', asyn
   await expect(page.getByText('Unlock denied. The mark stands.')).toBeVisible();
   await expect(page.getByRole('group', {name: 'Keypad'})).toBeHidden();
   await expect(request).toBeHidden();
+});
+
+test('a panel head opens Score detail and returns to what she typed', async ({
+  server,
+  openPage,
+}) => {
+  const {page} = await startJudging(server, openPage, PANEL_HEAD);
+  await page.keyboard.type('4.');
+  await getButton(page, 'Score detail').click();
+  await expect(getScoreSummary(page)).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await expect(page.getByRole('textbox')).toHaveValue('4.');
 });

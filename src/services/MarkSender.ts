@@ -98,10 +98,13 @@ export class MarkSender {
         message: `the response is for mark ${receipt.mark.id}, expected ${mark.id}`,
       });
     }
-    if (!this.isStopped) {
-      await this.onAccepted(receipt.routine);
-      store.dispatch(replaceMarks({removedIds: [mark.id], addedMarks: []}));
+    if (this.isStopped) {
+      return;
     }
+    if (receipt.routine) {
+      await this.onAccepted(receipt.routine);
+    }
+    store.dispatch(replaceMarks({removedIds: [mark.id], addedMarks: []}));
   }
 
   private async handleFailure(mark: QueuedMark, error: unknown): Promise<void> {

@@ -312,15 +312,27 @@ describe('editing a gymnast', () => {
 });
 
 describe('deleting a gymnast', () => {
-  test('without marks removes her and audits who she was', async () => {
+  test('without marks removes her and audits her start number', async () => {
     const {competition, gymnasts} = await createCompetitionWithRows([{}]);
     expect((await deleteGymnast(competition, gymnasts[0].id)).gymnasts).toEqual(
       [],
     );
     expect(await loadLastAuditEntry(competition)).toMatchObject({
       action: 'gymnastDeleted',
-      valueBefore: '101, Ada Novak 101, Riverside, 2015',
+      valueBefore: '101',
     });
+  });
+
+  test('leaves no name of hers in the audit log', async () => {
+    const {competition, gymnasts} = await createCompetitionWithRows([{}]);
+    await updateGymnast(competition, gymnasts[0].id, {
+      lastName: 'Zwyer',
+      reason: 'She is called Zwyer',
+    });
+    await deleteGymnast(competition, gymnasts[0].id);
+    expect(
+      JSON.stringify(await loadAuditEntries(server, competition.id)),
+    ).not.toMatch(/Ada|Novak|Zwyer/);
   });
 
   test('with a mark withdraws her and keeps the mark', async () => {

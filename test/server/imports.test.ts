@@ -256,6 +256,18 @@ describe('undoing an import', () => {
     );
   });
 
+  test('leaves no name of a removed gymnast in the audit log', async () => {
+    const {competition, importId, program} = await createImport();
+    await competition.adminApi.updateGymnast({
+      params: {...competition.params, gymnastId: program.gymnasts.at(-1).id},
+      body: {lastName: 'Zwyer'},
+    });
+    await undoImport(competition, importId);
+    expect(
+      JSON.stringify(await loadAuditEntries(server, competition.id)),
+    ).not.toMatch(/Ada|Novak|Zwyer/);
+  });
+
   test('is audited with the number of removed gymnasts', async () => {
     const {competition, importId} = await createImport();
     await undoImport(competition, importId);

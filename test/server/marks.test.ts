@@ -82,6 +82,23 @@ test('the same mark sent again succeeds and stores nothing new', async () => {
   expect(await listAuditEntries(competition)).toHaveLength(1);
 });
 
+test('the same mark sent again succeeds after its gymnast has left the pass', async () => {
+  const {competition, key} = await createJudgedCompetition({
+    categoryNames: ['Under 10', 'Under 12'],
+  });
+  const [ownCategory, otherCategory] = competition.program.categories;
+  const judge = await competition.createPassApi({
+    categoryIds: [ownCategory.id],
+  });
+  const body = createSubmission(key, 'D', 4100);
+  const {mark} = await judge.submitMark({body});
+  await competition.adminApi.updateGymnast({
+    params: {...competition.params, gymnastId: key.gymnastId},
+    body: {category: {id: otherCategory.id}},
+  });
+  expect(await judge.submitMark({body})).toEqual({mark, routine: null});
+});
+
 test('a known id with other content is rejected', async () => {
   const {submitMark} = await createJudgedCompetition();
   const {mark} = await submitMark('D', 4100);

@@ -130,6 +130,17 @@ describe('a hidden gymnast', () => {
     );
   });
 
+  test('is the last of the unscored rows, whatever her start number', async () => {
+    const {competition, categoryIds, fetchViewerRanking} =
+      await createViewedCompetition();
+    const [hidden, visible] = competition.program.gymnasts;
+    await competition.updateGymnast(0, {isHidden: true});
+    const {tables} = await fetchViewerRanking(categoryIds[0]);
+    expect(tables).toMatchObject(
+      tables.map(() => ({rows: [{id: visible.id}, {id: hidden.id}]})),
+    );
+  });
+
   test('keeps her rank, so that the other ranks stay correct', async () => {
     const {competition, categoryIds, fetchViewerRanking} =
       await createViewedCompetition();

@@ -1,6 +1,10 @@
-import {toNameKey, type IndexedProgram} from '@chalkmark/contract';
+import {
+  toNameKey,
+  type Gymnast,
+  type IndexedProgram,
+} from '@chalkmark/contract';
 import {eq, inArray, or} from 'drizzle-orm';
-import {compact, escapeRegExp} from 'es-toolkit';
+import {compact, escapeRegExp, uniq} from 'es-toolkit';
 import {auditEntries} from '../audit/tables';
 import type {ServerContext} from '../context';
 import {gymnasts} from '../gymnasts/tables';
@@ -17,16 +21,17 @@ import {
   REASON_TABLES,
 } from './personalData';
 
-/** Lists the competition's typed reasons that contain `name` as a whole word. */
-async function listReasonsWithName(
+/** Lists the competition's typed reasons that contain one of `names` as a whole word. */
+async function listReasonsWithNames(
   {database, program}: CompetitionTransaction,
-  name: string,
+  names: string[],
 ): Promise<string[]> {
-  if (name === '') {
+  const nameKeys = uniq(compact(names.map(toNameKey)));
+  if (nameKeys.length === 0) {
     return [];
   }
   const namePattern = new RegExp(
-    `(?<!\\p{L})${escapeRegExp(toNameKey(name))}(?!\\p{L})`,
+    `(?<!\\p{L})(?:${nameKeys.map(escapeRegExp).join('|')})(?!\\p{L})`,
     'u',
   );
   const rowsByTable = await Promise.all(
@@ -42,7 +47,32 @@ async function listReasonsWithName(
   );
 }
 
-/** Erases a gymnast's details, the reasons typed about her routines, and any other reason with her last name. Her scores stay. */
+/** Erases the audited details of `subjects`, the reasons typed about their routines, and any other reason with one of their last names. */
+export async function eraseGymnastHistory(
+  transaction: CompetitionTransaction,
+  subjects: Pick<Gymnast, 'id' | 'lastName'>[],
+): Promise<void> {
+  const gymnastIds = subjects.map(({id}) => id);
+  const reasonsWithNames = await listReasonsWithNames(
+    transaction,
+    subjects.map(({lastName}) => lastName),
+  );
+  await eraseReasons(transaction, table =>
+    or(
+      inArray(table.gymnastId, gymnastIds),
+      inArray(table.reason, reasonsWithNames),
+    ),
+  );
+  await eraseAuditValues(
+    transaction,
+    or(
+      inArray(auditEntries.gymnastId, gymnastIds),
+      inArray(auditEntries.targetId, gymnastIds),
+    ),
+  );
+}
+
+/** Erases a gymnast's details and her history. Her scores stay. */
 export function eraseGymnast(
   context: ServerContext,
   scope: CompetitionScope,
@@ -53,28 +83,15 @@ export function eraseGymnast(
     {...scope, isAllowedWhenClosed: true},
     async transaction => {
       const {database, program} = transaction;
-      const {lastName} = requireFound(
+      const gymnast = requireFound(
         program.gymnastsById.get(gymnastId),
         'gymnastId',
       );
-      const reasonsWithName = await listReasonsWithName(transaction, lastName);
       await database
         .update(gymnasts)
         .set(ERASED_GYMNAST_COLUMNS)
         .where(eq(gymnasts.id, gymnastId));
-      await eraseReasons(transaction, table =>
-        or(
-          eq(table.gymnastId, gymnastId),
-          inArray(table.reason, reasonsWithName),
-        ),
-      );
-      await eraseAuditValues(
-        transaction,
-        or(
-          eq(auditEntries.gymnastId, gymnastId),
-          eq(auditEntries.targetId, gymnastId),
-        ),
-      );
+      await eraseGymnastHistory(transaction, [gymnast]);
       transaction.recordAudit({
         action: 'gymnastErased',
         targetId: gymnastId,

@@ -1,5 +1,5 @@
 import {
-  areResultsFinal,
+  isRankingFinal,
   isScopeFinal,
   listScopeCategories,
   type Category,
@@ -62,12 +62,7 @@ function buildCategoryResults(
   );
   return {
     category,
-    isFinal: areResultsFinal(
-      program.competition,
-      [category],
-      scores,
-      apparatusId,
-    ),
+    isFinal: isRankingFinal(program, ranking, apparatusId ?? null),
     entries: (tables[apparatusId ?? '']?.rows ?? []).map(row => ({
       gymnast: requireFound(program.gymnastsById.get(row.id), 'gymnastId'),
       category,
@@ -94,7 +89,7 @@ function buildTeamRankingResults(
   );
   return {
     teamRanking,
-    isFinal: isScopeFinal(program, {rankingId: teamRanking.id}, scores),
+    isFinal: isRankingFinal(program, ranking, null),
     entries: (ranking.tables[0]?.rows ?? []).map(row => ({
       team: requireFound(program.teamsById.get(row.id), 'teamId'),
       teamRanking,

@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
+import {eraseGymnastHistory} from '../deletion/eraseGymnast';
 import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {formatGymnastDetails} from './gymnastAudit';
 import {loadMarkedGymnastIds} from './gymnastQueries';
 import {gymnasts} from './tables';
 import {updateGymnast} from './updateGymnast';
@@ -24,11 +24,12 @@ export async function deleteGymnast(
     await updateGymnast(transaction, gymnastId, {isWithdrawn: true});
     return;
   }
+  await eraseGymnastHistory(transaction, [gymnast]);
   await database.delete(gymnasts).where(eq(gymnasts.id, gymnastId));
   transaction.recordAudit({
     action: 'gymnastDeleted',
     targetId: gymnastId,
     gymnastId,
-    valueBefore: formatGymnastDetails(gymnast),
+    valueBefore: String(gymnast.startNo),
   });
 }

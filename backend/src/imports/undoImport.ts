@@ -2,6 +2,7 @@ import {and, eq, inArray, notExists, sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import {categories} from '../categories/tables';
 import type {Database} from '../database/database';
+import {eraseGymnastHistory} from '../deletion/eraseGymnast';
 import {loadMarkedGymnastIds} from '../gymnasts/gymnastQueries';
 import {gymnasts} from '../gymnasts/tables';
 import {ApiError, requireFound} from '../http/ApiError';
@@ -81,7 +82,7 @@ export async function undoImport(
     eq(gymnasts.importId, importId),
   );
   const importedGymnasts = await database
-    .select({id: gymnasts.id})
+    .select({id: gymnasts.id, lastName: gymnasts.lastName})
     .from(gymnasts)
     .where(isImported);
   const markedIds = await loadMarkedGymnastIds(database, competitionId);
@@ -92,6 +93,7 @@ export async function undoImport(
     );
   }
 
+  await eraseGymnastHistory(transaction, importedGymnasts);
   await database.delete(gymnasts).where(isImported);
   await deleteUnusedRecords(database, competitionId, createdEntityIds);
   await database

@@ -44,6 +44,14 @@ export class MarkBatch {
     this.marksById = new Map(storedMarks.map(mark => [mark.id, mark]));
   }
 
+  /** Returns the mark that `submission` repeats, if the pass `passId` stored it. */
+  findOwnMark(submission: MarkSubmission, passId: string): MarkRow | null {
+    const mark = this.marksById.get(submission.id);
+    return mark?.accessPassId === passId && hasSameContent(mark, submission)
+      ? mark
+      : null;
+  }
+
   /** Returns the new mark, or the stored one if `submission` repeats it. Throws an ApiError to reject it. */
   addMark(
     submission: MarkSubmission,

@@ -62,7 +62,7 @@ async function storeMarks(
     // Statements run in this order, so this one sees the marks of any transaction that held those locks.
     loadMarks(
       database,
-      submissions.map(submission => submission.id),
+      requests.map(request => request.submission.id),
     ),
   ]);
 
@@ -70,7 +70,7 @@ async function storeMarks(
   const decisions = requests.map(({principal, submission}, index) => {
     const authorization = authorizations[index];
     return authorization instanceof ApiError
-      ? authorization
+      ? (batch.findOwnMark(submission, principal.identity.id) ?? authorization)
       : catchApiError(() => {
           // The pass is checked again under the competition's lock, which a revocation must wait for.
           const {pass, setup} = authorizeMark(program, {
@@ -92,6 +92,10 @@ async function storeMarks(
   return decisions.map(decision => {
     if (decision instanceof ApiError) {
       return decision;
+    }
+    if (!('lockedRow' in decision)) {
+      // The mark was stored before its field or routine left the pass.
+      return {mark: toMark(decision), routine: null};
     }
     const {lockedRow, mark, pass, setup} = decision;
     const routine =

@@ -1,4 +1,9 @@
-import type {Category, IndexedProgram} from '@chalkmark/contract';
+import {
+  areCategoriesFinal,
+  listScopeCategories,
+  type Category,
+  type IndexedProgram,
+} from '@chalkmark/contract';
 import {isEqual, pick, sortBy} from 'es-toolkit';
 import {ApiError} from '../http/ApiError';
 import {getTeamRules} from '../rankings/rankingState';
@@ -58,7 +63,7 @@ function getTeamRankingInputs(
   };
 }
 
-/** Throws CATEGORY_FINAL if `after` alters a result that is final in `before`. A team ranking is final once all its categories are. */
+/** Throws CATEGORY_FINAL if `after` alters a result that is final in `before`. A team ranking is final once all its categories with gymnasts are. */
 export function assertFinalResultsUnchanged(
   before: IndexedProgram,
   after: IndexedProgram,
@@ -74,14 +79,12 @@ export function assertFinalResultsUnchanged(
       throw createCategoryFinalError(category);
     }
   }
-  for (const {id, categoryIds} of before.teamRankings) {
-    const categories = before.categories.filter(category =>
-      categoryIds.includes(category.id),
-    );
+  for (const {id} of before.teamRankings) {
+    const categories = listScopeCategories(before, {rankingId: id});
     const [firstCategory] = categories;
     if (
       firstCategory &&
-      categories.every(category => category.isFinal) &&
+      areCategoriesFinal(categories) &&
       !isEqual(
         getTeamRankingInputs(before, id),
         getTeamRankingInputs(after, id),

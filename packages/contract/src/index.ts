@@ -13,6 +13,7 @@ export * from './errors';
 export * from './events';
 export * from './exports';
 export * from './exportScope';
+export * from './finality';
 export * from './gymnasts';
 export * from './health';
 export * from './imports';

@@ -37,7 +37,11 @@ export const markSchema = markContentSchema.extend({
   serverReceivedAt: timestampSchema,
 });
 
-const markReceiptSchema = z.object({mark: markSchema, routine: routineSchema});
+const markReceiptSchema = z.object({
+  mark: markSchema,
+  /** Null if the request repeats a mark that the pass may no longer send. */
+  routine: routineSchema.nullable(),
+});
 
 export type MarkSubmission = z.output<typeof markSubmissionSchema>;
 export type Mark = z.output<typeof markSchema>;

@@ -4,7 +4,7 @@ import {
   rankEntries,
   type RankingEntry,
 } from './rankEntries';
-import type {RankingTable, RowStatus} from './rankingTypes';
+import type {RankingRow, RankingTable, RowStatus} from './rankingTypes';
 import type {RuleSet} from './ruleSet';
 import {
   sumComponents,
@@ -24,6 +24,13 @@ function toRowStatus(
   return competitor.isGuest ? 'guest' : 'ranked';
 }
 
+/** A hidden gymnast is the last of the rows without a total, because her index among them would reveal her start number. */
+function getListOrder(competitor: Competitor, row: RankingRow): number {
+  return competitor.isHidden && row.total === null
+    ? Number.MAX_SAFE_INTEGER
+    : competitor.startNo;
+}
+
 function createApparatusEntry(
   competitor: Competitor,
   result: ApparatusResult,
@@ -40,7 +47,7 @@ function createApparatusEntry(
   return {
     row,
     tieValues: computeTieValues(result.countingAttempts),
-    listOrder: competitor.startNo,
+    listOrder: getListOrder(competitor, row),
   };
 }
 
@@ -87,7 +94,7 @@ function createAllAroundEntry(
   return {
     row,
     tieValues: computeTieValues(parts),
-    listOrder: competitor.startNo,
+    listOrder: getListOrder(competitor, row),
   };
 }
 

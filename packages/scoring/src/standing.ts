@@ -9,6 +9,7 @@ export interface Competitor {
   startNo: number;
   isGuest: boolean;
   isWithdrawn: boolean;
+  isHidden: boolean;
   teamId: string | null;
 }
 

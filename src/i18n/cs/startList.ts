@@ -40,7 +40,7 @@ export const startList: Translation<typeof source> = {
   delete: {
     title: 'Smazat závodníka?',
     message:
-      'Závodník zmizí ze startovní listiny. Pokud už má známky, zapíše se místo toho odstoupení, aby se žádná známka neztratila. Jméno zůstane v protokolu změn, pokud nejdřív nevymažete osobní údaje.',
+      'Závodník zmizí ze startovní listiny. Pokud už má známky, zapíše se místo toho odstoupení, aby se žádná známka neztratila.',
     done: 'Smazáno: %{name}',
     withdrawnInstead:
       '%{name} už má známky, proto bylo místo smazání zapsáno odstoupení.',

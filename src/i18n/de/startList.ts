@@ -41,7 +41,7 @@ export const startList: Translation<typeof source> = {
   delete: {
     title: 'Meldung löschen?',
     message:
-      'Die Meldung wird aus der Startliste entfernt. Wer schon Wertungen hat, wird stattdessen abgemeldet, damit keine Wertung verloren geht. Der Name bleibt im Protokoll, sofern Sie nicht zuerst die persönlichen Daten löschen.',
+      'Die Meldung wird aus der Startliste entfernt. Wer schon Wertungen hat, wird stattdessen abgemeldet, damit keine Wertung verloren geht.',
     done: '%{name} gelöscht',
     withdrawnInstead:
       '%{name} hat Wertungen und wurde deshalb abgemeldet statt gelöscht.',

@@ -37,7 +37,7 @@ export const startList = {
   delete: {
     title: 'Delete this gymnast?',
     message:
-      'The entry is removed from the start list. A gymnast who already has marks is withdrawn instead, so no mark is lost. The name stays in the audit log, unless you erase the personal data first.',
+      'The entry is removed from the start list. A gymnast who already has marks is withdrawn instead, so no mark is lost.',
     done: '%{name} deleted',
     withdrawnInstead:
       '%{name} has marks, and was withdrawn instead of deleted.',

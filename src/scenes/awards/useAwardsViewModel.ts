@@ -1,4 +1,4 @@
-import type {Ranking} from '@chalkmark/contract';
+import {isRankingFinal, type Ranking} from '@chalkmark/contract';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {useDevice} from 'platform/DeviceContext';
@@ -6,7 +6,6 @@ import type {SceneProps} from 'scenes/routes';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
   getTableRows,
-  isRankingFinal,
   listRankingScopes,
   type RankingScope,
 } from 'scenes/shared/rankings/rankingScopes';
@@ -84,7 +83,9 @@ export function useAwardsViewModel({
     scope,
     apparatusId,
     query,
-    isFinal: scope !== undefined && isRankingFinal(program, scope, query.data),
+    isFinal:
+      query.data !== undefined &&
+      isRankingFinal(program, query.data, apparatusId),
     ranks: allSteps.map(({rank}) => rank).reverse(),
     startRank: steps[0]?.rank,
     step: steps[stepIndex],

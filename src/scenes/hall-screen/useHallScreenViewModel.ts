@@ -1,4 +1,4 @@
-import type {RoutineScore} from '@chalkmark/contract';
+import {isRankingFinal, type RoutineScore} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
 import {PLAIN_DATE_FORMAT} from '@chalkmark/terms';
 import {useQueries, useQuery} from '@tanstack/react-query';
@@ -9,7 +9,6 @@ import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
   getTableRows,
-  isRankingFinal,
   listRankingScopes,
   type RankingScope,
 } from 'scenes/shared/rankings/rankingScopes';
@@ -75,7 +74,7 @@ export function useHallScreenViewModel(pageSize: number): HallScreenViewModel {
       rowCount: ranking && scope.isHeldBack ? 1 : rows.length,
       scope,
       rows,
-      isFinal: isRankingFinal(program, scope, ranking),
+      ranking,
     };
   });
   const tiles = listScoreTiles(program, categories, latestScores ?? []);
@@ -97,7 +96,9 @@ export function useHallScreenViewModel(pageSize: number): HallScreenViewModel {
             ...page,
             scope: current.scope,
             rows: current.rows.slice(page.rowIndex, page.rowIndex + pageSize),
-            isFinal: current.isFinal,
+            isFinal:
+              current.ranking !== undefined &&
+              isRankingFinal(program, current.ranking, null),
           }
         : null,
     isLoading,

@@ -1,4 +1,4 @@
-import type {Ranking} from '@chalkmark/contract';
+import {isRankingFinal, type Ranking} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
@@ -6,7 +6,6 @@ import type {SceneProps} from 'scenes/routes';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
   getTableRows,
-  isRankingFinal,
   listRankingScopes,
   type RankingScope,
 } from 'scenes/shared/rankings/rankingScopes';
@@ -49,7 +48,9 @@ export function useRankingsViewModel({
     apparatusId,
     query,
     rows: getTableRows(query.data, apparatusId),
-    isFinal: scope !== undefined && isRankingFinal(program, scope, query.data),
+    isFinal:
+      query.data !== undefined &&
+      isRankingFinal(program, query.data, apparatusId),
     // The program's flag also covers a ranking that was cached before it was held back.
     isWithheld:
       role !== 'admin' && Boolean(scope?.isHeldBack || query.data?.isWithheld),

@@ -140,9 +140,9 @@ function renderSheet(
     getApparatusName(context, apparatusId),
   );
   const isFinal = areResultsFinal(
-    context.program.competition,
+    context.program.competition.status,
     [category],
-    lines.flatMap(line => line.routine ?? []),
+    lines.some(line => line.routine?.isUnderReview),
   );
   const width = CONTENT_WIDTHS.portrait;
   return [

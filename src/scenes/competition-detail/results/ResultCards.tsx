@@ -1,4 +1,4 @@
-import type {TeamRanking} from '@chalkmark/contract';
+import {areResultsFinal, type TeamRanking} from '@chalkmark/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -106,7 +106,7 @@ export function CategoryCard({
         subtitle={t('common.gymnastCount', {count: gymnastCount})}>
         <StatusPill
           status={
-            category.isFinal || (isClosed && !isUnderReview)
+            areResultsFinal(model.status, [category], isUnderReview)
               ? 'final'
               : 'provisional'
           }

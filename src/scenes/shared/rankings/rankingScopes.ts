@@ -1,6 +1,5 @@
 import type {
   Category,
-  IndexedProgram,
   Program,
   Ranking,
   TeamRanking,
@@ -59,21 +58,5 @@ export function getTableRows(
   return (
     ranking?.tables.find(table => table.apparatusId === apparatusId)?.rows ??
     NO_ROWS
-  );
-}
-
-/** A ranking is final once its categories are, or once the competition is closed with no row under review. */
-export function isRankingFinal(
-  program: IndexedProgram,
-  {categories}: RankingScope,
-  ranking: Ranking | undefined,
-): boolean {
-  if (categories.length > 0 && categories.every(({isFinal}) => isFinal)) {
-    return true;
-  }
-  return (
-    program.competition.status === 'closed' &&
-    ranking !== undefined &&
-    ranking.tables.every(({rows}) => rows.every(row => !row.isUnderReview))
   );
 }

@@ -6,12 +6,12 @@ const NOTICES = {
     en: {
       title: 'A secure connection is needed',
       advice:
-        'Open the address that starts with https://. If you do not have it, ask the organiser.',
+        'Open the address that starts with https://. If you do not have it, ask the administrator.',
     },
     cs: {
       title: 'Je potřeba zabezpečené připojení',
       advice:
-        'Otevřete adresu, která začíná na https://. Pokud ji nemáte, požádejte o ni pořadatele.',
+        'Otevřete adresu, která začíná na https://. Pokud ji nemáte, požádejte o ni správce.',
     },
     de: {
       title: 'Eine sichere Verbindung ist nötig',

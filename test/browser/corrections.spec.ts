@@ -176,7 +176,7 @@ test('a rejected mark is entered from the dashboard', async ({
   ).rejects.toThrow();
 
   await expect(getOpenItems(admin)).toContainText(
-    'E1 1.50 was refused: the field holds 1.00',
+    'E1 1.50 was not accepted: the field holds 1.00',
   );
   await getButton(admin, 'Enter this value').click();
   await saveWithReason(admin, 'Judge’s request');

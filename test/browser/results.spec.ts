@@ -93,7 +93,7 @@ test("reopening with a reason makes a viewer's final ranking provisional", async
     .getByRole('dialog')
     .getByRole('button', {name: 'Reopen result'});
   await expect(confirmButton).toBeDisabled();
-  await page.getByRole('dialog').getByText('Protest').click();
+  await page.getByRole('dialog').getByText('Dispute', {exact: true}).click();
   await confirmButton.click();
 
   await expect(viewerPage.getByText('Provisional')).toBeVisible();

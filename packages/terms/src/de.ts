@@ -12,7 +12,7 @@ export const de: Terms = {
     highBar: 'Reck',
   },
   columns: {
-    rank: 'Rang',
+    rank: 'Platz',
     startNumber: 'Startnummer',
     startNumberShort: 'Nr.',
     name: 'Name',
@@ -39,13 +39,13 @@ export const de: Terms = {
     eDeduction: 'E-Abzug',
     nsPenalty: 'Neutraler Abzug',
     time: 'Zeit',
-    reason: 'Grund',
+    reason: 'Begründung',
   },
   statuses: {
     notStarted: 'Nicht begonnen',
     partial: 'Unvollständig',
     complete: 'Vollständig',
-    disputed: 'Strittig',
+    disputed: 'Einspruch',
     underReview: 'In Prüfung',
     guest: 'Außer Konkurrenz',
     withdrawn: 'Abgemeldet',
@@ -60,7 +60,7 @@ export const de: Terms = {
     sent: 'Gesendet',
     unlocked: 'Entsperrt',
     draft: 'Entwurf',
-    live: 'Live',
+    live: 'Läuft',
     closed: 'Beendet',
   },
   tieBreaks: {
@@ -70,7 +70,7 @@ export const de: Terms = {
     dropLowest: 'Gleichstand: schwächstes Gerät gestrichen',
   },
   roles: {
-    admin: 'Administrator',
+    admin: 'Wettkampfleitung',
     judge: 'Kampfrichter/in',
     panelHead: 'Oberkampfrichter/in',
     viewer: 'Anzeige',

@@ -35,7 +35,7 @@ export const categories: Translation<typeof source> = {
   },
   presetHints: {
     standard: 'Medián ze tří; při shodě E, poté D',
-    club: 'Průměr ze tří; při shodě dělené umístění',
+    club: 'Průměr ze tří; při shodě dělené místo',
     international: 'Průměr ze tří; mezinárodní pravidla pro shodu',
   },
   threeJudgeMethod: {
@@ -46,7 +46,7 @@ export const categories: Translation<typeof source> = {
   tieRule: {
     label: 'Shodný součet',
     standard: 'Vyšší známka E, poté vyšší známka D',
-    shared: 'Umístění se vždy dělí',
+    shared: 'Místo se vždy dělí',
     international:
       'Škrtnout nejslabší nářadí nebo porovnat lepší pokus, poté E a D',
   },
@@ -69,7 +69,7 @@ export const categories: Translation<typeof source> = {
     title: 'Sloučit s jinou',
     target: 'Sloučit do kategorie',
     message:
-      'Závodníci z kategorie %{name} se přesunou i se známkami a budou se řídit pravidly cílové kategorie. Přístupy a soutěže družstev se upraví a kategorie %{name} se smaže. Zadržené výsledky zůstanou zadržené.',
+      'Závodníci z kategorie %{name} se přesunou i se známkami a budou se řídit pravidly cílové kategorie. Přístupy a soutěže družstev se upraví a kategorie %{name} se smaže. Výsledky skryté do vyhlášení zůstanou skryté.',
     confirm: 'Sloučit',
   },
   split: {

@@ -78,8 +78,7 @@ export const common: Translation<typeof source> = {
   },
   crash: {
     title: 'Tato obrazovka přestala fungovat',
-    message:
-      'Odeslané známky i známky ve frontě jsou v bezpečí. Zkuste to znovu.',
+    message: 'Odeslané i čekající známky jsou v bezpečí. Zkuste to znovu.',
   },
   validation: {
     required: 'Vyplňte toto pole.',

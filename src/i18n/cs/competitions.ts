@@ -120,7 +120,7 @@ export const competitions: Translation<typeof source> = {
     message:
       'Rozhodčí a diváci budou odhlášeni a další známky už nebudou přijaty. Závod lze s uvedením důvodu znovu otevřít.',
     finished: 'Všechny sestavy jsou dokončeny',
-    finishedHint: 'Žádná známka nechybí a nic se nepřezkoumává.',
+    finishedHint: 'Žádná známka nechybí a nic není v šetření.',
     unfinished: {
       one: '%{count} sestava není dokončena',
       few: '%{count} sestavy nejsou dokončeny',
@@ -160,7 +160,7 @@ export const competitions: Translation<typeof source> = {
     action: 'Smazat závod',
     title: 'Smazat tento koncept?',
     message:
-      'Smaže se i jeho startovní listina, nastavení a přístupy. Tuto akci nelze vrátit.',
+      'Smaže se i jeho startovní listina, nastavení a přístupy. Tento krok nelze vrátit.',
     done: 'Závod byl smazán.',
   },
   anonymise: {

@@ -22,7 +22,7 @@ export const consoleMessages: Translation<typeof source> = {
   rankings: 'Pořadí',
   open: 'Otevřít',
   review: 'Zobrazit',
-  offline: 'Bez spojení. Hodnoťte dál: známky se uloží a odešlou později.',
+  offline: 'Offline. Hodnoťte dál: známky se uloží a odešlou později.',
   rejectedCount: {
     one: '%{count} známka nebyla přijata.',
     few: '%{count} známky nebyly přijaty.',
@@ -47,18 +47,18 @@ export const consoleMessages: Translation<typeof source> = {
   unlock: {
     requested: 'Žádost odeslána',
     denied: 'Žádost zamítnuta',
-    requestTitle: '%{field} žádá o odemknutí',
+    requestTitle: '%{field} žádá o odemčení',
     requestCount: {
-      one: '%{count} žádost o odemknutí',
-      few: '%{count} žádosti o odemknutí',
-      other: '%{count} žádostí o odemknutí',
+      one: '%{count} žádost o odemčení',
+      few: '%{count} žádosti o odemčení',
+      other: '%{count} žádostí o odemčení',
     },
     grant: 'Odemknout',
     deny: 'Zamítnout',
     grantReason: 'Žádost rozhodčího',
     notice: 'Odešlete znovu %{field} pro č. %{startNo}.',
     announcements: {
-      open: 'Žádost o odemknutí: %{field} pro č. %{startNo}',
+      open: 'Žádost o odemčení: %{field} pro č. %{startNo}',
       unlocked: 'Známka %{field} pro č. %{startNo} je odemčena',
       denied: 'Známka %{field} pro č. %{startNo} zůstává zamčena',
     },

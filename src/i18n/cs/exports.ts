@@ -54,7 +54,7 @@ export const exportsMessages: Translation<typeof source> = {
     scoreSlips: {
       title: 'Prázdné bodovací lístky',
       purpose:
-        'Pro výpadek proudu: jedna strana na nářadí. Předem si vytiskněte dost kopií.',
+        'Pro případ výpadku proudu: jedna strana na nářadí. Předem si vytiskněte dost kopií.',
     },
     marks: {
       title: 'Všechny známky',
@@ -69,7 +69,7 @@ export const exportsMessages: Translation<typeof source> = {
     recipients: 'Kdo dostane diplom',
     top: 'Nejlepší',
     all: 'Všichni',
-    maxRank: 'Do pořadí',
+    maxRank: 'Do kterého místa',
     share: 'Sdílet diplomy',
   },
 };

@@ -9,8 +9,8 @@ export const judgeReport: Translation<typeof source> = {
     routineCount: 'Sestavy',
     meanSignedDistance: 'Prům. odchylka',
     meanAbsoluteDistance: 'Prům. absolutní',
-    droppedHighCount: 'Škrt nahoře',
-    droppedLowCount: 'Škrt dole',
+    droppedHighCount: 'Škrt: nejvyšší',
+    droppedLowCount: 'Škrt: nejnižší',
     correctionCount: 'Opravy',
   },
   empty: {

@@ -5,7 +5,7 @@ export const markEntry: Translation<typeof source> = {
   title: 'Zadání známky: %{gymnast}',
   panel: 'Panel rozhodčích',
   preview: 'Vypočtená známka',
-  scoreDetail: 'Detail známky',
+  scoreDetail: 'Detail sestavy',
   fieldKinds: {
     E: 'Srážka',
     D: 'Obtížnost',
@@ -38,14 +38,14 @@ export const markEntry: Translation<typeof source> = {
   queued: 'Uloženo v zařízení, odesílá se. Známku už nelze změnit.',
   queuedEditable: 'Uloženo v zařízení. Novou hodnotou známku nahradíte.',
   unlocked: 'Zadejte správnou hodnotu a odešlete ji znovu.',
-  requestUnlock: 'Požádat o odemknutí',
-  unlockInScoreDetail: 'Odemknout nebo protest',
+  requestUnlock: 'Požádat o odemčení',
+  unlockInScoreDetail: 'Odemčení nebo protest',
   unlockRequested:
     'Žádost odeslána. Klávesnice se otevře, jakmile bude schválena.',
   unlockDenied: 'Žádost byla zamítnuta. Známka platí.',
   announcements: {
     sent: 'Odesláno: %{field} %{value} pro číslo %{startNo}',
-    queued: 'Ve frontě: %{field} %{value} pro číslo %{startNo}',
+    queued: 'Čeká na odeslání: %{field} %{value} pro číslo %{startNo}',
     rejected: 'Nepřijato: %{field} %{value} pro číslo %{startNo}',
   },
   discard: {

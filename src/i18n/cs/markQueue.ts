@@ -35,15 +35,15 @@ export const markQueue: Translation<typeof source> = {
       other: 'Zahodit %{count} známek?',
     },
     message:
-      'Tuto akci nelze vrátit. Nejprve se ujistěte, že správce má všechny hodnoty.',
+      'Tento krok nelze vrátit. Nejprve se ujistěte, že správce má všechny hodnoty.',
   },
   adopt: {
     action: 'Odeslat mým přístupem',
     title: {
-      one: 'Odeslat %{count} známku jako vaši?',
-      few: 'Odeslat %{count} známky jako vaše?',
-      other: 'Odeslat %{count} známek jako vaše?',
+      one: 'Odeslat %{count} známku jako svou?',
+      few: 'Odeslat %{count} známky jako své?',
+      other: 'Odeslat %{count} známek jako své?',
     },
-    message: 'V protokolu bude jako odesílatel uveden váš přístup.',
+    message: 'V protokolu změn bude jako odesílatel uveden váš přístup.',
   },
 };

@@ -18,8 +18,8 @@ export const panels: Translation<typeof source> = {
   },
   sets: {
     title: 'Sada nářadí',
-    women: 'Ženské nářadí',
-    men: 'Mužské nářadí',
+    women: 'Nářadí žen',
+    men: 'Nářadí mužů',
     apply: 'Použít sadu',
     hint: 'Vybrané kategorie budou mít právě toto nářadí. Prostná a přeskok mají ženy a muži společné.',
     hintWithoutCategories:

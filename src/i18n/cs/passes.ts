@@ -38,7 +38,7 @@ export const passes: Translation<typeof source> = {
     roleHints: {
       judge: 'Odesílá známky na jednom nářadí.',
       panelHead:
-        'Navíc vidí známky celého panelu a může je odemknout nebo označit jako sporné.',
+        'Navíc vidí známky celého panelu a může je odemknout nebo zaznamenat protest.',
       viewer: 'Vidí průběžné pořadí na libovolném počtu obrazovek.',
     },
     fields: 'Pole',
@@ -69,7 +69,7 @@ export const passes: Translation<typeof source> = {
       other: 'Těchto %{count} hesel se zobrazí jen jednou',
     },
     message:
-      'Než aplikaci zavřete, vytiskněte lístky nebo nechte rozhodčí naskenovat QR kódy.',
+      'Než aplikaci zavřete, vytiskněte lístky nebo nechte rozhodčí načíst QR kódy.',
     password: 'Přístupové heslo',
     qrCode: 'QR kód pro přihlášení: %{label}',
     hideTitle: {

@@ -3,12 +3,12 @@ import type {Translation} from '../types';
 
 export const rankings: Translation<typeof source> = {
   title: 'Pořadí',
-  teamRanking: 'Pořadí družstev',
+  teamRanking: 'Soutěž družstev',
   incomplete: 'Neúplné',
   unranked: 'Bez pořadí',
   attempts: 'Pokusy: %{totals}',
   noGymnasts: 'V této kategorii zatím nejsou žádní závodníci',
-  noTeams: 'V tomto pořadí zatím nejsou žádná družstva',
+  noTeams: 'V této soutěži zatím nejsou žádná družstva',
   chooseAnother: 'Vyberte nahoře jinou kategorii.',
   empty: {
     title: 'Zatím žádné pořadí',
@@ -16,7 +16,7 @@ export const rankings: Translation<typeof source> = {
   },
   withheld: {
     title: 'Výsledky zveřejníme až při vyhlášení',
-    message: 'Objeví se zde, jakmile je pořadatel zveřejní.',
+    message: 'Objeví se zde, jakmile je správce zveřejní.',
     adminNotice: 'Skryto do vyhlášení: diváci ani rozhodčí toto pořadí nevidí.',
   },
   team: {

@@ -42,9 +42,9 @@ export const results: Translation<typeof source> = {
     title: 'Uzavřít výsledky?',
     message:
       'Všechny sestavy jsou dokončené. Známky v kategorii pak půjde změnit jen po jejím znovuotevření s uvedením důvodu.',
-    unlockRequests: 'Tyto žádosti o odemknutí známky zatím nemají odpověď:',
+    unlockRequests: 'Tyto žádosti o odemčení známky zatím nemají odpověď:',
     offlineJudges:
-      'Tito rozhodčí jsou offline. Známky, které ještě čekají v jejich zařízeních, budou odmítnuty:',
+      'Tito rozhodčí jsou offline. Známky, které ještě čekají v jejich zařízeních, nebudou přijaty:',
   },
   reopen: {
     action: 'Znovu otevřít výsledky',

@@ -3,7 +3,7 @@ import type {Translation} from '../types';
 
 export const scoreDetail: Translation<typeof source> = {
   attempt: '%{apparatus} %{attempt}',
-  title: 'Detail známky',
+  title: 'Detail sestavy',
   notFound: {
     title: 'Tato sestava v závodě není',
     message: 'Závodník nebo nářadí mohly být odebrány či přesunuty.',
@@ -17,7 +17,7 @@ export const scoreDetail: Translation<typeof source> = {
   droppedHigh: 'Škrt: nejvyšší',
   droppedLow: 'Škrt: nejnižší',
   typedAt: 'zadáno v %{time}',
-  unlockRequested: 'Rozhodčí chce poslat %{field} znovu',
+  unlockRequested: 'Rozhodčí chce odeslat %{field} znovu',
   grant: 'Povolit',
   deny: 'Zamítnout',
   fieldAction: '%{action} %{field}',
@@ -51,7 +51,7 @@ export const scoreDetail: Translation<typeof source> = {
     unlock: {
       title: 'Odemknout %{field}',
       message:
-        'Rozhodčí pak může známku poslat znovu. Do té doby se sestava nepočítá do pořadí.',
+        'Rozhodčí pak může známku odeslat znovu. Do té doby se sestava nepočítá do pořadí.',
       done: 'Pole %{field} odemčeno',
     },
     deny: {
@@ -95,7 +95,7 @@ export const scoreDetail: Translation<typeof source> = {
     judged: {
       title: 'Znovu počítat známky',
       message:
-        'Známky sestavy se opět počítají a rozhodčí mohou poslat chybějící.',
+        'Známky sestavy se opět počítají a rozhodčí mohou odeslat chybějící.',
       done: 'Známky se opět počítají',
     },
     dispute: {

@@ -6,8 +6,8 @@ export const settings: Translation<typeof source> = {
   licence: 'Poslední den licence: %{date}',
   account: 'Účet',
   switchUser: {
-    title: 'Přihlásit se v tomto panelu jako někdo jiný',
-    hint: 'Ostatní panely zůstanou přihlášené.',
+    title: 'Přihlásit se v této kartě jako někdo jiný',
+    hint: 'Ostatní karty zůstanou přihlášené.',
   },
   queuedMarks: {
     title: 'Známky ještě čekají',
@@ -62,13 +62,13 @@ export const settings: Translation<typeof source> = {
       done: 'Vaše údaje byly smazány.',
     },
     lastAdmin:
-      'Jste jediným správcem oddílu. Chcete-li závody zachovat, pozvěte nejprve v Nastavení kolegu. Jinak se probíhající závody po posledním dni samy uzavřou.',
+      'Jste jediným správcem oddílu. Chcete-li závody zachovat, pozvěte nejprve v Nastavení kolegu. Jinak se probíhající závody po posledním dni samy ukončí.',
     competitions: 'Vaše závody',
     anonymisation:
-      'Anonymizace odstraní jména, oddíly, družstva, roky narození, názvy přístupů, zařízení a zapsané důvody. Známky zůstanou, ale závod už nepůjde znovu otevřít.',
+      'Anonymizace odstraní jména, oddíly, družstva, ročníky, názvy přístupů, zařízení a zapsané důvody. Známky zůstanou, ale závod už nepůjde znovu otevřít.',
     outcomes: {
       draft: 'Bude ihned smazán',
-      live: 'Bude anonymizován při uzavření',
+      live: 'Bude anonymizován při ukončení',
       closed: 'Bude ihned anonymizován',
       transferred: 'Beze změny převezme: %{name}',
     },

@@ -3,7 +3,7 @@ import type {Translation} from '../types';
 
 export const shared: Translation<typeof source> = {
   settings: 'Nastavení',
-  stale: 'Offline – údaje nemusí být aktuální. Připojuji se znovu…',
+  stale: 'Offline – údaje nemusí být aktuální. Obnovuje se spojení…',
   ruleImpact: {
     title: 'Změnit pravidla?',
     confirm: 'Provést změnu',

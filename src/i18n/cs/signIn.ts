@@ -29,7 +29,7 @@ export const signIn: Translation<typeof source> = {
   password: 'Heslo',
   submit: 'Přihlásit se',
   passHint:
-    'Obojí najdete na své přístupové kartě. Nebo načtěte její QR kód fotoaparátem telefonu.',
+    'Obojí najdete na svém přístupovém lístku. Nebo načtěte jeho QR kód fotoaparátem telefonu.',
   forgotPassword: 'Zapomenuté heslo',
   haveCode: 'Mám kód',
   offline: 'Offline – k přihlášení je potřeba připojení',
@@ -49,21 +49,21 @@ export const signIn: Translation<typeof source> = {
   stillSignedIn: 'Přihlášení v tomto prohlížeči trvá',
   server: {
     title: 'Server',
-    missing: 'Zadejte jeho adresu, nebo načtěte QR kód z karty',
+    missing: 'Zadejte jeho adresu, nebo načtěte QR kód z lístku',
     address: 'Adresa serveru',
     hint: 'Adresu vám sdělí správce vašeho oddílu.',
     invalid: 'Zadejte adresu, například scores.example.org.',
     insecure: 'Adresa tohoto serveru není zabezpečená. Musí začínat https://.',
   },
   link: {
-    hint: 'Vyplněno z vaší přístupové karty.',
+    hint: 'Vyplněno z vašeho přístupového lístku.',
     openInApp: 'Otevřít v aplikaci Chalkmark',
     invalid:
       'Tento odkaz je neúplný. Načtěte QR kód znovu, nebo zadejte kód a heslo ručně.',
     otherServer: {
       title: 'Použít jiný server?',
       message:
-        'Tento odkaz vede na jiný server. Pokračujte, jen pokud jej máte od pořadatele závodu.',
+        'Tento odkaz vede na jiný server. Pokračujte, jen pokud jej máte od správce závodu.',
       confirm: 'Použít tento server',
     },
     otherPass: {

@@ -34,7 +34,7 @@ export const startList: Translation<typeof source> = {
   withdraw: {
     title: 'Zapsat odstoupení?',
     message:
-      'Hotové známky zůstanou. Ostatní sestavy se počítají jako nenastoupené. Lze to vzít zpět.',
+      'Hotové známky zůstanou. Ostatní sestavy se počítají jako nenastoupené. Tento krok lze vrátit.',
     done: '%{name}: odstoupení zapsáno',
   },
   delete: {
@@ -48,7 +48,7 @@ export const startList: Translation<typeof source> = {
   erase: {
     title: 'Vymazat osobní údaje?',
     message:
-      'Jméno, oddíl a ročník se trvale odstraní, a to i z výsledků a z protokolu změn. Startovní číslo a známky zůstanou. Nelze to vzít zpět.',
+      'Jméno, oddíl a ročník se trvale odstraní, a to i z výsledků a z protokolu změn. Startovní číslo a známky zůstanou. Tento krok nelze vrátit.',
     done: 'Osobní údaje vymazány',
   },
   form: {
@@ -64,7 +64,7 @@ export const startList: Translation<typeof source> = {
       'Toto družstvo ve zvolené kategorii nesoutěží, závodník v něm proto nemůže zůstat.',
     guestHint: 'Dostává známky a je ve výsledcích, ale bez pořadí.',
     hidden: 'Skrýt před diváky',
-    hiddenHint: 'Obrazovky v hale neukážou jméno, číslo ani oddíl.',
+    hiddenHint: 'Výsledkové tabule neukážou jméno, číslo ani oddíl.',
     added: 'Přidáno: %{name}',
     saved: 'Změny uloženy',
   },

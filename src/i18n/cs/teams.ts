@@ -6,7 +6,7 @@ export const teams: Translation<typeof source> = {
   empty: {
     title: 'Žádná soutěž družstev',
     message:
-      'Soutěž družstev sčítá nejlepší výsledky každého družstva na každém nářadí. Může zahrnovat více kategorií.',
+      'Soutěž družstev sčítá nejlepší známky každého družstva na každém nářadí. Může zahrnovat více kategorií.',
     noCategories:
       'Nejprve přidejte startovní listinu. Poté můžete ze závodníků sestavit družstva.',
   },
@@ -14,12 +14,11 @@ export const teams: Translation<typeof source> = {
     label: 'Soutěž družstev',
     add: 'Přidat soutěž družstev',
     edit: 'Upravit soutěž družstev',
-    countingScores: 'Započítané výsledky',
+    countingScores: 'Započítané známky',
     rule: {
-      one: 'Na každém nářadí se počítá nejlepší výsledek družstva.',
-      few: 'Na každém nářadí se počítají %{count} nejlepší výsledky družstva.',
-      other:
-        'Na každém nářadí se počítá %{count} nejlepších výsledků družstva.',
+      one: 'Na každém nářadí se počítá nejlepší známka družstva.',
+      few: 'Na každém nářadí se počítají %{count} nejlepší známky družstva.',
+      other: 'Na každém nářadí se počítá %{count} nejlepších známek družstva.',
     },
     noTeams:
       'Zatím tu nejsou žádná družstva. Vytvořte je podle oddílů, nebo je přidejte ručně.',
@@ -30,10 +29,10 @@ export const teams: Translation<typeof source> = {
   clubTeams: {
     title: 'Vytvořit podle oddílů',
     message: {
-      one: '%{count} závodník bez družstva se zařadí do družstva svého oddílu. Hosté a odstoupivší se vynechají.',
-      few: '%{count} závodníci bez družstva se zařadí do družstev svých oddílů. Hosté a odstoupivší se vynechají.',
+      one: '%{count} závodník bez družstva se zařadí do družstva svého oddílu. Kdo startuje mimo soutěž nebo odstoupil, zařazen nebude.',
+      few: '%{count} závodníci bez družstva se zařadí do družstev svých oddílů. Kdo startuje mimo soutěž nebo odstoupil, zařazen nebude.',
       other:
-        '%{count} závodníků bez družstva se zařadí do družstev svých oddílů. Hosté a odstoupivší se vynechají.',
+        '%{count} závodníků bez družstva se zařadí do družstev svých oddílů. Kdo startuje mimo soutěž nebo odstoupil, zařazen nebude.',
     },
     confirm: 'Vytvořit družstva',
   },

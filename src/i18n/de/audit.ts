@@ -2,10 +2,10 @@ import type {audit as source} from '../en/audit';
 import type {Translation} from '../types';
 
 export const audit: Translation<typeof source> = {
-  title: 'Protokoll',
+  title: 'Änderungsprotokoll',
   judge: 'Kampfrichter/in',
   action: 'Aktion',
-  allGymnasts: 'Alle Aktiven',
+  allGymnasts: 'Alle Turner/innen',
   allJudges: 'Alle Zugänge',
   allActions: 'Alle Aktionen',
   refresh: 'Aktualisieren',

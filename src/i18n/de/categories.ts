@@ -9,7 +9,7 @@ export const categories: Translation<typeof source> = {
   },
   add: 'Neue Klasse',
   orderHint: 'Ranglisten und Exporte zeigen die Klassen in dieser Reihenfolge.',
-  deleteHint: 'Nur eine Klasse ohne Teilnehmende',
+  deleteHint: 'Nur eine Klasse ohne Turner/innen',
   deleteMessage:
     'Ein Zugang nur für diese Klasse wird widerrufen, eine Mannschaftswertung nur dieser Klasse gelöscht.',
   noApparatus:
@@ -68,21 +68,21 @@ export const categories: Translation<typeof source> = {
     title: 'Zusammenlegen',
     target: 'Zusammenlegen mit',
     message:
-      'Die Teilnehmenden aus %{name} wechseln mit ihren Wertungen dorthin und folgen den dortigen Regeln. Zugänge und Mannschaftswertungen werden angepasst, und %{name} wird gelöscht. Zurückgehaltene Ergebnisse bleiben zurückgehalten.',
+      'Die Turner/innen aus %{name} wechseln mit ihren Wertungen dorthin und folgen den dortigen Regeln. Zugänge und Mannschaftswertungen werden angepasst, und %{name} wird gelöscht. Zurückgehaltene Ergebnisse bleiben zurückgehalten.',
     confirm: 'Zusammenlegen',
   },
   split: {
-    title: 'Nach Jahrgang teilen',
+    title: 'Nach Jahrgang aufteilen',
     year: 'Die jüngere Klasse beginnt mit Jahrgang',
     olderName: 'Ältere Klasse',
     youngerName: 'Jüngere Klasse',
     unknownYears: {
-      one: '%{count} Person hat keinen Jahrgang und bleibt in der älteren Klasse.',
+      one: '%{count} Turner/in hat keinen Jahrgang und bleibt in der älteren Klasse.',
       other:
-        '%{count} Personen haben keinen Jahrgang und bleiben in der älteren Klasse.',
+        '%{count} Turner/innen haben keinen Jahrgang und bleiben in der älteren Klasse.',
     },
     tooFewYears:
-      'Zum Teilen braucht es mindestens zwei Jahrgänge. Tragen Sie die Jahrgänge in der Startliste ein.',
-    confirm: 'Teilen',
+      'Zum Aufteilen braucht es mindestens zwei Jahrgänge. Tragen Sie die Jahrgänge in der Startliste ein.',
+    confirm: 'Aufteilen',
   },
 };

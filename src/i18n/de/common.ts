@@ -57,7 +57,7 @@ export const common: Translation<typeof source> = {
   },
   connection: {
     online: 'Verbunden',
-    connecting: 'Verbindet…',
+    connecting: 'Wird verbunden…',
     offline: 'Offline',
   },
   discard: {
@@ -67,8 +67,8 @@ export const common: Translation<typeof source> = {
     cancel: 'Weiter bearbeiten',
   },
   reason: {
-    label: 'Grund',
-    hint: 'Pflichtfeld. Wird im Protokoll gespeichert.',
+    label: 'Begründung',
+    hint: 'Pflichtfeld. Wird im Änderungsprotokoll gespeichert.',
     suggestions: 'Schnellauswahl',
   },
   loadFailed: {

@@ -26,7 +26,7 @@ export const competitions: Translation<typeof source> = {
     noSource: 'Leer beginnen',
     spreadThreshold: 'E-Wertungen markieren bei einer Differenz über',
     spreadThresholdHint:
-      'Die Leitung des Kampfgerichts sieht die Markierung. Die Wertung bleibt unverändert.',
+      'Oberkampfrichter/innen sehen die Markierung. Die Endnote bleibt unverändert.',
     rescheduled:
       'Durchgänge und Zugänge folgen dem neuen Termin. Ein Zugang für alle Tage gilt weiter an allen Tagen; einer für einzelne Tage erhält keine dazu.',
     rescheduledLive:
@@ -63,7 +63,7 @@ export const competitions: Translation<typeof source> = {
     Schedule: 'Durchgänge & Riegen',
     Teams: 'Mannschaften',
     PaperEntry: 'Wertungszettel',
-    AuditLog: 'Protokoll',
+    AuditLog: 'Änderungsprotokoll',
     JudgeReport: 'Kampfrichterbericht',
   },
   issues: {
@@ -101,15 +101,15 @@ export const competitions: Translation<typeof source> = {
       'Danach kann sich niemand mehr anmelden. Lassen Sie sie vor dem Wettkampf vom Betreiber des Servers verlängern.',
   },
   goLive: {
-    action: 'Live schalten',
-    title: 'Live schalten?',
+    action: 'Starten',
+    title: 'Wettkampf starten?',
     message:
       'Kampfgerichte und Anzeigen können sich dann an ihren gültigen Tagen anmelden. Startliste, Kampfgerichte und Zugänge bleiben änderbar.',
     blockedTitle: 'Noch nicht startklar',
     blockedMessage: 'Wählen Sie einen Punkt, um das Fehlende zu ergänzen.',
     ready: 'Alles ist bereit',
     readyHint: 'Alle haben ihre Geräte, und jedes Feld ist besetzt.',
-    done: 'Der Wettkampf ist live.',
+    done: 'Der Wettkampf läuft.',
   },
   close: {
     action: 'Beenden',
@@ -144,7 +144,7 @@ export const competitions: Translation<typeof source> = {
     action: 'Wieder öffnen',
     title: 'Wettkampf wieder öffnen?',
     message:
-      'Er ist dann wieder live: Wertungen können sich ändern, und Zugänge gelten an ihren gültigen Tagen.',
+      'Er läuft dann wieder: Wertungen können sich ändern, und Zugänge gelten an ihren gültigen Tagen.',
     reasons: {
       tooEarly: 'Zu früh beendet',
       correction: 'Wertung muss korrigiert werden',

@@ -37,7 +37,7 @@ export const consoleMessages: Translation<typeof source> = {
   empty: {
     title: 'Noch niemand zu werten',
     message:
-      'Aus Ihren Kategorien turnt niemand an diesem Gerät. Die Liste füllt sich, sobald die Wettkampfleitung jemanden einträgt.',
+      'Aus Ihren Wettkampfklassen turnt niemand an diesem Gerät. Die Liste füllt sich, sobald die Wettkampfleitung jemanden einträgt.',
   },
   noMatches: {
     title: 'Niemand gefunden',

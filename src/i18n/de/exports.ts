@@ -36,7 +36,7 @@ export const exportsMessages: Translation<typeof source> = {
         'Dieselbe Tabelle als Arbeitsmappe, Mannschaften auf einem eigenen Blatt.',
     },
     protocol: {
-      title: 'Ergebnisprotokoll',
+      title: 'Ergebnisliste',
       purpose:
         'Die offizielle Liste zum Unterschreiben und Aushängen, mit D, E, NS und Platz je Gerät.',
     },
@@ -66,7 +66,7 @@ export const exportsMessages: Translation<typeof source> = {
         'Jede Wertung mit Kampfrichter/in und Uhrzeit, auch korrigierte.',
     },
     auditLog: {
-      title: 'Protokoll',
+      title: 'Änderungsprotokoll',
       purpose: 'Wer was warum geändert hat, immer für den gesamten Wettkampf.',
     },
   },

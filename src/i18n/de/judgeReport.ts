@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const judgeReport: Translation<typeof source> = {
   title: 'Kampfrichterbericht',
   description:
-    'Die Abweichung ist der eigene Abzug minus den des Kampfgerichts: Plus ist strenger, Minus milder. Eine Wertung, die einer zählenden gleicht, gilt nicht als gestrichen. Nur die Wettkampfleitung sieht diesen Bericht.',
+    'Die Abweichung ist der eigene Abzug minus dem des Kampfgerichts: Plus ist strenger, Minus milder. Eine Wertung, die einer zählenden gleicht, gilt nicht als gestrichen. Nur die Wettkampfleitung sieht diesen Bericht.',
   columns: {
     routineCount: 'Übungen',
     meanSignedDistance: 'Ø Abweichung',

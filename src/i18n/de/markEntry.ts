@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const markEntry: Translation<typeof source> = {
   title: 'Wertungseingabe: %{gymnast}',
   panel: 'Kampfgericht',
-  preview: 'Berechnete Note',
+  preview: 'Berechnete Endnote',
   scoreDetail: 'Wertungsdetails',
   fieldKinds: {
     E: 'Abzug',
@@ -56,7 +56,7 @@ export const markEntry: Translation<typeof source> = {
   notFound: {
     title: 'Diese Übung steht nicht auf Ihrer Liste',
     message:
-      'Der Eintrag wurde vielleicht entfernt oder in eine andere Kategorie verschoben.',
+      'Der Eintrag wurde vielleicht entfernt oder in eine andere Wettkampfklasse verschoben.',
     action: 'Startreihenfolge anzeigen',
   },
 };

@@ -41,6 +41,6 @@ export const markQueue: Translation<typeof source> = {
       one: '%{count} Wertung als Ihre senden?',
       other: '%{count} Wertungen als Ihre senden?',
     },
-    message: 'Im Protokoll steht Ihr Zugang als Absender.',
+    message: 'Im Änderungsprotokoll steht Ihr Zugang als Absender.',
   },
 };

@@ -18,8 +18,8 @@ export const panels: Translation<typeof source> = {
   },
   sets: {
     title: 'Gerätesatz',
-    women: 'Geräte der Frauen',
-    men: 'Geräte der Männer',
+    women: 'Gerätturnen weiblich',
+    men: 'Gerätturnen männlich',
     apply: 'Übernehmen',
     hint: 'Die gewählten Wettkampfklassen erhalten genau diese Geräte. Boden und Sprung teilen sich Frauen und Männer.',
     hintWithoutCategories:

@@ -3,7 +3,7 @@ import type {Translation} from '../types';
 
 export const paperEntry: Translation<typeof source> = {
   title: 'Wertungszettel',
-  reason: 'Grund für diese Zettel',
+  reason: 'Begründung für diese Zettel',
   instructions:
     'Drücken Sie nach der Nummer und nach jeder Wertung die Eingabetaste. Ein leeres Feld bleibt unverändert.',
   suggested: 'Als Nächstes in der Startreihenfolge',
@@ -12,7 +12,7 @@ export const paperEntry: Translation<typeof source> = {
   save: 'Zettel speichern',
   errors: {
     unknownNumber: 'Niemand hat diese Nummer.',
-    notOnApparatus: 'Diese Nummer turnt nicht an diesem Gerät.',
+    notOnApparatus: 'Diese Startnummer ist an diesem Gerät nicht gemeldet.',
     noMarks: 'Geben Sie mindestens eine Wertung ein.',
   },
   check: {

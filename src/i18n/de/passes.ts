@@ -24,7 +24,7 @@ export const passes: Translation<typeof source> = {
   },
   states: {
     revoked: 'Widerrufen',
-    expired: 'Abgelaufen',
+    expired: 'Kein gültiger Tag',
     notValidToday: 'Heute nicht gültig',
     online: 'Online',
     offline: 'Offline',
@@ -53,7 +53,7 @@ export const passes: Translation<typeof source> = {
     action: 'Alle Zugänge ausstellen',
     panelSize: 'Wie viele Personen sitzen in einem Kampfgericht?',
     panelSizeHint:
-      'Einschließlich der Leitung, die die übrigen Felder übernimmt.',
+      'Oberkampfrichter/innen zählen mit und übernehmen die übrigen Felder.',
     hallScreen: 'Hallenanzeige',
     nothingMissing: 'Alle Felder sind bereits besetzt.',
     submit: {

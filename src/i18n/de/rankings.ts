@@ -5,10 +5,10 @@ export const rankings: Translation<typeof source> = {
   title: 'Rangliste',
   teamRanking: 'Mannschaftswertung',
   incomplete: 'Unvollständig',
-  unranked: 'Ohne Rang',
+  unranked: 'Ohne Platz',
   attempts: 'Versuche: %{totals}',
   noGymnasts: 'In dieser Wettkampfklasse ist noch niemand gemeldet',
-  noTeams: 'In dieser Wertung gibt es noch keine Mannschaften',
+  noTeams: 'In dieser Mannschaftswertung gibt es noch keine Mannschaften',
   chooseAnother: 'Wählen Sie oben eine andere Wettkampfklasse.',
   empty: {
     title: 'Noch keine Rangliste',
@@ -21,14 +21,14 @@ export const rankings: Translation<typeof source> = {
       'Zurückgehalten: Anzeigen und Kampfgericht sehen diese Rangliste nicht.',
   },
   team: {
-    showDetails: 'Zählende Wertungen anzeigen',
+    showDetails: 'Zählende Endnoten anzeigen',
     rule: {
-      one: 'Pro Gerät zählt die beste Wertung. Die übrigen sind durchgestrichen.',
+      one: 'Je Gerät zählt die beste Endnote. Die übrigen sind durchgestrichen.',
       other:
-        'Pro Gerät zählen die besten %{count} Wertungen. Die übrigen sind durchgestrichen.',
+        'Je Gerät zählen die %{count} besten Endnoten. Die übrigen sind durchgestrichen.',
     },
     hiddenMembers: 'Die Summen enthalten auch nicht aufgeführte Mitglieder.',
-    dropped: '%{total}, Streichwertung',
+    dropped: '%{total}, Streichnote',
     penalty: 'Mannschaftsabzug −%{penalty}',
   },
 };

@@ -13,7 +13,7 @@ export const results: Translation<typeof source> = {
   },
   holdBack: {
     label: 'Bis zur Siegerehrung zurückhalten',
-    hint: 'Anzeigen zeigen keine Wertungen, Plätze oder Mannschaftssummen.',
+    hint: 'Auf Anzeigen erscheinen keine Wertungen, Plätze oder Mannschaftssummen.',
     release: 'Ergebnisse freigeben',
   },
   unfinished: {
@@ -43,7 +43,7 @@ export const results: Translation<typeof source> = {
       'Alle Übungen sind abgeschlossen. Danach lässt sich keine Wertung mehr ändern, außer Sie öffnen das Ergebnis mit Begründung wieder.',
     unlockRequests: 'Diese Anfragen zum Entsperren sind noch unbeantwortet:',
     offlineJudges:
-      'Diese Zugänge sind offline. Wertungen, die dort noch warten, werden abgelehnt:',
+      'Diese Zugänge sind offline. Wertungen, die dort noch warten, werden nicht angenommen:',
   },
   reopen: {
     action: 'Ergebnis wieder öffnen',

@@ -23,7 +23,7 @@ export const schedule: Translation<typeof source> = {
     noGymnasts:
       'Legen Sie zuerst die Startliste an. Danach können Sie die Riegen einteilen.',
     deleteMessage:
-      'Auch seine Riegen werden gelöscht. Die Teilnehmenden und ihre Wertungen bleiben.',
+      'Auch seine Riegen werden gelöscht. Die Turner/innen und ihre Wertungen bleiben.',
   },
   fill: {
     title: 'Automatisch einteilen',
@@ -33,8 +33,8 @@ export const schedule: Translation<typeof source> = {
     replaces:
       'Das ersetzt die Riegen dieses Durchgangs und ihre Startreihenfolge.',
     movedCount: {
-      one: '%{count} Person wechselt aus einem anderen Durchgang hierher.',
-      other: '%{count} Personen wechseln aus anderen Durchgängen hierher.',
+      one: '%{count} Turner/in wechselt aus einem anderen Durchgang hierher.',
+      other: '%{count} Turner/innen wechseln aus anderen Durchgängen hierher.',
     },
     confirm: 'Einteilen',
   },
@@ -47,13 +47,13 @@ export const schedule: Translation<typeof source> = {
     firstApparatusHint:
       '„Automatisch“ wählt ein freies Gerät oder, wenn keines frei ist, eine Pause.',
     automatic: 'Automatisch',
-    addMembers: 'Teilnehmende hinzufügen',
+    addMembers: 'Turner/innen hinzufügen',
     deleteMessage:
-      'Die Teilnehmenden behalten ihre Wertungen und sind danach ohne Riege. Die Pausen der anderen Riegen können sich verschieben.',
+      'Die Turner/innen behalten ihre Wertungen und sind danach ohne Riege. Die Pausen der anderen Riegen können sich verschieben.',
   },
   move: {
     title: 'In andere Riege verschieben',
-    hint: 'Die Person kommt ans Ende der Startreihenfolge und behält alle Wertungen.',
+    hint: 'Wer wechselt, kommt ans Ende der Startreihenfolge und behält alle Wertungen.',
     confirm: 'Verschieben',
   },
   unassigned: {
@@ -69,6 +69,6 @@ export const schedule: Translation<typeof source> = {
       other: 'Riegen treffen %{count}-mal an einem Gerät zusammen',
     },
     conflictHint:
-      'Steht das Gerät nicht zweimal bereit, muss eine warten. Ändern Sie ein Startgerät, oder verlegen Sie Teilnehmende in einen anderen Durchgang.',
+      'Steht das Gerät nicht zweimal bereit, muss eine warten. Ändern Sie ein Startgerät, oder verlegen Sie Turner/innen in einen anderen Durchgang.',
   },
 };

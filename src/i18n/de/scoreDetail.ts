@@ -15,10 +15,10 @@ export const scoreDetail: Translation<typeof source> = {
   noMark: 'Noch keine Wertung',
   notInPanel: 'Nicht in diesem Kampfgericht',
   droppedHigh: 'Gestrichen: höchste',
-  droppedLow: 'Gestrichen: tiefste',
+  droppedLow: 'Gestrichen: niedrigste',
   typedAt: 'getippt um %{time}',
   unlockRequested: '%{field} soll erneut gesendet werden',
-  grant: 'Erlauben',
+  grant: 'Freigeben',
   deny: 'Ablehnen',
   fieldAction: '%{field}: %{action}',
   unlock: 'Entsperren',
@@ -37,7 +37,7 @@ export const scoreDetail: Translation<typeof source> = {
   },
   undo: 'Rückgängig',
   outcomes: {
-    zero: 'Diese Übung steht auf Null. Ihre Wertungen zählen nicht.',
+    zero: 'Diese Übung steht auf null. Ihre Wertungen zählen nicht.',
     didNotStart:
       'Diese Übung steht auf „nicht angetreten“. Ihre Wertungen zählen nicht.',
   },
@@ -83,10 +83,10 @@ export const scoreDetail: Translation<typeof source> = {
       done: 'Wertungen getauscht',
     },
     zero: {
-      title: 'Auf Null setzen',
+      title: 'Auf null setzen',
       message:
         'Die Übung zählt null Punkte und wird platziert. Die Wertungen bleiben erhalten.',
-      done: 'Auf Null gesetzt',
+      done: 'Auf null gesetzt',
     },
     didNotStart: {
       title: 'Nicht angetreten',
@@ -120,7 +120,7 @@ export const scoreDetail: Translation<typeof source> = {
   reasons: {
     typo: 'Tippfehler',
     wrongGymnast: 'Falsche/r Turner/in',
-    judgeRequest: 'Wunsch des Kampfgerichts',
+    judgeRequest: 'Anfrage aus dem Kampfgericht',
     paperSlip: 'Wertungszettel',
     deviceFailed: 'Endgerät ausgefallen',
     juryDecision: 'Entscheidung der Jury',

@@ -50,7 +50,7 @@ export const settings: Translation<typeof source> = {
       title: 'Mein Konto löschen',
       question: 'Ihr Konto löschen?',
       removed: 'Ihr Name, Ihre E-Mail-Adresse und Ihr Passwort.',
-      kept: 'Verein, Lizenz, die Wettkämpfe der anderen und alle Punktzahlen.',
+      kept: 'Verein, Lizenz, die Wettkämpfe der anderen und alle Wertungen.',
       done: 'Ihr Konto wurde gelöscht.',
     },
     pass: {
@@ -61,13 +61,13 @@ export const settings: Translation<typeof source> = {
       done: 'Ihre Daten wurden gelöscht.',
     },
     lastAdmin:
-      'Außer Ihnen leitet niemand die Wettkämpfe des Vereins. Um sie zu erhalten, laden Sie zuerst in den Einstellungen jemanden ein. Sonst werden laufende Wettkämpfe nach dem letzten Tag automatisch abgeschlossen.',
+      'Außer Ihnen leitet niemand die Wettkämpfe des Vereins. Um sie zu erhalten, laden Sie zuerst in den Einstellungen jemanden ein. Sonst werden laufende Wettkämpfe nach dem letzten Tag automatisch beendet.',
     competitions: 'Ihre Wettkämpfe',
     anonymisation:
-      'Die Anonymisierung entfernt Namen, Vereine, Mannschaften, Jahrgänge, Zugangsnamen, Endgeräte und Begründungen. Die Punkte bleiben, aber der Wettkampf lässt sich nie wieder öffnen.',
+      'Die Anonymisierung entfernt Namen, Vereine, Mannschaften, Jahrgänge, Zugangsbezeichnungen, Endgeräte und Begründungen. Die Wertungen bleiben, aber der Wettkampf lässt sich nie wieder öffnen.',
     outcomes: {
       draft: 'Wird sofort gelöscht',
-      live: 'Wird beim Abschluss anonymisiert',
+      live: 'Wird beim Beenden anonymisiert',
       closed: 'Wird sofort anonymisiert',
       transferred: 'Geht unverändert an %{name}',
     },

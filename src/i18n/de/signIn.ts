@@ -29,7 +29,7 @@ export const signIn: Translation<typeof source> = {
   password: 'Passwort',
   submit: 'Anmelden',
   passHint:
-    'Beides steht auf Ihrer Zugangskarte. Oder scannen Sie den QR-Code mit der Handykamera.',
+    'Beides steht auf Ihrem Zugangszettel. Oder scannen Sie den QR-Code mit der Handykamera.',
   forgotPassword: 'Passwort vergessen',
   haveCode: 'Ich habe einen Code',
   offline: 'Offline – die Anmeldung braucht eine Verbindung',
@@ -48,7 +48,7 @@ export const signIn: Translation<typeof source> = {
   stillSignedIn: 'In diesem Browser noch angemeldet',
   server: {
     title: 'Server',
-    missing: 'Adresse eingeben oder QR-Code der Zugangskarte scannen',
+    missing: 'Adresse eingeben oder QR-Code des Zugangszettels scannen',
     address: 'Serveradresse',
     hint: 'Die Adresse erfahren Sie von der Wettkampfleitung.',
     invalid: 'Geben Sie eine Adresse wie scores.example.org ein.',
@@ -56,7 +56,7 @@ export const signIn: Translation<typeof source> = {
       'Diese Serveradresse ist nicht sicher. Sie muss mit https:// beginnen.',
   },
   link: {
-    hint: 'Von Ihrer Zugangskarte übernommen.',
+    hint: 'Von Ihrem Zugangszettel übernommen.',
     openInApp: 'In der Chalkmark-App öffnen',
     invalid:
       'Dieser Link ist unvollständig. Scannen Sie den QR-Code erneut oder geben Sie Code und Passwort ein.',

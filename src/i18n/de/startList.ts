@@ -2,7 +2,7 @@ import type {startList as source} from '../en/startList';
 import type {Translation} from '../types';
 
 export const startList: Translation<typeof source> = {
-  add: 'Meldung hinzufügen',
+  add: 'Turner/in hinzufügen',
   import: 'Importieren',
   search: 'Startliste durchsuchen',
   searchPlaceholder: 'Nummer, Name, Verein',
@@ -15,9 +15,9 @@ export const startList: Translation<typeof source> = {
     teams: 'Mannschaften',
   },
   empty: {
-    title: 'Noch keine Meldungen',
+    title: 'Noch keine Turner/innen',
     message:
-      'Importieren Sie die Startliste aus einer CSV-Datei, einer Excel-Arbeitsmappe oder eingefügten Zeilen, oder fügen Sie Meldungen einzeln hinzu.',
+      'Importieren Sie die Startliste aus einer CSV-Datei, einer Excel-Arbeitsmappe oder eingefügten Zeilen, oder fügen Sie Turner/innen einzeln hinzu.',
   },
   noMatches: {
     title: 'Niemand gefunden',
@@ -28,7 +28,7 @@ export const startList: Translation<typeof source> = {
     edit: 'Bearbeiten',
     withdraw: 'Vom Wettkampf abmelden',
     reinstate: 'Abmeldung zurücknehmen',
-    showAuditLog: 'Protokoll',
+    showAuditLog: 'Änderungsprotokoll',
     delete: 'Löschen',
     erase: 'Persönliche Daten löschen',
   },
@@ -39,9 +39,9 @@ export const startList: Translation<typeof source> = {
     done: '%{name} ist abgemeldet',
   },
   delete: {
-    title: 'Meldung löschen?',
+    title: 'Turner/in löschen?',
     message:
-      'Die Meldung wird aus der Startliste entfernt. Wer schon Wertungen hat, wird stattdessen abgemeldet, damit keine Wertung verloren geht.',
+      'Der Eintrag wird aus der Startliste entfernt. Wer schon Wertungen hat, wird stattdessen abgemeldet, damit keine Wertung verloren geht.',
     done: '%{name} gelöscht',
     withdrawnInstead:
       '%{name} hat Wertungen und wurde deshalb abgemeldet statt gelöscht.',
@@ -49,11 +49,11 @@ export const startList: Translation<typeof source> = {
   erase: {
     title: 'Persönliche Daten löschen?',
     message:
-      'Name, Verein und Jahrgang werden endgültig entfernt, auch aus den Ergebnissen und dem Protokoll. Startnummer und Wertungen bleiben. Das lässt sich nicht rückgängig machen.',
+      'Name, Verein und Jahrgang werden endgültig entfernt, auch aus den Ergebnissen und dem Änderungsprotokoll. Startnummer und Wertungen bleiben. Das lässt sich nicht rückgängig machen.',
     done: 'Persönliche Daten gelöscht',
   },
   form: {
-    editTitle: 'Meldung bearbeiten',
+    editTitle: 'Turner/in bearbeiten',
     newCategory: 'Neue Wettkampfklasse…',
     newCategoryName: 'Name der neuen Wettkampfklasse',
     categoryRequired: 'Wählen Sie eine Wettkampfklasse.',
@@ -64,7 +64,7 @@ export const startList: Translation<typeof source> = {
     leavingTeam:
       'Diese Mannschaft wird in der gewählten Wettkampfklasse nicht gewertet. Die Zuordnung kann nicht bleiben.',
     guestHint: 'Wird gewertet und aufgeführt, erhält aber keinen Platz.',
-    hidden: 'Vor Zuschauern verbergen',
+    hidden: 'Auf Anzeigen verbergen',
     hiddenHint: 'Die Hallenanzeige zeigt weder Name noch Nummer oder Verein.',
     added: '%{name} hinzugefügt',
     saved: 'Änderungen gespeichert',
@@ -73,7 +73,7 @@ export const startList: Translation<typeof source> = {
     title: 'Import zurücknehmen',
     label: 'Importe',
     message:
-      'Die Meldungen dieses Imports werden samt späteren Änderungen entfernt. Von ihm angelegte Wettkampfklassen, Durchgänge, Riegen und Mannschaften ebenso, sofern sie nicht mehr verwendet werden.',
+      'Die Turner/innen dieses Imports werden samt späteren Änderungen entfernt. Von ihm angelegte Wettkampfklassen, Durchgänge, Riegen und Mannschaften ebenso, sofern sie nicht mehr verwendet werden.',
     hasMarks: 'Hat bereits Wertungen',
     undo: 'Import zurücknehmen',
     undone: 'Import zurückgenommen',

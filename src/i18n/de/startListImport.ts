@@ -9,8 +9,8 @@ export const startListImport: Translation<typeof source> = {
   },
   readyCount: {
     zero: 'Noch keine Zeile lässt sich importieren',
-    one: '%{count} Meldung bereit zum Import',
-    other: '%{count} Meldungen bereit zum Import',
+    one: '%{count} Turner/in bereit zum Import',
+    other: '%{count} Turner/innen bereit zum Import',
   },
   skippedCount: {
     one: '%{count} Zeile übersprungen',
@@ -23,11 +23,11 @@ export const startListImport: Translation<typeof source> = {
   sheet: 'Tabellenblatt',
   showMore: '%{count} weitere anzeigen',
   limitReached:
-    'Nichts wurde importiert. Ein Wettkampf fasst höchstens %{gymnastCount} Meldungen, %{categoryCount} Wettkampfklassen, %{teamCount} Mannschaften und %{roundCount} Durchgänge mit je %{squadCount} Riegen. Prüfen Sie die Spalten.',
+    'Nichts wurde importiert. Ein Wettkampf fasst höchstens %{gymnastCount} Turner/innen, %{categoryCount} Wettkampfklassen, %{teamCount} Mannschaften und %{roundCount} Durchgänge mit je %{squadCount} Riegen. Prüfen Sie die Spalten.',
   source: {
     fileTitle: 'Aus einer Datei',
     fileHint:
-      'Eine Excel-Arbeitsmappe (.xlsx) oder eine CSV-Datei in UTF-8, mit bis zu 2.000 Meldungen und 5 MB. Bevor etwas hinzugefügt wird, prüfen Sie eine Vorschau.',
+      'Eine Excel-Arbeitsmappe (.xlsx) oder eine CSV-Datei in UTF-8, mit bis zu 2.000 Turner/innen und 5 MB. Bevor etwas hinzugefügt wird, prüfen Sie eine Vorschau.',
     chooseFile: 'Datei wählen',
     pasteTitle: 'Oder Zeilen einfügen',
     pasteHint: 'Kopieren Sie die Zeilen samt Spaltentiteln aus Ihrer Tabelle.',
@@ -70,7 +70,7 @@ export const startListImport: Translation<typeof source> = {
     squads: {one: 'Neue Riege', other: '%{count} neue Riegen'},
     teams: {one: 'Neue Mannschaft', other: '%{count} neue Mannschaften'},
     teamRanking:
-      'Je Gerät zählen die %{scoreCount} besten Wertungen einer Mannschaft. Das können Sie unter Mannschaften ändern.',
+      'Je Gerät zählen die %{scoreCount} besten Endnoten einer Mannschaft. Das können Sie unter Mannschaften ändern.',
     more: '%{names} und %{count} weitere',
   },
   skipped: {
@@ -115,13 +115,13 @@ export const startListImport: Translation<typeof source> = {
   },
   result: {
     imported: {
-      one: '%{count} Meldung hinzugefügt',
-      other: '%{count} Meldungen hinzugefügt',
+      one: '%{count} Turner/in hinzugefügt',
+      other: '%{count} Turner/innen hinzugefügt',
     },
     leftOut: {
       one: '%{count} Zeile wurde nicht importiert',
       other: '%{count} Zeilen wurden nicht importiert',
     },
-    hint: 'Korrigieren Sie diese Zeilen und fügen Sie nur sie samt Spaltentiteln ein, oder ergänzen Sie die Meldungen von Hand.',
+    hint: 'Korrigieren Sie diese Zeilen und fügen Sie nur sie samt Spaltentiteln ein, oder ergänzen Sie die Turner/innen von Hand.',
   },
 };

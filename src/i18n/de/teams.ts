@@ -6,7 +6,7 @@ export const teams: Translation<typeof source> = {
   empty: {
     title: 'Keine Mannschaftswertung',
     message:
-      'Eine Mannschaftswertung addiert an jedem Gerät die besten Ergebnisse jeder Mannschaft. Sie kann mehrere Wettkampfklassen umfassen.',
+      'Eine Mannschaftswertung addiert an jedem Gerät die besten Endnoten jeder Mannschaft. Sie kann mehrere Wettkampfklassen umfassen.',
     noCategories:
       'Legen Sie zuerst die Startliste an. Danach können Sie Mannschaften bilden.',
   },
@@ -14,25 +14,25 @@ export const teams: Translation<typeof source> = {
     label: 'Mannschaftswertung',
     add: 'Neue Mannschaftswertung',
     edit: 'Mannschaftswertung bearbeiten',
-    countingScores: 'Zählende Ergebnisse',
+    countingScores: 'Zählende Endnoten',
     rule: {
-      one: 'An jedem Gerät zählt das beste Ergebnis einer Mannschaft.',
+      one: 'An jedem Gerät zählt die beste Endnote einer Mannschaft.',
       other:
-        'An jedem Gerät zählen die %{count} besten Ergebnisse einer Mannschaft.',
+        'An jedem Gerät zählen die %{count} besten Endnoten einer Mannschaft.',
     },
     noTeams:
       'Es gibt noch keine Mannschaften. Bilden Sie eine je Verein, oder legen Sie sie von Hand an.',
     categoryRemoved:
-      'Teilnehmende einer abgewählten Klasse verlassen ihre Mannschaften.',
+      'Turner/innen einer abgewählten Klasse verlassen ihre Mannschaften.',
     deleteMessage:
-      'Auch ihre Mannschaften und deren Abzüge werden gelöscht. Die Teilnehmenden und ihre Wertungen bleiben.',
+      'Auch ihre Mannschaften und deren Abzüge werden gelöscht. Die Turner/innen und ihre Wertungen bleiben.',
   },
   clubTeams: {
     title: 'Aus Vereinen bilden',
     message: {
-      one: '%{count} Person ohne Mannschaft kommt in die Mannschaft ihres Vereins. Gäste und Abgemeldete bleiben außen vor.',
+      one: '%{count} Turner/in ohne Mannschaft kommt in die Mannschaft des Vereins. Gäste und Abgemeldete bleiben außen vor.',
       other:
-        '%{count} Personen ohne Mannschaft kommen in die Mannschaften ihrer Vereine. Gäste und Abgemeldete bleiben außen vor.',
+        '%{count} Turner/innen ohne Mannschaft kommen in die Mannschaften ihrer Vereine. Gäste und Abgemeldete bleiben außen vor.',
     },
     confirm: 'Mannschaften bilden',
   },

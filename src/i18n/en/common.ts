@@ -74,7 +74,7 @@ export const common = {
   },
   crash: {
     title: 'This screen stopped working',
-    message: 'Sent and queued marks are safe. Try again to carry on.',
+    message: 'Sent and waiting marks are safe. Try again to carry on.',
   },
   validation: {
     required: 'Fill this in.',

@@ -1,7 +1,7 @@
 export const consoleMessages = {
   attempt: 'Attempt %{number}',
   rotation: 'Rotation %{number}',
-  noSquad: 'Without a squad',
+  noSquad: 'No squad',
   chooseRotation: 'Choose a rotation',
   nextRotation: 'Next: %{rotation}',
   progress: '%{doneCount} of %{routineCount} done',

@@ -23,7 +23,7 @@ export const progress = {
     showFewer: 'Show fewer',
     dispute: 'Disputed',
     unlockRequest: 'Unlock requested for %{field} %{value}',
-    rejectedMark: '%{field} %{value} was refused: %{cause}',
+    rejectedMark: '%{field} %{value} was not accepted: %{cause}',
     enterValue: 'Enter this value',
     skipped: 'Skipped in the rotation',
     incomplete: 'Marks are missing, and the rotation has moved on',

@@ -13,7 +13,7 @@ export const rankings = {
   },
   withheld: {
     title: 'Results are held back until the awards',
-    message: 'They appear here as soon as the organiser releases them.',
+    message: 'They appear here as soon as the administrator releases them.',
     adminNotice: 'Held back: viewers and judges cannot see this ranking.',
   },
   team: {

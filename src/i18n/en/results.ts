@@ -39,14 +39,14 @@ export const results = {
       'Every routine is finished. After this, no mark in the category can change unless you reopen it with a reason.',
     unlockRequests: 'These requests to unlock a mark have no answer yet:',
     offlineJudges:
-      'These judges are offline. Marks still waiting on their devices will be refused:',
+      'These judges are offline. Marks still waiting on their devices will not be accepted:',
   },
   reopen: {
     action: 'Reopen result',
     title: 'Reopen the result?',
     message:
       'The result becomes provisional, and its marks can be corrected until you make it final again.',
-    protest: 'Protest',
+    protest: 'Dispute',
     wrongMark: 'Wrong mark',
     tooEarly: 'Made final too early',
   },

@@ -60,7 +60,7 @@ export const signIn = {
     otherServer: {
       title: 'Use another server?',
       message:
-        'This link leads to another server. Continue only if it came from the competition’s organiser.',
+        'This link leads to another server. Continue only if it came from the competition’s administrator.',
       confirm: 'Use this server',
     },
     otherPass: {

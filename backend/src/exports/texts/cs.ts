@@ -59,6 +59,6 @@ export const cs: DocumentTexts = {
     password: 'Přístupové heslo',
     validDays: 'Platí',
     formatInstructions: serverUrl =>
-      `Naskenujte QR kód, nebo otevřete ${serverUrl} a zadejte kód a heslo. Lístek nikomu nedávejte.`,
+      `Načtěte QR kód, nebo otevřete ${serverUrl} a zadejte kód a heslo. Lístek nikomu nedávejte.`,
   },
 };

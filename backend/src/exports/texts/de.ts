@@ -5,7 +5,7 @@ export const de: DocumentTexts = {
     results: 'Ergebnisse',
     teams: 'Mannschaften',
     marks: 'Wertungen',
-    auditLog: 'Protokoll',
+    auditLog: 'Änderungsprotokoll',
     signOffSheet: 'Wertungsbogen',
     scoreSlips: 'Wertungszettel',
     diplomas: 'Urkunden',
@@ -34,10 +34,10 @@ export const de: DocumentTexts = {
   formatPageNumber: (page, pageCount) => `Seite ${page} von ${pageCount}`,
   protocol: {
     allAroundLegend:
-      'Fett gedruckte Endwerte zählen für den Mehrkampf. In Klammern steht der Platz am Gerät.',
+      'Fett gedruckte Endnoten zählen für den Mehrkampf. In Klammern steht der Platz am Gerät.',
     scoreLegend: 'D: Schwierigkeit. E: Ausführung. NS: neutraler Abzug.',
     formatTeamRule: count =>
-      `Anzahl der besten Endwerte, die je Gerät zählen: ${count}. Endwerte in Klammern zählen nicht.`,
+      `Anzahl der besten Endnoten, die je Gerät zählen: ${count}. Endnoten in Klammern zählen nicht.`,
   },
   signOffLegend:
     'E1–E4 sind Abzüge. * Von der Wettkampfleitung eingegeben. Eine Wertung in Klammern ist entsperrt und zählt nicht.',

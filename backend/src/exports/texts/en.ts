@@ -44,7 +44,7 @@ export const en = {
   signOffLegend:
     'E1–E4 are deductions. * Entered by the administrator. A mark in brackets is unlocked and does not count.',
   rest: 'Rest',
-  noSquad: 'Without a squad',
+  noSquad: 'No squad',
   signature: 'Signature',
   diploma: {
     title: 'Diploma',

@@ -24,15 +24,15 @@ export const de: AuditTerms = {
     gymnastSquadChanged: 'Riege gewechselt',
     gymnastTeamChanged: 'Mannschaft gewechselt',
     gymnastDeleted: 'Turner/in gelöscht',
-    gymnastErased: 'Personendaten gelöscht',
+    gymnastErased: 'Persönliche Daten gelöscht',
     gymnastWithdrawn: 'Turner/in abgemeldet',
     gymnastReinstated: 'Abmeldung zurückgenommen',
     guestSet: 'Außer Konkurrenz gesetzt',
     guestUnset: 'Wieder in Konkurrenz',
-    gymnastHidden: 'Für Zuschauer ausgeblendet',
-    gymnastUnhidden: 'Für Zuschauer eingeblendet',
+    gymnastHidden: 'Auf Anzeigen verborgen',
+    gymnastUnhidden: 'Auf Anzeigen wieder sichtbar',
     startListImported: 'Startliste importiert',
-    importUndone: 'Import rückgängig gemacht',
+    importUndone: 'Import zurückgenommen',
     apparatusAdded: 'Gerät hinzugefügt',
     apparatusUpdated: 'Gerät bearbeitet',
     apparatusDeleted: 'Gerät gelöscht',
@@ -42,7 +42,7 @@ export const de: AuditTerms = {
     categoryUpdated: 'Wettkampfklasse bearbeitet',
     categoryDeleted: 'Wettkampfklasse gelöscht',
     categoriesMerged: 'Wettkampfklassen zusammengelegt',
-    categorySplit: 'Wettkampfklasse geteilt',
+    categorySplit: 'Wettkampfklasse aufgeteilt',
     categoryFinalised: 'Ergebnis für endgültig erklärt',
     categoryReopened: 'Ergebnis wieder geöffnet',
     categoryHeldBack: 'Ergebnis zurückgehalten',
@@ -67,7 +67,7 @@ export const de: AuditTerms = {
   rules: {
     threeJudgeMethod: {
       median: 'Median aus drei E-Wertungen',
-      mean: 'Mittel aus drei E-Wertungen',
+      mean: 'Mittelwert aus drei E-Wertungen',
     },
     tieRule: {
       standard: 'bei Gleichstand E, dann D',
@@ -75,7 +75,7 @@ export const de: AuditTerms = {
       international: 'internationale Gleichstandsregel',
     },
     attemptMethod: {
-      mean: 'Mittel aus zwei Versuchen',
+      mean: 'Mittelwert aus zwei Versuchen',
       best: 'besserer von zwei Versuchen',
     },
     allAroundAttempt: {

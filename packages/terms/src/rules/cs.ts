@@ -20,7 +20,7 @@ export const cs: RulePhrases = {
   },
   tieRule: {
     standard: 'při shodě rozhoduje vyšší známka E, poté vyšší známka D',
-    shared: 'při shodě se umístění dělí',
+    shared: 'při shodě se místo dělí',
     international:
       'při shodě rozhoduje vyšší součet bez nejslabšího nářadí nebo lepší pokus, poté známka E a známka D',
   },

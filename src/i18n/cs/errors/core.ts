@@ -11,8 +11,8 @@ export const coreErrors: Translation<typeof source> = {
     'Hodnota „%{field}“ není platná. Zkontrolujte ji a zkuste to znovu.',
   FORBIDDEN: 'K tomu nemáte oprávnění. Obraťte se na správce.',
   NOT_FOUND: 'Tato položka už neexistuje. Mohla být smazána nebo přesunuta.',
-  COMPETITION_READ_ONLY: 'Závod je uzavřen. Pro změny ho znovu otevřete.',
-  COMPETITION_NOT_STARTED: 'Závod je zatím jen koncept. Nejprve ho spusťte.',
+  COMPETITION_READ_ONLY: 'Závod je ukončen. Pro změny ho znovu otevřete.',
+  COMPETITION_NOT_STARTED: 'Závod je zatím jen koncept. Nejprve ho zahajte.',
   CATEGORY_FINAL:
     'Výsledky této kategorie jsou konečné. Správce ji musí nejprve znovu otevřít.',
   REASON_REQUIRED: 'Známky už jsou zadány, proto je ke změně nutný důvod.',
@@ -30,8 +30,8 @@ export const coreErrors: Translation<typeof source> = {
   CLUB_SUSPENDED: 'Účet oddílu je pozastaven',
   PASS_REVOKED: 'Toto heslo bylo zrušeno – obraťte se na správce.',
   PASS_NOT_VALID_TODAY: 'Heslo dnes neplatí',
-  COMPETITION_NOT_LIVE: 'Závod ještě nebyl spuštěn',
-  COMPETITION_CLOSED: 'Závod je uzavřen',
+  COMPETITION_NOT_LIVE: 'Závod ještě nebyl zahájen',
+  COMPETITION_CLOSED: 'Závod je ukončen',
   PASS_IN_USE: 'Toto heslo se používá na jiném zařízení.',
   ALREADY_SUBMITTED: 'Již odesláno – obraťte se na správce.',
   MARK_ID_REUSED:

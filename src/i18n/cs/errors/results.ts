@@ -3,5 +3,5 @@ import type {Translation} from '../../types';
 
 export const resultsErrors: Translation<typeof source> = {
   CATEGORY_UNFINISHED:
-    'Některé sestavy v této kategorii nejsou dokončené nebo se přezkoumávají. Nejprve je dokončete, nebo je označte jako nenastoupené.',
+    'Některé sestavy v této kategorii nejsou dokončené nebo jsou v šetření. Nejprve je dokončete, nebo je označte jako nenastoupené.',
 };

@@ -9,7 +9,7 @@ export const competitionsErrors: Translation<typeof source> = {
   COMPETITION_ANONYMISED:
     'Dieser Wettkampf ist anonymisiert und kann nicht wieder geöffnet werden.',
   COMPETITION_HAS_NO_GYMNASTS:
-    'Fügen Sie vor dem Start mindestens eine Person zur Startliste hinzu.',
+    'Fügen Sie vor dem Start Turner/innen zur Startliste hinzu.',
   COMPETITION_HAS_NO_APPARATUS: 'Fügen Sie vor dem Start Geräte hinzu.',
   PASS_ALREADY_REVOKED:
     'Dieser Zugang ist widerrufen. Stellen Sie einen neuen aus.',

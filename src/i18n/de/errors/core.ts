@@ -15,11 +15,11 @@ export const coreErrors: Translation<typeof source> = {
   NOT_FOUND:
     'Dieser Eintrag existiert nicht mehr. Er wurde vielleicht gelöscht oder verschoben.',
   COMPETITION_READ_ONLY:
-    'Der Wettkampf ist abgeschlossen. Öffnen Sie ihn wieder, um etwas zu ändern.',
+    'Der Wettkampf ist beendet. Öffnen Sie ihn wieder, um etwas zu ändern.',
   COMPETITION_NOT_STARTED:
     'Der Wettkampf ist noch ein Entwurf. Starten Sie ihn zuerst.',
   CATEGORY_FINAL:
-    'Das Ergebnis dieser Kategorie ist endgültig. Die Wettkampfleitung muss sie zuerst wieder öffnen.',
+    'Das Ergebnis dieser Wettkampfklasse ist endgültig. Die Wettkampfleitung muss es zuerst wieder öffnen.',
   REASON_REQUIRED:
     'Es gibt bereits Wertungen, daher braucht diese Änderung eine Begründung.',
   NAME_TAKEN: 'Dieser Name ist bereits vergeben. Wählen Sie einen anderen.',
@@ -40,16 +40,16 @@ export const coreErrors: Translation<typeof source> = {
     'Dieses Passwort wurde widerrufen – wenden Sie sich an die Wettkampfleitung.',
   PASS_NOT_VALID_TODAY: 'Passwort heute nicht gültig',
   COMPETITION_NOT_LIVE: 'Wettkampf noch nicht gestartet',
-  COMPETITION_CLOSED: 'Wettkampf abgeschlossen',
+  COMPETITION_CLOSED: 'Wettkampf beendet',
   PASS_IN_USE: 'Dieses Passwort wird auf einem anderen Gerät verwendet.',
   ALREADY_SUBMITTED:
-    'Bereits abgegeben – wenden Sie sich an die Wettkampfleitung.',
+    'Bereits gesendet – wenden Sie sich an die Wettkampfleitung.',
   MARK_ID_REUSED:
     'Der Server hat eine andere Fassung dieser Wertung. Prüfen Sie sie und senden Sie sie erneut.',
   REVISION_OUTDATED:
     'Diese Übung wurde inzwischen geändert. Prüfen Sie sie und versuchen Sie es erneut.',
   FIELD_NOT_IN_PANEL: 'Dieses Feld gehört nicht zum Kampfgericht dieser Übung.',
-  GYMNAST_WITHDRAWN: 'Diese Person ist abgemeldet.',
+  GYMNAST_WITHDRAWN: 'Turner/in ist vom Wettkampf abgemeldet.',
   ROUTINE_NOT_JUDGED:
     'Diese Übung ist mit null bewertet oder als nicht angetreten markiert.',
   FIELD_NOT_SENT: 'Dieses Feld hat keine gesendete Wertung.',

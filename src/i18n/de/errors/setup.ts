@@ -7,7 +7,7 @@ export const setupErrors: Translation<typeof source> = {
   LAST_E_FIELD:
     'In %{name} bliebe kein E-Kampfrichter übrig. Geben Sie das Feld stattdessen an jemand anderen weiter.',
   CATEGORY_NOT_EMPTY:
-    '%{name} hat noch Teilnehmende. Verschieben Sie sie, oder legen Sie die Wettkampfklasse mit einer anderen zusammen.',
+    '%{name} hat noch Turner/innen. Verschieben Sie sie, oder legen Sie die Wettkampfklasse mit einer anderen zusammen.',
   SPLIT_PART_EMPTY:
     'Eine der beiden Wettkampfklassen bliebe leer. Wählen Sie einen anderen Jahrgang.',
   ROUND_DATE_OUT_OF_RANGE: 'Wählen Sie einen der Wettkampftage.',

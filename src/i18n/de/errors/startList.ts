@@ -6,7 +6,7 @@ export const startListErrors: Translation<typeof source> = {
   IMPORT_HAS_MARKS:
     'Zu diesem Import gibt es bereits Wertungen. Er lässt sich nicht mehr rückgängig machen.',
   FILE_EMPTY:
-    'Keine Meldungen gefunden. Die Liste braucht eine Zeile mit Spaltentiteln und darunter eine Person pro Zeile.',
+    'Keine Turner/innen gefunden. Die Liste braucht eine Zeile mit Spaltentiteln und darunter eine Person pro Zeile.',
   FILE_NOT_UTF8:
     'Diese Datei ist nicht in UTF-8 gespeichert, Namen könnten verfälscht werden. Speichern Sie sie als „CSV UTF-8“ oder importieren Sie die Arbeitsmappe (.xlsx).',
   FILE_TYPE_UNSUPPORTED:
@@ -20,7 +20,7 @@ export const startListErrors: Translation<typeof source> = {
   SHEET_TOO_LARGE:
     'Dieses Blatt hat Werte hinter Zeile 10.000 oder Spalte 200. Kopieren Sie nur die Startliste in eine neue Datei.',
   TOO_MANY_ROWS:
-    'Diese Liste hat mehr als 2.000 Zeilen. Ein Wettkampf fasst höchstens 2.000 Meldungen.',
+    'Diese Liste hat mehr als 2.000 Zeilen. Ein Wettkampf fasst höchstens 2.000 Turner/innen.',
   WORKBOOK_TOO_LARGE:
     'Diese Arbeitsmappe ist entpackt größer als 20 MB oder hat zu viele Blätter oder Zellen. Kopieren Sie nur die Startliste in eine neue Arbeitsmappe.',
 };

@@ -1,7 +1,7 @@
 export const setupErrors = {
   APPARATUS_HAS_MARKS: '%{name} already has marks, so it cannot be deleted.',
   LAST_E_FIELD:
-    '%{name} would have no E judge left. Give her field to another judge instead.',
+    '%{name} would have no E judge left. Give the field to another judge instead.',
   CATEGORY_NOT_EMPTY:
     '%{name} still has gymnasts. Move them, or merge the category into another.',
   SPLIT_PART_EMPTY:

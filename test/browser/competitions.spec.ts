@@ -6,6 +6,7 @@ import {insertClub} from '../../dev/fixtures/insertClub';
 import {expect, signInAdmin, test} from '../support/browserTest';
 import {
   chooseCompetitionAction,
+  dropNextPostResponse,
   expectSelectedTab,
   openCompetition,
   submitDialog,
@@ -181,4 +182,22 @@ test("a new competition can copy an earlier one's set-up", async ({
   await submitDialog(page, 'Create');
   await page.getByRole('tab', {name: 'Apparatus & panels'}).click();
   await expect(page.getByRole('tabpanel')).toContainText(/Beam.*Floor/);
+});
+
+test('pressing Create again after a lost response makes one draft', async ({
+  server,
+  openPage,
+}) => {
+  const {admin} = await insertClub(server.database);
+  const page = await openPage();
+  await signInAdmin(page, admin);
+  await dropNextPostResponse(page, '**/competitions');
+  await clickButton(page, 'New competition');
+  await page.getByLabel('Name', {exact: true}).fill('Summer Cup');
+  await clickButton(page, 'Create');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await submitDialog(page, 'Create');
+
+  const adminApi = await signInAdminClient(server.url, admin);
+  expect(await adminApi.listCompetitions()).toHaveLength(1);
 });

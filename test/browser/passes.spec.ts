@@ -1,6 +1,7 @@
 import {expect, signInPass, test} from '../support/browserTest';
 import {
   choosePassAction,
+  dropNextPostResponse,
   getPassRow,
   openCompetition,
   readCredentials,
@@ -92,4 +93,26 @@ test("an open console follows an edit of the pass's fields", async ({
   await expect
     .poll(() => competition.fetchRoutine(competition.getRoutineKey()))
     .toMatchObject({fields: {E3: {value: 500}}});
+});
+
+test('issuing again after a lost response shows passwords and doubles no pass', async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server, {
+    apparatusNames: ['Beam'],
+  });
+  const page = await openCompetition(openPage, competition, 'access');
+  await dropNextPostResponse(page, '**/passes');
+  await clickButton(page, 'Issue all passes');
+  await page.getByRole('radio', {name: '1'}).click();
+  await clickButton(page, 'Issue 2 passes');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await submitDialog(page, 'Issue 2 passes');
+
+  await expect(
+    page.getByText('These 2 passwords are shown only once'),
+  ).toBeVisible();
+  const {adminApi, params} = competition;
+  expect(await adminApi.listPasses({params})).toHaveLength(2);
 });

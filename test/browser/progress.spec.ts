@@ -8,6 +8,7 @@ import {
   openProgress,
   saveWithReason,
 } from '../support/progressSteps';
+import {importRows} from '../support/startListSteps';
 import {
   createSubmission,
   createTestCompetition,
@@ -29,6 +30,33 @@ test('the status filter follows live scores', async ({server, openPage}) => {
   await expectProgress(page, 3, 'Partial');
   await expect(getProgressCell(page, 1)).toBeHidden();
 });
+
+for (const [filterText, optionName, expectedStartNo] of [
+  ['All rounds', 'Afternoon', 102],
+  ['All categories', 'U12', 103],
+]) {
+  test(`choosing ${optionName} lists only its gymnasts`, async ({
+    server,
+    openPage,
+  }) => {
+    const competition = await createTestCompetition(server, {
+      categoryNames: [],
+    });
+    await importRows(competition, [
+      {category: 'U10', round: 'Morning'},
+      {category: 'U10', round: 'Afternoon'},
+      {category: 'U12', round: 'Morning'},
+    ]);
+    const page = await openProgress(openPage, competition);
+    const cells = getProgressCell(page, '\\d+');
+    await expect(cells).toHaveCount(3);
+
+    await chooseOption(page, filterText, optionName);
+
+    await expect(cells).toHaveCount(1);
+    await expect(getProgressCell(page, expectedStartNo)).toBeVisible();
+  });
+}
 
 test('the first rows appear before all scores, and no later row appears without its scores', async ({
   server,

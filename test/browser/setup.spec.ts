@@ -166,3 +166,25 @@ test('teams are made from clubs, and a penalty can be undone', async ({
   await pressButton(page, 'Undo penalty');
   await expect(getCard(page, 'Sokol Březinka')).not.toContainText('Penalty');
 });
+
+test('the E judges that are chosen before any category exists apply to the first one', async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createSetupCompetition(server, {
+    status: 'draft',
+    categoryNames: [],
+  });
+  const page = await openScene(openPage, competition, 'panels');
+  await pressButton(page, 'Edit all panels');
+  await page.getByRole('radio', {name: '3'}).click();
+  await pressButton(page, 'Save');
+  await expect(getCard(page, 'Beam')).toContainText('3 E judges');
+
+  const {categories} = await competition.callRoute('addCategory', {
+    name: 'U10',
+  });
+
+  const fields = ['E1', 'E2', 'E3', 'D', 'NS'];
+  expect(categories[0].panels).toMatchObject([{fields}, {fields}]);
+});

@@ -85,3 +85,22 @@ test('deleting a gymnast with marks withdraws her, which can be undone', async (
   await chooseFirstRowAction(page, 'Undo withdrawal');
   await expect(getFirstRow(page)).not.toContainText('Withdrawn');
 });
+
+test('the search finds a name that is typed without its accents', async ({
+  server,
+  openPage,
+}) => {
+  const page = await openPage();
+  await openStartList(server, page, {});
+  await page.getByLabel('Search gymnasts').fill('dvorak');
+  await expect(page.getByRole('button', {name: /^\d+ /})).toHaveText([
+    /Daria Dvořáková/,
+  ]);
+});
+
+test('a search with no match says what to try', async ({server, openPage}) => {
+  const page = await openPage();
+  await openStartList(server, page, {});
+  await page.getByLabel('Search gymnasts').fill('999');
+  await expect(page.getByText('Try a start number')).toBeVisible();
+});

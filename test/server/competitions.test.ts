@@ -1,6 +1,7 @@
 import {addDays} from '@chalkmark/contract';
 import {RULE_PRESETS} from '@chalkmark/scoring';
 import {eq} from 'drizzle-orm';
+import {randomUUID} from 'node:crypto';
 import {afterAll, expect, test} from 'vitest';
 import {auditEntries} from '../../backend/src/audit/tables';
 import {categories} from '../../backend/src/categories/tables';
@@ -179,14 +180,12 @@ test('extending a competition extends the passes that covered all of it', async 
 
 test('postponing a competition moves its rounds', async () => {
   const competition = await createTestCompetition(server, {date: '2090-03-01'});
-  await server.database
-    .insert(rounds)
-    .values({
-      competitionId: competition.id,
-      name: 'Morning',
-      date: '2090-03-01',
-      sortOrder: 0,
-    });
+  await server.database.insert(rounds).values({
+    competitionId: competition.id,
+    name: 'Morning',
+    date: '2090-03-01',
+    sortOrder: 0,
+  });
   const program = await updateCompetition(competition, {
     startDate: '2090-03-08',
     endDate: '2090-03-08',
@@ -233,3 +232,22 @@ test.each(['live', 'closed'])(
     });
   },
 );
+
+test('requests with the same id create one competition', async () => {
+  const {adminApi} = await createTestCompetition(server);
+  const body = {...DETAILS, id: randomUUID()};
+  const [first, retry] = await Promise.all([
+    adminApi.createCompetition({body}),
+    adminApi.createCompetition({body}),
+  ]);
+  expect(retry).toEqual(first);
+  expect(await adminApi.listCompetitions()).toHaveLength(2);
+});
+
+test("a new competition cannot take the id of another club's", async () => {
+  const {id} = await createTestCompetition(server);
+  const {adminApi} = await createTestCompetition(server);
+  await expect(
+    adminApi.createCompetition({body: {...DETAILS, id}}),
+  ).rejects.toMatchObject({code: 'INVALID_INPUT', field: 'id'});
+});

@@ -1,6 +1,7 @@
 import {addDays, MAX_PASS_COUNT} from '@chalkmark/contract';
 import {eq} from 'drizzle-orm';
 import {range} from 'es-toolkit';
+import {randomUUID} from 'node:crypto';
 import {afterAll, afterEach, expect, test} from 'vitest';
 import {auditEntries} from '../../backend/src/audit/tables';
 import {insertRows} from '../../backend/src/database/insertRows';
@@ -263,3 +264,22 @@ test.each([
     expect(await issuePasses({})).toMatchObject([{validity}]);
   },
 );
+
+test('a retry with the same id returns a working password and adds no pass', async () => {
+  const {issuePasses, listPasses, signIn} = await createPassFixture();
+  const id = randomUUID();
+  await issuePasses({id});
+  const [retriedPass] = await issuePasses({id});
+  expect((await signIn(retriedPass)).identity).toMatchObject({id});
+  expect(await listPasses()).toHaveLength(1);
+});
+
+test("a new pass cannot take the id of another competition's", async () => {
+  const other = await createPassFixture();
+  const [otherPass] = await other.issuePasses({});
+  const {issuePasses} = await createPassFixture();
+  await expect(issuePasses({id: otherPass.id})).rejects.toMatchObject({
+    code: 'NOT_FOUND',
+  });
+  expect((await other.signIn(otherPass)).identity.id).toBe(otherPass.id);
+});

@@ -53,3 +53,16 @@ export async function readCredentials(page, passLabel) {
 export async function expectSelectedTab(page, name) {
   await expect(page.getByRole('tab', {name, selected: true})).toBeVisible();
 }
+
+/** Lets the next POST to `urlPattern` reach the server, and drops its response. */
+export async function dropNextPostResponse(page, urlPattern) {
+  let isDropped = false;
+  await page.route(urlPattern, async route => {
+    if (isDropped || route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    isDropped = true;
+    await route.fetch();
+    return route.abort();
+  });
+}

@@ -1,21 +1,23 @@
-import type {
-  Apparatus,
-  Category,
-  FieldRemoval,
-  PanelUpdate,
-  Program,
+import {
+  getDefaultPanel,
+  type Apparatus,
+  type Category,
+  type FieldRemoval,
+  type PanelUpdate,
+  type Program,
 } from '@chalkmark/contract';
 import {FIELDS, isEField, type Field, type Panel} from '@chalkmark/scoring';
 import {and, eq} from 'drizzle-orm';
-import {isEqual, without} from 'es-toolkit';
+import {isEqual, omit, without} from 'es-toolkit';
 import {formatNames} from '../audit/formatNames';
 import {panels} from '../categories/tables';
 import {insertRows} from '../database/insertRows';
 import {ApiError, requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
 import {requireAllFound, requireCategories} from '../program/setupChecks';
+import {apparatus} from './tables';
 
-export function createPanel(
+function createPanel(
   apparatusId: string,
   fields: readonly Field[] = FIELDS,
 ): Panel {
@@ -120,21 +122,52 @@ async function updatePanel(
   });
 }
 
+async function updateDefaultPanel(
+  transaction: CompetitionTransaction,
+  {before, after}: {before: Panel; after: Panel},
+): Promise<void> {
+  await transaction.database
+    .update(apparatus)
+    .set({defaultPanel: omit(after, ['apparatusId'])})
+    .where(eq(apparatus.id, after.apparatusId));
+  transaction.recordAudit({
+    action: 'apparatusUpdated',
+    targetId: after.apparatusId,
+    apparatusId: after.apparatusId,
+    valueBefore: formatPanel(before),
+    valueAfter: formatPanel(after),
+  });
+}
+
+/** In a competition with no category, it changes the panels that the first categories will get. */
 export async function updatePanels(
   transaction: CompetitionTransaction,
   {apparatusIds, categoryIds, fields, attemptCount, reason}: PanelUpdate,
 ): Promise<void> {
   const {program} = transaction;
-  requireAllFound(program.apparatusById, apparatusIds, 'apparatusIds');
+  const apparatusList = requireAllFound(
+    program.apparatusById,
+    apparatusIds,
+    'apparatusIds',
+  );
+  const applyUpdate = (panel: Panel): Panel => ({
+    ...panel,
+    fields: fields ?? panel.fields,
+    attemptCount: attemptCount ?? panel.attemptCount,
+  });
+  if (program.categories.length === 0) {
+    for (const before of apparatusList.map(getDefaultPanel)) {
+      await updateDefaultPanel(transaction, {
+        before,
+        after: applyUpdate(before),
+      });
+    }
+  }
   for (const category of requireCategories(program, categoryIds)) {
     for (const before of category.panels.filter(panel =>
       apparatusIds.includes(panel.apparatusId),
     )) {
-      const after = {
-        ...before,
-        fields: fields ?? before.fields,
-        attemptCount: attemptCount ?? before.attemptCount,
-      };
+      const after = applyUpdate(before);
       await updatePanel(transaction, category.id, {before, after}, reason);
     }
   }

@@ -1,4 +1,5 @@
-import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import type {Apparatus} from '@chalkmark/contract';
+import {index, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {competitions} from '../competitions/tables';
 import {ON_DELETE_CASCADE} from '../database/columns';
 
@@ -11,6 +12,7 @@ export const apparatus = pgTable(
       .references(() => competitions.id, ON_DELETE_CASCADE),
     name: text().notNull(),
     order: integer().notNull(),
+    defaultPanel: jsonb().$type<Apparatus['defaultPanel']>(),
   },
   table => [index('apparatus_competition_index').on(table.competitionId)],
 );

@@ -1,4 +1,5 @@
 import {
+  getDefaultPanel,
   MAX_CATEGORY_COUNT,
   type Category,
   type Program,
@@ -7,7 +8,6 @@ import {RULE_PRESETS} from '@chalkmark/scoring';
 import {count, eq, max} from 'drizzle-orm';
 import {groupBy, maxBy} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
-import {createPanel} from '../apparatus/panels';
 import {getSingleRow} from '../database/database';
 import {insertRows} from '../database/insertRows';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
@@ -32,8 +32,7 @@ function getDefaultTemplate(program: Program): CategoryTemplate {
       findMostCommon(program.categories.map(category => category.ruleSet)) ??
       RULE_PRESETS.standard,
     panels:
-      findMostCommon(panelLists) ??
-      program.apparatus.map(({id}) => createPanel(id)),
+      findMostCommon(panelLists) ?? program.apparatus.map(getDefaultPanel),
     isHeldBack: false,
   };
 }

@@ -17,10 +17,11 @@ export async function copySetup(
   await insertRows(
     database,
     apparatus,
-    source.apparatus.map(({id, name}, order) => ({
+    source.apparatus.map(({id, name, defaultPanel}, order) => ({
       id: getCopyId(id),
       competitionId,
       name,
+      defaultPanel,
       order,
     })),
   );

@@ -4,6 +4,7 @@ import {
   type Program,
 } from '@chalkmark/contract';
 import {and, eq} from 'drizzle-orm';
+import {randomUUID} from 'node:crypto';
 import {adminUsers} from '../accounts/tables';
 import {insertAuditEntries} from '../audit/insertAuditEntries';
 import type {Principal} from '../auth/principal';
@@ -20,15 +21,26 @@ import {assertTimeZone} from './timeZones';
 
 const CODE_LENGTH = 6;
 
+async function findClubCompetition(
+  database: Database,
+  clubId: string,
+  competitionId: string,
+): Promise<{id: string} | undefined> {
+  const [competition] = await database
+    .select({id: competitions.id})
+    .from(competitions)
+    .where(
+      and(eq(competitions.id, competitionId), eq(competitions.clubId, clubId)),
+    );
+  return competition;
+}
+
 async function readSourceProgram(
   context: ServerContext,
   clubId: string,
   sourceId: string,
 ): Promise<Program> {
-  const [source] = await context.database
-    .select({id: competitions.id})
-    .from(competitions)
-    .where(and(eq(competitions.id, sourceId), eq(competitions.clubId, clubId)));
+  const source = await findClubCompetition(context.database, clubId, sourceId);
   return readProgram(context, requireFound(source, 'sourceCompetitionId').id);
 }
 
@@ -61,23 +73,35 @@ async function assertBelowLimit(
   }
 }
 
-/** Returns the new competition's id. */
+/** Throws if another competition has `values.id`. */
 async function insertWithUniqueCode(
   database: Database,
-  values: Omit<typeof competitions.$inferInsert, 'code'>,
-): Promise<string> {
+  values: Omit<typeof competitions.$inferInsert, 'code'> & {id: string},
+): Promise<void> {
   const [row] = await database
     .insert(competitions)
     .values({...values, code: generateCode(CODE_LENGTH)})
-    .onConflictDoNothing({target: competitions.code})
+    .onConflictDoNothing()
     .returning({id: competitions.id});
-  return row?.id ?? insertWithUniqueCode(database, values);
+  if (row) {
+    return;
+  }
+  if (await database.$count(competitions, eq(competitions.id, values.id))) {
+    throw new ApiError('INVALID_INPUT', `id ${values.id} is in use`, {
+      field: 'id',
+    });
+  }
+  await insertWithUniqueCode(database, values);
 }
 
 export async function createCompetition(
   context: ServerContext,
   {clubId, identity}: Principal,
-  {sourceCompetitionId, ...details}: NewCompetition,
+  {
+    id: competitionId = randomUUID(),
+    sourceCompetitionId,
+    ...details
+  }: NewCompetition,
 ): Promise<Program> {
   assertTimeZone(details.timeZone);
   const source = sourceCompetitionId
@@ -85,9 +109,13 @@ export async function createCompetition(
     : null;
   return runTransaction(context.database, async database => {
     await lockOwner(database, identity.id);
+    if (await findClubCompetition(database, clubId, competitionId)) {
+      return loadProgram(database, competitionId);
+    }
     await assertBelowLimit(database, clubId);
-    const competitionId = await insertWithUniqueCode(database, {
+    await insertWithUniqueCode(database, {
       ...details,
+      id: competitionId,
       clubId,
       ownerId: identity.id,
       spreadThreshold: source?.competition.spreadThreshold,

@@ -1,8 +1,8 @@
 import {
   MAX_PASS_COUNT,
   type IndexedProgram,
+  type NewPass,
   type Pass,
-  type PassDetails,
   type PassUpdate,
 } from '@chalkmark/contract';
 import {eq} from 'drizzle-orm';
@@ -33,10 +33,10 @@ function listAuditValues(
   ];
 }
 
-/** Returns the new pass's id. */
+/** Returns the pass's id. If a pass with `id` exists, the request is a retry, and only the password is replaced. */
 export async function insertPass(
   transaction: CompetitionTransaction,
-  details: PassDetails,
+  {id = randomUUID(), ...details}: NewPass,
   storedPassword: StoredPassword,
 ): Promise<string> {
   const {database, program} = transaction;
@@ -53,8 +53,7 @@ export async function insertPass(
       {details: {limit: MAX_PASS_COUNT}},
     );
   }
-  const id = randomUUID();
-  await database
+  const [insertedRow] = await database
     .insert(accessPasses)
     .values({
       ...details,
@@ -62,7 +61,12 @@ export async function insertPass(
       id,
       competitionId,
       createdAt: transaction.now,
-    });
+    })
+    .onConflictDoNothing({target: accessPasses.id})
+    .returning({id: accessPasses.id});
+  if (!insertedRow) {
+    return replacePassword(transaction, id, storedPassword);
+  }
   transaction.recordAudit({
     action: 'passIssued',
     targetId: id,

@@ -138,7 +138,11 @@ export async function loadProgram(
     version: competition.programVersion,
     competition: omit(competition, ['clubId', 'ownerId', 'programVersion']),
     apparatus: await database
-      .select({id: apparatus.id, name: apparatus.name})
+      .select({
+        id: apparatus.id,
+        name: apparatus.name,
+        defaultPanel: apparatus.defaultPanel,
+      })
       .from(apparatus)
       .where(eq(apparatus.competitionId, competitionId))
       .orderBy(apparatus.order, apparatus.name),

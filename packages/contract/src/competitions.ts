@@ -47,6 +47,8 @@ const spreadThresholdSchema = z
   .multipleOf(10, 'offStep');
 
 const newCompetitionSchema = competitionDetailsSchema.safeExtend({
+  /** Chosen by the client. A retry with the same id returns the competition that the first request created. */
+  id: idSchema.optional(),
   /** An earlier competition whose apparatus, categories, panels, rules and team rankings are copied. */
   sourceCompetitionId: idSchema.nullish(),
 });

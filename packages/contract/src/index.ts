@@ -8,6 +8,7 @@ export * from './clubTeams';
 export * from './competitions';
 export * from './corrections';
 export * from './dashboard';
+export * from './defaultPanel';
 export * from './deletion';
 export * from './errors';
 export * from './events';

@@ -61,6 +61,11 @@ export const passDetailsSchema = passUpdateSchema
     }
   });
 
+const newPassSchema = passDetailsSchema.safeExtend({
+  /** Chosen by the client. A retry with the same id gives that pass a new password, because the first one was never received. */
+  id: idSchema.optional(),
+});
+
 const passSchema = z.object({
   id: idSchema,
   /** Empty once it is erased. */
@@ -85,6 +90,7 @@ const issuedPassSchema = passSchema.extend({password: z.string()});
 
 export type PassUpdate = z.output<typeof passUpdateSchema>;
 export type PassDetails = z.output<typeof passDetailsSchema>;
+export type NewPass = z.output<typeof newPassSchema>;
 export type Pass = z.output<typeof passSchema>;
 export type IssuedPass = z.output<typeof issuedPassSchema>;
 
@@ -109,7 +115,7 @@ export const passRoutes = {
     roles: ['admin'],
     params: competitionParamsSchema,
     body: z.object({
-      passes: z.array(passDetailsSchema).min(1).max(MAX_PASS_BATCH_SIZE),
+      passes: z.array(newPassSchema).min(1).max(MAX_PASS_BATCH_SIZE),
     }),
     response: z.array(issuedPassSchema),
     maxBodyBytes: 1024 * 1024,

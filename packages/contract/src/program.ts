@@ -41,8 +41,6 @@ export const competitionSchema = z.object({
   isAnonymised: z.boolean(),
 });
 
-export const apparatusSchema = z.object({id: idSchema, name: z.string()});
-
 export const ruleSetSchema = z.object({
   threeJudgeMethod: z.enum(THREE_JUDGE_METHODS),
   tieRule: z.enum(TIE_RULES),
@@ -66,6 +64,15 @@ export const panelSchema = z.object({
     'fields must include D and at least one E field',
   ),
   attemptCount: attemptSchema,
+});
+
+export const panelSettingsSchema = panelSchema.omit({apparatusId: true});
+
+export const apparatusSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** The settings that were chosen before any category existed. Read them with `getDefaultPanel`. */
+  defaultPanel: panelSettingsSchema.nullish(),
 });
 
 export const categorySchema = z.object({

@@ -9,7 +9,7 @@ const BOYS = {id: 'boys', panels: []};
 const GIRL = {categoryId: 'girls', squadId: null, isWithdrawn: false};
 const BOY = {...GIRL, categoryId: 'boys'};
 const PROGRAM = {
-  competition: {endDate: '2027-05-02'},
+  competition: {startDate: '2027-05-01', endDate: '2027-05-02'},
   apparatus: [{id: 'beam'}],
   categories: [GIRLS, BOYS],
   gymnasts: [GIRL],
@@ -20,6 +20,7 @@ const PASS = {
   fields: ['E1', 'D'],
   categoryIds: null,
   revoked: false,
+  validDays: ['2027-05-01', '2027-05-02'],
   validity: 'upcoming',
 };
 
@@ -70,9 +71,9 @@ test('a pass whose days are over is reported', () => {
 });
 
 test('a gymnast in no squad is reported once rounds exist', () => {
-  expect(listWarnings({program: {rounds: [{id: 'morning'}]}})).toEqual([
-    {type: 'gymnastsWithoutSquad', gymnastCount: 1},
-  ]);
+  expect(
+    listWarnings({program: {rounds: [{id: 'morning', squads: []}]}}),
+  ).toEqual([{type: 'gymnastsWithoutSquad', gymnastCount: 1}]);
 });
 
 test('a licence that ends before the last day is reported', () => {
@@ -80,3 +81,33 @@ test('a licence that ends before the last day is reported', () => {
     {type: 'licenceEnding'},
   ]);
 });
+
+test('a field is reported for the day on which the rest of its panel is valid', () => {
+  const passes = [
+    {...PASS, fields: ['D']},
+    {...PASS, fields: ['E1'], validDays: ['2027-05-01']},
+  ];
+  expect(listSetupWarnings(PROGRAM, passes, '2027-05-02')).toMatchObject([
+    {type: 'dayWithoutJudge', date: '2027-05-02', panels: [{fields: ['E1']}]},
+  ]);
+});
+
+test('with no round, a whole panel may be valid on only one day', () => {
+  expect(listWarnings({pass: {validDays: ['2027-05-01']}})).toEqual([]);
+});
+
+test.each([
+  ['2027-05-01', []],
+  ['2027-05-02', [{date: '2027-05-02', panels: [{fields: ['E1', 'D']}]}]],
+])(
+  'a round on %s needs passes that are valid on that day',
+  (date, expectedWarnings) => {
+    const program = {
+      rounds: [{date, squads: [{id: 'squad'}]}],
+      gymnasts: [{...GIRL, squadId: 'squad'}],
+    };
+    expect(
+      listWarnings({program, pass: {validDays: ['2027-05-01']}}),
+    ).toMatchObject(expectedWarnings);
+  },
+);

@@ -85,6 +85,9 @@ export const competitions: Translation<typeof source> = {
     },
     fieldsWithoutJudgeHint:
       'Vydejte přístupy, nebo tyto známky přepište z papírových lístků.',
+    dayWithoutJudge: 'Na %{day} chybějí rozhodčí',
+    dayWithoutJudgeHint:
+      'Přidejte tento den do jejich přístupů, nebo na něj vydejte nové.',
     passesWithoutValidDay: {
       one: '%{count} přístup už nemá platný den',
       few: '%{count} přístupy už nemají platný den',

@@ -10,7 +10,7 @@ export const panels: Translation<typeof source> = {
     'Nářadí se odebere ze všech kategorií a přístupy jeho rozhodčích se zruší.',
   unused: 'Zatím ho nepoužívá žádná kategorie',
   noCategories:
-    'Kategorie ze startovní listiny dostanou toto nářadí, vždy se čtyřmi rozhodčími E, D a NS. Panely můžete upravit, jakmile bude existovat nějaká kategorie.',
+    'Kategorie ze startovní listiny dostanou toto nářadí a tyto panely.',
   empty: {
     title: 'Zatím žádné nářadí',
     message:

@@ -84,6 +84,9 @@ export const competitions: Translation<typeof source> = {
     },
     fieldsWithoutJudgeHint:
       'Stellen Sie Zugänge aus oder tragen Sie diese Wertungen von Zetteln ein.',
+    dayWithoutJudge: 'Am %{day} fehlen Kampfrichter',
+    dayWithoutJudgeHint:
+      'Ergänzen Sie den Tag in ihren Zugängen oder stellen Sie dafür neue aus.',
     passesWithoutValidDay: {
       one: '%{count} Zugang hat keinen gültigen Tag mehr',
       other: '%{count} Zugänge haben keinen gültigen Tag mehr',

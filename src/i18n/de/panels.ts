@@ -10,7 +10,7 @@ export const panels: Translation<typeof source> = {
     'Das Gerät wird aus allen Wettkampfklassen entfernt, und die Zugänge seines Kampfgerichts werden widerrufen.',
   unused: 'Noch in keiner Wettkampfklasse',
   noCategories:
-    'Die Wettkampfklassen der Startliste erhalten diese Geräte, jeweils mit vier E-Wertungen, D und NS. Sobald es eine Wettkampfklasse gibt, können Sie die Kampfgerichte ändern.',
+    'Die Wettkampfklassen der Startliste erhalten diese Geräte und Kampfgerichte.',
   empty: {
     title: 'Noch keine Geräte',
     message:

@@ -78,6 +78,8 @@ export const competitions = {
     },
     fieldsWithoutJudgeHint:
       'Issue passes, or type these marks in from paper slips.',
+    dayWithoutJudge: 'Judges are missing on %{day}',
+    dayWithoutJudgeHint: 'Add the day to their passes, or issue passes for it.',
     passesWithoutValidDay: {
       one: '%{count} pass has no valid day left',
       other: '%{count} passes have no valid day left',

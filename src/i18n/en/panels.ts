@@ -7,7 +7,7 @@ export const panels = {
     'It is removed from every category, and its judges’ passes are revoked.',
   unused: 'No category uses it yet',
   noCategories:
-    'The start list’s categories will get these apparatus, each with four E judges, D and NS. You can change the panels once there is a category.',
+    'The start list’s categories will get these apparatus and panels.',
   empty: {
     title: 'No apparatus yet',
     message:

@@ -1,5 +1,4 @@
 import {
-  countOpenItems,
   listSetupBlockers,
   listUnstaffedPanels,
   type Competition,
@@ -16,9 +15,9 @@ import {
   type CompetitionTab,
   type SceneProps,
 } from 'scenes/routes';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import {useDashboard} from 'scenes/shared/useDashboard';
+import {useProgram} from 'scenes/shared/ProgramProvider';
 import {usePasses} from 'scenes/shared/usePasses';
+import {useOpenItemCount} from './useOpenItemCount';
 
 export type CompetitionDialogName =
   'edit' | 'delete' | 'goLive' | 'close' | 'reopen' | 'anonymise';
@@ -66,24 +65,17 @@ export function useCompetitionDetailViewModel({
   const {guardAgainstUnload} = useDevice();
   const program = useProgram();
   const {competition} = program;
-  const isLive = competition.status === 'live';
   // Fixed at mount, so that a status change on another device does not switch the tab.
   const [defaultTab] = useState(DEFAULT_TABS[competition.status]);
   const [dialogName, setDialogName] = useState<CompetitionDialogName | null>(
     null,
   );
   const {data: passes} = usePasses();
-  const {data: dashboard} = useDashboard();
+  const openItemCount = useOpenItemCount();
   const {data: issuedPasses = []} = useQuery(
     createIssuedPassesQuery(competition.id),
   );
   const hasPasswords = issuedPasses.length > 0;
-  // Keeps the scores loaded for the tabs, without rendering the scene on each score.
-  useQuery({
-    ...useLiveQueries().scores,
-    enabled: isLive,
-    notifyOnChangeProps: [],
-  });
   const setupStep = useMemo(
     () => findNextStep(program, passes),
     [program, passes],
@@ -100,7 +92,7 @@ export function useCompetitionDetailViewModel({
       setDialogName(null);
       navigation.setParams({tab});
     },
-    openItemCount: dashboard ? countOpenItems(dashboard) : 0,
+    openItemCount,
     nextStep: hasPasswords ? 'passwords' : setupStep,
     dialogName,
     openDialog: setDialogName,

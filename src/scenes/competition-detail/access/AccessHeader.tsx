@@ -6,6 +6,7 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Section} from 'components/Section';
 import {useTranslation} from 'i18n';
+import {formatUnstaffedPanel} from '../formatUnstaffedPanel';
 import type {AccessViewModel} from './useAccessViewModel';
 
 export function AccessHeader({
@@ -13,7 +14,7 @@ export function AccessHeader({
 }: {
   viewModel: AccessViewModel;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t, formatDay} = useTranslation();
   const {
     activeCount,
     onlineCount,
@@ -67,6 +68,16 @@ export function AccessHeader({
           }}
         />
       )}
+      {viewModel.unstaffedDays.map(({date, panels}) => (
+        <Banner
+          key={date}
+          tone="warning"
+          title={t('competitions.issues.dayWithoutJudge', {
+            day: formatDay(date),
+          })}
+          message={`${panels.map(formatUnstaffedPanel).join(', ')}. ${t('competitions.issues.dayWithoutJudgeHint')}`}
+        />
+      ))}
       {expiredCount > 0 && (
         <Banner
           tone="warning"

@@ -1,8 +1,10 @@
 import {
+  listUnstaffedDays,
   listUnstaffedPanels,
   MAX_PASS_BATCH_SIZE,
   type IssuedPass,
   type Pass,
+  type UnstaffedDay,
 } from '@chalkmark/contract';
 import {useQuery} from '@tanstack/react-query';
 import {groupBy, partition, sumBy} from 'es-toolkit';
@@ -11,6 +13,7 @@ import {createIssuedPassesQuery} from 'data/queries/passQueries';
 import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import type {QueryProgress} from 'scenes/shared/QueryFallback';
+import {useDashboard} from 'scenes/shared/useDashboard';
 import {usePasses} from 'scenes/shared/usePasses';
 
 export type AccessDialog =
@@ -34,6 +37,8 @@ export interface AccessViewModel {
   onlineCount: number;
   expiredCount: number;
   unassignedFieldCount: number;
+  /** Days that are over are omitted. */
+  unstaffedDays: UnstaffedDay[];
   hasPanels: boolean;
   isClosed: boolean;
   dialog: AccessDialog | null;
@@ -58,6 +63,7 @@ export function useAccessViewModel(): AccessViewModel {
   const {t} = useTranslation();
   const program = useProgram();
   const query = usePasses();
+  const {data: dashboard} = useDashboard();
   const {data: issuedPasses = []} = useQuery(
     createIssuedPassesQuery(program.competition.id),
   );
@@ -95,6 +101,9 @@ export function useAccessViewModel(): AccessViewModel {
     unassignedFieldCount: sumBy(
       listUnstaffedPanels(program, activePasses),
       panel => panel.fields.length,
+    ),
+    unstaffedDays: listUnstaffedDays(program, activePasses).filter(
+      ({date}) => dashboard && date >= dashboard.today,
     ),
     hasPanels: program.categories.some(({panels}) => panels.length > 0),
     isClosed: program.competition.status === 'closed',

@@ -17,6 +17,7 @@ import {
   type ProgramMutation,
 } from 'scenes/shared/useProgramMutation';
 import type {CompetitionDialogProps} from '../dialogProps';
+import {formatUnstaffedPanel} from '../formatUnstaffedPanel';
 import type {Issue} from '../IssueRow';
 
 interface GoLiveViewModel {
@@ -32,7 +33,7 @@ export function useGoLiveViewModel({
   onClose,
   onOpenTab,
 }: CompetitionDialogProps): GoLiveViewModel {
-  const {t, formatDate} = useTranslation();
+  const {t, formatDate, formatDay} = useTranslation();
   const {showToast} = useToast();
   const navigation = useSceneNavigation();
   const program = useProgram();
@@ -68,9 +69,14 @@ export function useGoLiveViewModel({
           title: t(titleKey, {
             count: warning.panels.flatMap(panel => panel.fields).length,
           }),
-          subjects: warning.panels.map(
-            ({apparatus, fields}) => `${apparatus.name} (${fields.join(' ')})`,
-          ),
+          subjects: warning.panels.map(formatUnstaffedPanel),
+          onPress: () => onOpenTab('access'),
+        };
+      case 'dayWithoutJudge':
+        return {
+          ...issue,
+          title: t(titleKey, {day: formatDay(warning.date)}),
+          subjects: warning.panels.map(formatUnstaffedPanel),
           onPress: () => onOpenTab('access'),
         };
       case 'passesWithoutValidDay':

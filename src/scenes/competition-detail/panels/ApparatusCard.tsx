@@ -1,3 +1,4 @@
+import {getDefaultPanel} from '@chalkmark/contract';
 import {groupBy} from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -20,6 +21,9 @@ function formatSummary(
   {apparatus, categories}: ApparatusOverview,
   selectedCategoryCount: number,
 ): string {
+  if (selectedCategoryCount === 0) {
+    return formatPanel(t, getDefaultPanel(apparatus));
+  }
   if (categories.length === 0) {
     return t('panels.unused');
   }
@@ -65,7 +69,7 @@ export function ApparatusCard({
         isFiltered ? 1 : program.categories.length,
       )}
       buttons={
-        isUnused
+        isUnused && program.categories.length > 0
           ? []
           : [
               {

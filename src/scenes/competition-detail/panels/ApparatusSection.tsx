@@ -32,7 +32,6 @@ export function ApparatusSection({
   const allPanelsAction = {
     label: t('panels.editAllPanels'),
     icon: SlidersHorizontal,
-    isDisabled: categories.length === 0,
     onPress: () => setDialog({type: 'editAllPanels'}),
   };
   return (

@@ -23,6 +23,7 @@ import {useDevice} from 'platform/DeviceContext';
 import {useClient} from 'services/ClientProvider';
 import {useErrorMessage} from '../useErrorMessage';
 import {useAdminIdentity} from '../useIdentity';
+import {useRecordIds} from '../useRecordIds';
 
 export interface CompetitionFormOptions {
   /** The competition to edit. Without it, the form creates one. */
@@ -83,6 +84,7 @@ export function useCompetitionFormViewModel({
     ...createCompetitionsQuery(repositories),
     enabled: !competition,
   });
+  const addId = useRecordIds();
   const mutation = useMutation({
     mutationFn: (body: CompetitionFormValues) =>
       competition
@@ -90,7 +92,7 @@ export function useCompetitionFormViewModel({
             params: {competitionId: competition.id},
             body,
           })
-        : repositories.competitions.createCompetition({body}),
+        : repositories.competitions.createCompetition({body: addId(body)}),
     onSuccess: program => {
       storeProgram(queryClient, program);
       onSaved(program);

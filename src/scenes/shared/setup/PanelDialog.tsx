@@ -1,4 +1,8 @@
-import {panelSchema, type Apparatus} from '@chalkmark/contract';
+import {
+  getDefaultPanel,
+  panelSettingsSchema,
+  type Apparatus,
+} from '@chalkmark/contract';
 import {E_FIELDS, FIELDS} from '@chalkmark/scoring';
 import {uniqBy, without} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
@@ -15,7 +19,6 @@ import {toOptions} from './options';
 import {countEFields, listPanels, resizeEPanel} from './panelSettings';
 import {SetupDialog} from './SetupDialog';
 
-const panelFormSchema = panelSchema.omit({apparatusId: true});
 const E_JUDGE_OPTIONS = E_FIELDS.map((_, index) => ({
   value: index + 1,
   label: String(index + 1),
@@ -38,22 +41,24 @@ export function PanelDialog({
   const program = useProgram();
   const mutation = useProgramMutation();
   const [categoryId, setCategoryId] = useState(initialCategoryId);
-  const apparatusIds = (apparatus ? [apparatus] : program.apparatus).map(
-    ({id}) => id,
-  );
+  const apparatusList = apparatus ? [apparatus] : program.apparatus;
+  const apparatusIds = apparatusList.map(({id}) => id);
   const categories = program.categories.filter(
     category => listPanels([category], apparatusIds).length > 0,
   );
-  const panels = listPanels(
-    categories.filter(({id}) => categoryId === null || id === categoryId),
-    apparatusIds,
-  );
+  const panels =
+    program.categories.length === 0
+      ? apparatusList.map(getDefaultPanel)
+      : listPanels(
+          categories.filter(({id}) => categoryId === null || id === categoryId),
+          apparatusIds,
+        );
   const hasMixedPanels =
     uniqBy(panels, panel =>
       [...panel.fields, apparatus && panel.attemptCount].join(),
     ).length > 1;
 
-  const {control, formState, handleSubmit} = useZodForm(panelFormSchema, {
+  const {control, formState, handleSubmit} = useZodForm(panelSettingsSchema, {
     fields: panels[0]?.fields ?? [...FIELDS],
     attemptCount: panels[0]?.attemptCount ?? 1,
   });

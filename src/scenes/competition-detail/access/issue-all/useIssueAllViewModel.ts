@@ -12,6 +12,7 @@ import {useState} from 'react';
 import {useTranslation, type Translate} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {usePasses} from 'scenes/shared/usePasses';
+import {useRecordIds} from 'scenes/shared/useRecordIds';
 import {usePassMutation, type PassMutation} from '../usePassMutation';
 
 interface IssueAllViewModel {
@@ -61,18 +62,24 @@ export function useIssueAllViewModel(onIssued: () => void): IssueAllViewModel {
   const {t} = useTranslation();
   const program = useProgram();
   const {data: existingPasses} = usePasses();
+  const addId = useRecordIds();
   const mutation = usePassMutation(onIssued);
   const [options, setOptions] = useState<PassPlanOptions>(() => ({
     panelSize: getDefaultPanelSize(program),
     categoryIds: null,
   }));
-  const plan = existingPasses
-    ? planMissingPasses(program, existingPasses, options)
-    : [];
+  // After a lost response the passes exist, and only a retry of the same plan returns passwords for them.
+  const [submittedPlan, setSubmittedPlan] = useState<PassRights[] | null>(null);
+  const plan =
+    submittedPlan ??
+    (existingPasses ? planMissingPasses(program, existingPasses, options) : []);
 
   return {
     options,
-    changeOptions: change => setOptions({...options, ...change}),
+    changeOptions: change => {
+      setOptions({...options, ...change});
+      setSubmittedPlan(null);
+    },
     previewRows: Object.entries(
       groupBy(plan, rights => rights.apparatusId ?? rights.role),
     ).map(([key, panelRights]) => ({
@@ -87,11 +94,14 @@ export function useIssueAllViewModel(onIssued: () => void): IssueAllViewModel {
     mutation,
     issuePasses: () => {
       const validDays = listDates(program.competition);
-      const passes = plan.map(rights => ({
-        ...rights,
-        label: createLabel(t, program, rights),
-        validDays,
-      }));
+      const passes = plan.map(rights =>
+        addId({
+          ...rights,
+          label: createLabel(t, program, rights),
+          validDays,
+        }),
+      );
+      setSubmittedPlan(plan);
       mutation.submit((repository, competitionId) =>
         repository.createPasses({params: {competitionId}, body: {passes}}),
       );

@@ -10,6 +10,7 @@ import {pick, union} from 'es-toolkit';
 import {useWatch, type Control} from 'react-hook-form';
 import {useZodForm} from 'components/Form';
 import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useRecordIds} from 'scenes/shared/useRecordIds';
 import {usePassMutation, type PassMutation} from '../usePassMutation';
 
 interface PassFormViewModel {
@@ -32,6 +33,7 @@ export function usePassFormViewModel(
 ): PassFormViewModel {
   const {competition, categories, categoriesById} = useProgram();
   const competitionDays = listDates(competition);
+  const addId = useRecordIds();
   const mutation = usePassMutation(onSaved);
   const {control, formState, handleSubmit, setValue} = useZodForm(
     passDetailsSchema,
@@ -101,7 +103,7 @@ export function usePassFormViewModel(
             })
           : repository.createPasses({
               params: {competitionId},
-              body: {passes: [details]},
+              body: {passes: [addId(details)]},
             }),
       ),
     ),

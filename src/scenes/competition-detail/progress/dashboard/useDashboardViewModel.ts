@@ -2,19 +2,18 @@ import type {Apparatus, Pass, RoutineScore} from '@chalkmark/contract';
 import {
   buildRotations,
   findCurrentRotation,
-  getRoutineStage,
-  listRotationProgress,
   listSkippedRoutines,
   type Rotation,
 } from '@chalkmark/scoring';
 import {groupBy} from 'es-toolkit';
 import {useMemo} from 'react';
-import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
+import type {RoutineIndex} from 'data/queries/routineIndex';
 import {useSceneNavigation} from 'scenes/routes';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useDashboard} from 'scenes/shared/useDashboard';
 import {usePaperSlips} from 'scenes/shared/usePaperSlips';
 import {usePasses} from 'scenes/shared/usePasses';
+import {listApparatusProgress} from '../../apparatusProgress';
 import {listOpenItems, type OpenItem} from './openItems';
 
 const DEVICE_NOTICE_DURATION_MS = 5 * 60_000;
@@ -54,13 +53,7 @@ export function useDashboardViewModel(
           apparatus,
           progressList:
             scores &&
-            listRotationProgress(
-              program,
-              rotations,
-              apparatus.id,
-              (key, isWithdrawn) =>
-                getRoutineStage(findRoutine(scores, key), isWithdrawn),
-            ),
+            listApparatusProgress(program, rotations, apparatus.id, scores),
         }),
       ),
     [program, rotations, scores],

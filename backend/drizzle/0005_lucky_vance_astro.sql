@@ -1,0 +1,1 @@
+ALTER TABLE "apparatus" ADD COLUMN "default_panel" jsonb;

@@ -1,5 +1,4 @@
 import {LRUCache} from 'lru-cache';
-import pLimit from 'p-limit';
 import type {PooledDatabase} from '../database/database';
 import {ApiError} from '../http/ApiError';
 import {createRateLimiter} from './rateLimiter';
@@ -9,13 +8,11 @@ import {
   hashToken,
   verifyPassword,
 } from './secrets';
+import {createSignInQueue} from './signInQueue';
 
 const MAX_FAILURE_COUNT = 10;
 const MAX_SHARED_FAILURE_COUNT = 1000;
 const FAILURE_WINDOW_SECONDS = 5 * 60;
-/** Hashing is limited so that a burst of sign-ins leaves CPU for marks. */
-const HASH_CONCURRENCY = 2;
-const MAX_PENDING_COUNT = 2000;
 const MAX_CACHED_MATCH_COUNT = 1000;
 const MATCH_CACHE_TTL_MS = 60_000;
 
@@ -44,7 +41,7 @@ export function createPasswordVerifier(
     points: MAX_FAILURE_COUNT,
     duration: FAILURE_WINDOW_SECONDS,
   });
-  const limitConcurrency = pLimit(HASH_CONCURRENCY);
+  const enqueueSignIn = createSignInQueue();
   const dummyHashPromise = hashPassword(generateToken());
   const recentMatches = new LRUCache<string, true>({
     max: MAX_CACHED_MATCH_COUNT,
@@ -72,13 +69,7 @@ export function createPasswordVerifier(
       const maxFailureCount = isShared
         ? MAX_SHARED_FAILURE_COUNT
         : MAX_FAILURE_COUNT;
-      if (limitConcurrency.pendingCount >= MAX_PENDING_COUNT) {
-        throw new ApiError(
-          'TOO_MANY_REQUESTS',
-          `more than ${MAX_PENDING_COUNT} sign-ins are pending`,
-        );
-      }
-      return limitConcurrency(async () => {
+      return enqueueSignIn(ipAddress, async () => {
         // A whole hall shares one address and one viewer pass, so only failures count, per account and address.
         const key = hashToken(`${accountKey} ${ipAddress}`);
         const failures = await failureLimiter.get(key);

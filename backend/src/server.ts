@@ -56,13 +56,11 @@ export interface RunningServer {
 
 async function closeHttpServer(httpServer: Server): Promise<void> {
   const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
-  const forceTimer = setTimeout(
-    () => httpServer.closeAllConnections(),
-    SHUTDOWN_TIMEOUT_MS,
-  );
-  await once(httpServer.close(), 'close');
+  // `closeAllConnections` skips a connection in its TLS handshake, so the 'close' event may never come.
+  await once(httpServer.close(), 'close', {
+    signal: AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS),
+  }).catch(() => httpServer.closeAllConnections());
   clearInterval(idleTimer);
-  clearTimeout(forceTimer);
 }
 
 export async function startServer(

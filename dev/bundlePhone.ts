@@ -2,6 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
+import {findDevTraces} from './findDevTraces';
 
 const HERMESC_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -39,6 +40,12 @@ function buildBundle(platform: 'android' | 'ios'): void {
     ],
     {stdio: 'inherit'},
   );
+  const devTraces = findDevTraces(outputDirectory);
+  if (devTraces.length > 0) {
+    throw new Error(
+      `The release bundle contains development code:\n${devTraces.join('\n')}`,
+    );
+  }
   execFileSync(
     getHermescPath(),
     ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],

@@ -1,10 +1,7 @@
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
-import {text} from 'node:stream/consumers';
-import {SMTPServer} from 'smtp-server';
 import {expect, onTestFinished, test} from 'vitest';
 import {deliverMail} from '../../backend/src/mail/deliverMail';
 import {createSmtpMailer} from '../../backend/src/mail/smtpMailer';
+import {startSmtpListener} from '../support/smtpListener';
 
 const MESSAGE = {
   to: 'sam@example.org',
@@ -13,39 +10,25 @@ const MESSAGE = {
 };
 
 async function createMailerWithListener(listenerOptions = {}) {
-  const rawMessages = [];
-  const listener = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    onData: async (stream, _session, callback) => {
-      rawMessages.push(await text(stream));
-      callback();
-    },
-    ...listenerOptions,
-  });
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => listener.close());
-  const {port} = listener.server.address() as AddressInfo;
+  const {url, messages, close} = await startSmtpListener(listenerOptions);
+  onTestFinished(close);
   return {
-    mailer: createSmtpMailer(
-      `smtp://127.0.0.1:${port}`,
-      'Chalkmark <scores@example.org>',
-    ),
-    rawMessages,
+    mailer: createSmtpMailer(url, 'Chalkmark <scores@example.org>'),
+    messages,
   };
 }
 
 test('a message reaches the SMTP server with the configured sender', async () => {
-  const {mailer, rawMessages} = await createMailerWithListener();
+  const {mailer, messages} = await createMailerWithListener();
   await mailer.sendMail(MESSAGE);
-  expect(rawMessages[0].split('\r\n')).toEqual(
-    expect.arrayContaining([
-      'From: Chalkmark <scores@example.org>',
-      'To: sam@example.org',
-      'Subject: Your code',
-      MESSAGE.text,
-    ]),
-  );
+  expect(messages).toMatchObject([
+    {
+      from: {value: [{name: 'Chalkmark', address: 'scores@example.org'}]},
+      to: {text: MESSAGE.to},
+      subject: MESSAGE.subject,
+      text: expect.stringContaining(MESSAGE.text),
+    },
+  ]);
 });
 
 test('a rejected recipient is reported by status code and not by address', async () => {

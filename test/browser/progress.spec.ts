@@ -1,4 +1,5 @@
 import {expect, signInAdmin, test} from '../support/browserTest';
+import {openCompetition} from '../support/competitionSteps';
 import {getButton} from '../support/judgeSteps';
 import {
   expectProgress,
@@ -101,6 +102,18 @@ test('a skipped routine needs action until it is set to did not start', async ({
   await expect(getOpenItems(page)).toBeHidden();
 });
 
+test("the tab's badge counts a skipped routine while another tab is open", async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server);
+  const page = await openCompetition(openPage, competition, 'start-list');
+
+  await competition.enterMarks(competition.getRoutineKey(2));
+
+  await expect(page.getByRole('tab', {name: 'Progress'})).toContainText('2');
+});
+
 async function createMarkedCompetition(server) {
   const competition = await createTestCompetition(server);
   const key = competition.getRoutineKey();
@@ -137,5 +150,5 @@ test("the judges' report shows a judge's distance from her panel", async ({
 
   await expect(
     page.getByRole('row', {name: 'Eva'}).getByRole('cell'),
-  ).toHaveText(['Eva', 'E4', '1', '+0.450', '0.450', '1', '0', '0']);
+  ).toHaveText(['Eva', 'E4', '+0.450', '0.450', '1', '1', '0', '0']);
 });

@@ -58,13 +58,6 @@ export const competitions: Translation<typeof source> = {
   },
   menu: {
     label: 'Nabídka závodu',
-    Rankings: 'Pořadí',
-    Categories: 'Kategorie',
-    Schedule: 'Sledy a skupiny',
-    Teams: 'Družstva',
-    PaperEntry: 'Papírové lístky',
-    AuditLog: 'Protokol změn',
-    JudgeReport: 'Přehled rozhodčích',
   },
   issues: {
     noGymnasts: 'Zatím žádní závodníci',

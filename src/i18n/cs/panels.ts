@@ -63,8 +63,8 @@ export const panels: Translation<typeof source> = {
   links: {
     title: 'Další nastavení',
     description: 'Malý závod nic z toho nepotřebuje.',
-    categories: 'Pravidla hodnocení, slučování a dělení',
-    schedule: 'Kdo kdy začíná a na kterém nářadí',
-    teams: 'Soutěže družstev, členové a srážky',
+    Categories: 'Pravidla hodnocení, slučování a dělení',
+    Schedule: 'Kdo kdy začíná a na kterém nářadí',
+    Teams: 'Soutěže družstev, členové a srážky',
   },
 };

@@ -9,11 +9,6 @@ export const startList: Translation<typeof source> = {
   moreActions: 'Import, kategorie, skupiny a družstva',
   hidden: 'Skryto',
   reinstated: '%{name} je zpět v závodě',
-  links: {
-    categories: 'Kategorie',
-    schedule: 'Sledy a skupiny',
-    teams: 'Družstva',
-  },
   empty: {
     title: 'Zatím žádní závodníci',
     message:

@@ -58,13 +58,6 @@ export const competitions: Translation<typeof source> = {
   },
   menu: {
     label: 'Wettkampfmenü',
-    Rankings: 'Rangliste',
-    Categories: 'Wettkampfklassen',
-    Schedule: 'Durchgänge & Riegen',
-    Teams: 'Mannschaften',
-    PaperEntry: 'Wertungszettel',
-    AuditLog: 'Änderungsprotokoll',
-    JudgeReport: 'Kampfrichterbericht',
   },
   issues: {
     noGymnasts: 'Die Startliste ist leer',

@@ -63,8 +63,8 @@ export const panels: Translation<typeof source> = {
   links: {
     title: 'Weitere Einstellungen',
     description: 'Ein kleiner Wettkampf braucht nichts davon.',
-    categories: 'Wertungsregeln, zusammenlegen und teilen',
-    schedule: 'Wer wann an welchem Gerät beginnt',
-    teams: 'Mannschaftswertungen, Mitglieder und Abzüge',
+    Categories: 'Wertungsregeln, zusammenlegen und teilen',
+    Schedule: 'Wer wann an welchem Gerät beginnt',
+    Teams: 'Mannschaftswertungen, Mitglieder und Abzüge',
   },
 };

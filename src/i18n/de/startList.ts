@@ -9,11 +9,6 @@ export const startList: Translation<typeof source> = {
   moreActions: 'Import, Wettkampfklassen, Riegen und Mannschaften',
   hidden: 'Verborgen',
   reinstated: '%{name} ist wieder im Wettkampf',
-  links: {
-    categories: 'Wettkampfklassen',
-    schedule: 'Durchgänge & Riegen',
-    teams: 'Mannschaften',
-  },
   empty: {
     title: 'Noch keine Turner/innen',
     message:

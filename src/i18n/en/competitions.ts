@@ -53,13 +53,6 @@ export const competitions = {
   },
   menu: {
     label: 'Competition menu',
-    Rankings: 'Rankings',
-    Categories: 'Categories',
-    Schedule: 'Rounds & squads',
-    Teams: 'Teams',
-    PaperEntry: 'Paper slips',
-    AuditLog: 'Audit log',
-    JudgeReport: 'Judges’ report',
   },
   issues: {
     noGymnasts: 'No gymnasts yet',

@@ -59,8 +59,8 @@ export const panels = {
   links: {
     title: 'More set-up',
     description: 'A small competition needs none of this.',
-    categories: 'Scoring rules, merging and splitting',
-    schedule: 'Who starts when, and on which apparatus',
-    teams: 'Team rankings, members and penalties',
+    Categories: 'Scoring rules, merging and splitting',
+    Schedule: 'Who starts when, and on which apparatus',
+    Teams: 'Team rankings, members and penalties',
   },
 };

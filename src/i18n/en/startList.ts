@@ -6,11 +6,6 @@ export const startList = {
   moreActions: 'Import, categories, squads and teams',
   hidden: 'Hidden',
   reinstated: '%{name} is back in the competition',
-  links: {
-    categories: 'Categories',
-    schedule: 'Rounds & squads',
-    teams: 'Teams',
-  },
   empty: {
     title: 'No gymnasts yet',
     message:

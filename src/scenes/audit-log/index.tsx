@@ -10,7 +10,7 @@ import {Screen} from 'components/Screen';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {AuditEntryRow} from 'scenes/shared/AuditEntryRow';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
 import {AuditFilters} from './AuditFilters';
 import {useAuditLogViewModel} from './useAuditLogViewModel';
@@ -39,7 +39,7 @@ export function AuditLogScene({route}: SceneProps<'AuditLog'>): ReactElement {
     <Screen
       layout="fill"
       header={
-        <LiveHeader
+        <CompetitionHeader
           title={t('audit.title')}
           actions={
             <IconButton

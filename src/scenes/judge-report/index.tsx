@@ -7,7 +7,7 @@ import {Screen} from 'components/Screen';
 import {Table} from 'components/Table';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
 import {useJudgeReportViewModel} from './useJudgeReportViewModel';
 
@@ -20,7 +20,7 @@ export function JudgeReportScene(): ReactElement {
       layout="fill"
       width="wide"
       header={
-        <LiveHeader
+        <CompetitionHeader
           title={t('judgeReport.title')}
           actions={
             <IconButton

@@ -12,10 +12,10 @@ import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
 import {SlipCard} from './SlipCard';
 import {SlipForm} from './SlipForm';
 import {createStyles} from './styles';
@@ -28,6 +28,7 @@ function PaperEntry({
 }: Omit<SlipFormProps, 'routines'>): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const {isPhone} = useTheme();
   const {apparatus} = useProgram();
   const routinesQuery = useQuery(useLiveQueries().getRoutines(apparatusId));
   return (
@@ -36,7 +37,7 @@ function PaperEntry({
         <ChipGroup
           label={t('terms.columns.apparatus')}
           isLabelHidden
-          isScrollable
+          isScrollable={isPhone}
           options={apparatus.map(({id, name}) => ({value: id, label: name}))}
           value={apparatusId}
           onChange={batch.selectApparatus}
@@ -91,7 +92,9 @@ export function PaperEntryScene({
   const {t} = useTranslation();
   const batch = usePaperEntryViewModel(route.params.apparatusId);
   return (
-    <Screen width="wide" header={<LiveHeader title={t('paperEntry.title')} />}>
+    <Screen
+      width="wide"
+      header={<CompetitionHeader title={t('paperEntry.title')} />}>
       {batch.apparatusId ? (
         <PaperEntry batch={batch} apparatusId={batch.apparatusId} />
       ) : (

@@ -10,7 +10,7 @@ import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {CorrectionDialog} from 'scenes/shared/corrections/CorrectionDialog';
 import {ReadOnlyBanner} from 'scenes/shared/corrections/ReadOnlyBanner';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
 import {useStyles} from 'theme';
@@ -68,7 +68,9 @@ export function ScoreDetailScene({
   const {t} = useTranslation();
   const setup = findRoutineSetup(useProgram(), params);
   return (
-    <Screen width="wide" header={<LiveHeader title={t('scoreDetail.title')} />}>
+    <Screen
+      width="wide"
+      header={<CompetitionHeader title={t('scoreDetail.title')} />}>
       {setup ? (
         <ScoreDetail
           key={formatRoutineKey(params)}

@@ -1,9 +1,11 @@
 import type {TeamRanking} from '@chalkmark/contract';
+import {compact} from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactElement} from 'react';
+import type {ButtonProps} from 'components/Button';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
@@ -27,12 +29,11 @@ export function RankingCard({
       variant="accent"
       title={ranking.name}
       subtitle={categories.map(category => category.name).join(', ')}
-      buttons={[
-        {
+      buttons={compact<ButtonProps | false>([
+        clubCandidates.length > 0 && {
           label: t('teams.clubTeams.title'),
           icon: UsersRound,
           variant: hasTeams ? 'secondary' : 'primary',
-          isDisabled: clubCandidates.length === 0,
           onPress: () => setDialog({type: 'addClubTeams', ranking}),
         },
         {
@@ -40,7 +41,7 @@ export function RankingCard({
           icon: Plus,
           onPress: () => setDialog({type: 'addTeam', ranking}),
         },
-      ]}
+      ])}
       menuActions={[
         {
           label: t('teams.ranking.edit'),

@@ -1,4 +1,5 @@
-import type {Pass} from '@chalkmark/contract';
+import {listDates, type Pass} from '@chalkmark/contract';
+import {isEqual} from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -42,6 +43,7 @@ export function PassRow({
   const {status} = program.competition;
   const label = formatPassLabel(t, pass);
   const state = getPassState(pass, status === 'live');
+  const hasOwnDays = !isEqual(pass.validDays, listDates(program.competition));
   const actions: MenuAction[] = [
     {
       label: t('common.edit'),
@@ -67,7 +69,7 @@ export function PassRow({
       title={label}
       subtitle={joinDetails(
         formatPassRights(t, program, pass),
-        formatValidDays(translator, pass.validDays),
+        hasOwnDays && formatValidDays(translator, pass.validDays),
       )}
       isMuted={pass.revoked}
       trailing={

@@ -1,36 +1,25 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Layers from 'lucide-react-native/icons/layers';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactElement} from 'react';
 import {ListRow} from 'components/ListRow';
 import {Section} from 'components/Section';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
-import {useSceneNavigation} from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-
-const LINKS = [
-  {scene: 'Categories', topic: 'categories', icon: Layers},
-  {scene: 'Schedule', topic: 'schedule', icon: CalendarClock},
-  {scene: 'Teams', topic: 'teams', icon: UsersRound},
-] as const;
+import {SETUP_SCENES, useSceneLinks} from '../useSceneLinks';
 
 export function SetupLinks(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useSceneNavigation();
-  const competitionId = useProgram().competition.id;
+  const links = useSceneLinks(SETUP_SCENES);
   return (
     <Section
       title={t('panels.links.title')}
       description={t('panels.links.description')}>
       <Stack gap="sm">
-        {LINKS.map(({scene, topic, icon}) => (
+        {links.map(({scene, icon, label, onPress}) => (
           <ListRow
             key={scene}
             icon={icon}
-            title={t(`${topic}.title`)}
-            subtitle={t(`panels.links.${topic}`)}
-            onPress={() => navigation.navigate(scene, {competitionId})}
+            title={label}
+            subtitle={t(`panels.links.${scene}`)}
+            onPress={onPress}
           />
         ))}
       </Stack>

@@ -65,7 +65,7 @@ export function GymnastRow({
         gymnast.clubName,
         gymnast.birthYear,
         squadLabel,
-        team?.name,
+        team?.name !== gymnast.clubName && team?.name,
       ]).join(' · ')}
       isMuted={isWithdrawn}
       onPress={canEdit ? () => onAction('edit', gymnast) : undefined}

@@ -1,9 +1,6 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Layers from 'lucide-react-native/icons/layers';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {ActionMenu} from 'components/ActionMenu';
@@ -15,6 +12,7 @@ import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {useStyles, useTheme} from 'theme';
+import {SETUP_SCENES, useSceneLinks} from '../useSceneLinks';
 import {createStyles} from './styles';
 import type {StartListViewModel} from './useStartListViewModel';
 
@@ -26,7 +24,7 @@ export function Toolbar({
   const {t} = useTranslation();
   const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
-  const {canEdit, openScene, setDialog} = viewModel;
+  const {canEdit, openImport, setDialog} = viewModel;
   const addAction = {
     icon: UserPlus,
     label: t('startList.add'),
@@ -35,24 +33,10 @@ export function Toolbar({
   const importAction = {
     icon: FileUp,
     label: t('startList.import'),
-    onPress: () => openScene('StartListImport'),
+    onPress: openImport,
   };
   const links = compact([
-    {
-      icon: Layers,
-      label: t('startList.links.categories'),
-      onPress: () => openScene('Categories'),
-    },
-    {
-      icon: CalendarClock,
-      label: t('startList.links.schedule'),
-      onPress: () => openScene('Schedule'),
-    },
-    {
-      icon: Users,
-      label: t('startList.links.teams'),
-      onPress: () => openScene('Teams'),
-    },
+    ...useSceneLinks(SETUP_SCENES),
     viewModel.canUndoImport && {
       icon: Undo2,
       label: t('startList.imports.title'),
@@ -94,13 +78,15 @@ export function Toolbar({
         <Text variant="label" tone="secondary" style={styles.count}>
           {countText}
         </Text>
-        {links.map(link => (
+        {links.map(({icon, label, onPress}) => (
           <Button
-            key={link.label}
+            key={label}
             variant="ghost"
             isCompact
             style={styles.link}
-            {...link}
+            icon={icon}
+            label={label}
+            onPress={onPress}
           />
         ))}
       </Row>

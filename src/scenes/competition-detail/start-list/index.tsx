@@ -36,7 +36,7 @@ function EmptyStartList({
     primaryAction: {
       icon: FileUp,
       label: t('startList.import'),
-      onPress: () => viewModel.openScene('StartListImport'),
+      onPress: viewModel.openImport,
     },
     secondaryAction: {
       icon: UserPlus,

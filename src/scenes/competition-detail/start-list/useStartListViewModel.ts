@@ -14,7 +14,6 @@ import {buildListItems, type StartListItem} from './listItems';
 import {mapSquadLabels} from './squadLabels';
 
 export type GymnastAction = Removal | 'edit' | 'reinstate' | 'showAuditLog';
-type LinkedScene = 'StartListImport' | 'Categories' | 'Schedule' | 'Teams';
 type OpenDialog =
   | {type: 'add' | 'imports'}
   | {type: 'edit'; gymnast: Gymnast}
@@ -32,7 +31,7 @@ export interface StartListViewModel {
   setQuery(query: string): void;
   setDialog(dialog: OpenDialog | null): void;
   dismissError(): void;
-  openScene(name: LinkedScene): void;
+  openImport(): void;
   runAction(action: GymnastAction, gymnast: Gymnast): void;
 }
 
@@ -101,7 +100,7 @@ export function useStartListViewModel(): StartListViewModel {
     setQuery,
     setDialog,
     dismissError: mutation.reset,
-    openScene: name => navigation.navigate(name, {competitionId}),
+    openImport: () => navigation.navigate('StartListImport', {competitionId}),
     runAction,
   };
 }

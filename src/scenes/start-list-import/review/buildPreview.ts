@@ -33,7 +33,7 @@ export function buildPreview(
     defaultNames: {
       round: `${t('terms.columns.round')} 1`,
       squad: `${t('terms.columns.squad')} 1`,
-      teamRanking: t('startList.links.teams'),
+      teamRanking: t('teams.title'),
     },
   };
   return {

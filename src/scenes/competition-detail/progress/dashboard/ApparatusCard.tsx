@@ -35,29 +35,39 @@ function ApparatusCardView({
       t('progress.apparatus.rotation', {number: rotation.number}),
     squad?.name,
   );
+  const progressText = rotation ? `${finishedCount}/${routineCount}` : '–';
+  const onlineText =
+    passes.length > 0 &&
+    t('progress.apparatus.onlineCount', {
+      online: onlineCount,
+      total: passes.length,
+    });
   return (
     <>
       <Card
         padding="md"
         gap="xs"
+        aria-label={joinDetails(
+          apparatus.name,
+          `${t('progress.apparatus.routines')} ${progressText}`,
+          rotationText,
+          onlineText,
+        )}
         aria-haspopup="dialog"
         onPress={() => setIsDialogOpen(true)}
         style={styles.apparatusCard}>
-        <Text variant="strong" numberOfLines={1}>
-          {apparatus.name}
-        </Text>
         <ProgressBar
-          label={t('progress.apparatus.routines')}
+          label={apparatus.name}
           value={finishedCount}
           max={routineCount}
-          valueText={rotation ? `${finishedCount}/${routineCount}` : '–'}
+          valueText={progressText}
         />
         {rotationText ? (
           <Text variant="caption" tone="secondary">
             {rotationText}
           </Text>
         ) : null}
-        {passes.length > 0 && (
+        {onlineText && (
           <Row gap="xs">
             <Icon
               icon={hasOfflineJudge ? WifiOff : Wifi}
@@ -65,10 +75,7 @@ function ApparatusCardView({
               size={14}
             />
             <Text variant="caption" tone={tone} style={styles.shrinking}>
-              {t('progress.apparatus.onlineCount', {
-                online: onlineCount,
-                total: passes.length,
-              })}
+              {onlineText}
             </Text>
           </Row>
         )}

@@ -31,21 +31,14 @@ export function OpenItemList({items}: {items: OpenItem[]}): ReactElement {
     <>
       {items.length > 0 && (
         <Card role="region" aria-label={title} padding="none" gap="none">
-          <Text
-            variant="overline"
-            tone="accent"
-            headingLevel={2}
-            style={styles.listTitle}>
-            {title}
-          </Text>
-          {visibleItems.map(item => (
-            <OpenItemRow
-              key={item.id}
-              item={item}
-              onCorrect={draft => setCorrection({routineKey: item, draft})}
-            />
-          ))}
-          <Row canWrap justify="center">
+          <Row canWrap gap="none">
+            <Text
+              variant="overline"
+              tone="accent"
+              headingLevel={2}
+              style={styles.listTitle}>
+              {title}
+            </Text>
             {nextCount > 0 && (
               <Button
                 isCompact
@@ -63,6 +56,13 @@ export function OpenItemList({items}: {items: OpenItem[]}): ReactElement {
               />
             )}
           </Row>
+          {visibleItems.map(item => (
+            <OpenItemRow
+              key={item.id}
+              item={item}
+              onCorrect={draft => setCorrection({routineKey: item, draft})}
+            />
+          ))}
         </Card>
       )}
       {correction && (

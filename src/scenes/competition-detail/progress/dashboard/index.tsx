@@ -1,36 +1,13 @@
 import type {RoutineScore} from '@chalkmark/contract';
-import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
-import Scale from 'lucide-react-native/icons/scale';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import {memo, type PropsWithChildren, type ReactElement} from 'react';
-import {ScrollView} from 'react-native';
+import {memo, type ReactElement} from 'react';
 import {Banner} from 'components/Banner';
-import {Button} from 'components/Button';
-import {Row} from 'components/Row';
 import type {RoutineIndex} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
-import {useTheme} from 'theme';
-import {ApparatusCard} from './ApparatusCard';
+import {ApparatusCards} from './ApparatusCards';
+import {DashboardLinks} from './DashboardLinks';
 import {OpenItemList} from './OpenItemList';
 import {useDashboardViewModel} from './useDashboardViewModel';
-
-const SCENE_LINKS = [
-  {scene: 'PaperEntry', icon: ClipboardPen, labelKey: 'paperEntry.title'},
-  {scene: 'AuditLog', icon: ScrollText, labelKey: 'audit.title'},
-  {scene: 'JudgeReport', icon: Scale, labelKey: 'judgeReport.title'},
-] as const;
-
-/** Scrolls horizontally on a phone, where wrapping would push the grid off the screen. */
-function OverflowRow({children}: PropsWithChildren): ReactElement {
-  const {isPhone} = useTheme();
-  const row = (
-    <Row align="stretch" canWrap={!isPhone}>
-      {children}
-    </Row>
-  );
-  return isPhone ? <ScrollView horizontal>{row}</ScrollView> : row;
-}
 
 function DashboardView({
   scores,
@@ -41,17 +18,7 @@ function DashboardView({
   const viewModel = useDashboardViewModel(scores);
   return (
     <>
-      <OverflowRow>
-        {SCENE_LINKS.map(({scene, icon, labelKey}) => (
-          <Button
-            key={scene}
-            isCompact
-            icon={icon}
-            label={t(labelKey)}
-            onPress={() => viewModel.openScene(scene)}
-          />
-        ))}
-      </OverflowRow>
+      <DashboardLinks />
       {viewModel.rejectedSlipCount > 0 && (
         <Banner
           tone="error"
@@ -60,7 +27,7 @@ function DashboardView({
           })}
           action={{
             label: t('paperEntry.review'),
-            onPress: () => viewModel.openScene('PaperEntry'),
+            onPress: viewModel.openPaperEntry,
           }}
         />
       )}
@@ -75,11 +42,7 @@ function DashboardView({
         />
       ))}
       <OpenItemList items={viewModel.openItems} />
-      <OverflowRow>
-        {viewModel.apparatusStates.map(state => (
-          <ApparatusCard key={state.apparatus.id} {...state} />
-        ))}
-      </OverflowRow>
+      <ApparatusCards states={viewModel.apparatusStates} />
     </>
   );
 }

@@ -9,7 +9,12 @@ export const createStyles = ({
   spacing,
 }: Theme) =>
   StyleSheet.create({
-    listTitle: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+    link: {flexGrow: isPhone ? 1 : 0},
+    listTitle: {
+      flexGrow: 1,
+      paddingLeft: spacing.md,
+      paddingVertical: spacing.sm,
+    },
     item: {
       rowGap: spacing.xs,
       paddingHorizontal: spacing.md,
@@ -27,7 +32,7 @@ export const createStyles = ({
       borderRadius: radii.sm,
     },
     apparatusCard: isPhone
-      ? {width: 152 * fontScale}
-      : {flexGrow: 1, flexBasis: 120 * fontScale},
+      ? {width: 172 * fontScale}
+      : {flexGrow: 1, flexBasis: 160 * fontScale},
     shrinking: {flexShrink: 1},
   });

@@ -34,7 +34,7 @@ interface DashboardViewModel {
   apparatusStates: ApparatusState[];
   deviceReplacements: {id: string; label: string; replacedAt: string}[];
   rejectedSlipCount: number;
-  openScene(name: 'PaperEntry' | 'AuditLog' | 'JudgeReport'): void;
+  openPaperEntry(): void;
 }
 
 export function useDashboardViewModel(
@@ -93,7 +93,9 @@ export function useDashboardViewModel(
           : [],
     ),
     rejectedSlipCount: slips.filter(slip => slip.errorCode !== null).length,
-    openScene: name =>
-      navigation.navigate(name, {competitionId: program.competition.id}),
+    openPaperEntry: () =>
+      navigation.navigate('PaperEntry', {
+        competitionId: program.competition.id,
+      }),
   };
 }

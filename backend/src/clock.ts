@@ -28,3 +28,8 @@ export function getLocalDate(instant: Date, timeZone: string): string {
   localDateByTimeZone.set(timeZone, {epochMinute, localDate});
   return localDate;
 }
+
+/** Returns the date and time, as YYYY-MM-DDTHH:mm:ss, in `timeZone` at `instant`. */
+export function getLocalTime(instant: Date, timeZone: string): string {
+  return dayjs(instant).tz(timeZone).format('YYYY-MM-DDTHH:mm:ss');
+}

@@ -1,5 +1,5 @@
 import axios, {type AxiosInstance} from 'axios';
-import {delay, noop} from 'es-toolkit';
+import {delay, noop, sumBy} from 'es-toolkit';
 import {WebSocket} from 'ws';
 import type {ClientAdapters, KeyValueStorage} from 'platform/clientAdapters';
 import {createClient, type Client} from 'services/createClient';
@@ -8,16 +8,19 @@ import type {Timings} from 'services/timings';
 export interface FakeDeviceOptions {
   requestTimeoutMs?: number;
   timings?: Timings;
+  /** Devices with the same map are tabs of one browser. */
+  storedItems?: Map<string, string>;
   openSocket?: ClientAdapters['openSocket'];
 }
 
 /** A phone that runs the app's real client in Node. Its storage outlives the client. */
 export class FakeDevice {
-  readonly storedItems = new Map<string, string>();
+  readonly storedItems: Map<string, string>;
   readonly http: AxiosInstance;
   /** A write that has not finished when the app is killed is lost. */
   writeDelayMs = 0;
-  isStorageFull = false;
+  /** The total length of the values that the storage can hold. */
+  storageQuota = Infinity;
   private readonly resumeListeners = new Set<() => void>();
   private process: {client: Client; kill(): void} | null = null;
 
@@ -25,6 +28,7 @@ export class FakeDevice {
     private readonly serverUrl: string,
     private readonly options: FakeDeviceOptions = {},
   ) {
+    this.storedItems = options.storedItems ?? new Map();
     this.http = axios.create({proxy: false, timeout: options.requestTimeoutMs});
   }
 
@@ -72,7 +76,11 @@ export class FakeDevice {
       },
       setItem: async (key, value) => {
         await delay(this.writeDelayMs, {signal: killSignal});
-        if (this.isStorageFull) {
+        const itemsAfter = new Map(this.storedItems).set(key, value);
+        if (
+          sumBy([...itemsAfter.values()], item => item.length) >
+          this.storageQuota
+        ) {
           throw new Error('The storage is full');
         }
         this.storedItems.set(key, value);

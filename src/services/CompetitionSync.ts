@@ -1,11 +1,17 @@
 import type {LiveEvent} from '@chalkmark/contract';
-import {hashKey, matchQuery, type QueryFilters} from '@tanstack/react-query';
+import {
+  hashKey,
+  matchQuery,
+  type Query,
+  type QueryCacheNotifyEvent,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import {isEqual, noop} from 'es-toolkit';
 import {createLiveQueries, type LiveQueries} from 'data/queries/liveQueries';
 import {patchLatestScores, patchRanking} from 'data/queries/patches';
 import {getCompetitionKey, getDashboardKey} from 'data/queries/queryKeys';
 import {mergeRoutines} from 'data/queries/routineIndex';
-import {setIdentity} from 'data/redux/profileSlice';
+import {setIdentity, syncClock} from 'data/redux/profileSlice';
 import {setConnectionStatus} from 'data/redux/sessionSlice';
 import type {Unsubscribe} from 'platform/clientAdapters';
 import {AppError, isRetryableError} from 'repositories/AppError';
@@ -25,6 +31,8 @@ export class CompetitionSync {
   private programVersion: number | null = null;
   /** Identifies the latest refetch. Only that one may report the data as current. */
   private refetchId = 0;
+  private isDashboardOutdated = false;
+  private isRefetchingDashboard = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -55,32 +63,56 @@ export class CompetitionSync {
       context.adapters.lifecycle.subscribeToResume(() =>
         this.connection.connect(),
       ),
-      context.queryClient.getQueryCache().subscribe(event => {
-        const error: unknown =
-          event.type === 'updated' &&
-          event.action.type === 'error' &&
-          event.action.error;
-        if (
-          error instanceof AppError &&
-          isRetryableError(error) &&
-          matchQuery({queryKey: getCompetitionKey(competitionId)}, event.query)
-        ) {
-          this.markStale();
-        }
-      }),
+      context.queryClient
+        .getQueryCache()
+        .subscribe(event => this.handleCacheEvent(event)),
     ];
     context.store.dispatch(setConnectionStatus('connecting'));
     this.connection.connect();
   }
 
   stop(): void {
+    this.isDashboardOutdated = false;
     this.cancelRefetch();
     this.cleanups.forEach(cleanup => cleanup());
     this.connection.disconnect();
   }
 
+  private handleCacheEvent(event: QueryCacheNotifyEvent): void {
+    if (
+      !matchQuery(
+        {queryKey: getCompetitionKey(this.competitionId)},
+        event.query,
+      )
+    ) {
+      return;
+    }
+    const error: unknown =
+      event.type === 'updated' &&
+      event.action.type === 'error' &&
+      event.action.error;
+    if (error instanceof AppError && isRetryableError(error)) {
+      this.markStale();
+    }
+    if (event.type === 'updated' || event.type === 'observerRemoved') {
+      this.removeOutdatedQuery(event.query);
+    }
+  }
+
+  /** Results that are outdated and off screen are not refetched. The next screen would show them as current. */
+  private removeOutdatedQuery(query: Query): void {
+    if (
+      query.state.isInvalidated &&
+      query.getObserversCount() === 0 &&
+      !matchQuery({queryKey: this.queries.program.queryKey}, query) &&
+      !matchQuery({queryKey: getDashboardKey(this.competitionId)}, query)
+    ) {
+      this.context.queryClient.getQueryCache().remove(query);
+    }
+  }
+
   private handleEvent(event: LiveEvent): void {
-    const {queryPatcher} = this.context;
+    const {queryPatcher, store} = this.context;
     switch (event.type) {
       case 'mark.state':
         queryPatcher.applyPatch(
@@ -103,6 +135,7 @@ export class CompetitionSync {
         );
         break;
       case 'subscribed':
+        store.dispatch(syncClock(event.localTime));
         this.onSubscribed();
         void this.refetchCompetition(event.programVersion);
         break;
@@ -110,9 +143,7 @@ export class CompetitionSync {
         void this.refetchCompetition(event.programVersion);
         break;
       case 'dashboard.changed':
-        void this.refetchQueries({
-          queryKey: getDashboardKey(this.competitionId),
-        });
+        void this.refetchDashboard();
         break;
       case 'pass.revoked':
         this.session.expire('PASS_REVOKED');
@@ -145,6 +176,22 @@ export class CompetitionSync {
     // Invalidation alone would reuse a first request that is in flight, and that request may predate the change.
     await queryClient.cancelQueries(filters);
     await queryClient.invalidateQueries(filters);
+  }
+
+  /** Events during a refetch cause one more after it. Restarting it each time would never finish on a slow link. */
+  private async refetchDashboard(): Promise<void> {
+    this.isDashboardOutdated = true;
+    if (this.isRefetchingDashboard) {
+      return;
+    }
+    this.isRefetchingDashboard = true;
+    while (this.isDashboardOutdated) {
+      this.isDashboardOutdated = false;
+      await this.refetchQueries({
+        queryKey: getDashboardKey(this.competitionId),
+      });
+    }
+    this.isRefetchingDashboard = false;
   }
 
   /** A judge's fields and categories can be edited while she is signed in. A viewer's rights cannot. */

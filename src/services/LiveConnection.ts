@@ -41,20 +41,19 @@ export class LiveConnection {
       return;
     }
     this.disconnect();
-    const {serverUrl, token, competitionId} = this.options;
-    const socket = this.options.openSocket(
-      serverUrl.replace(/^http/, 'ws') + SOCKET_PATH,
+    const {serverUrl} = this.options;
+    const [, socket] = attempt(() =>
+      this.options.openSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH),
     );
+    if (!socket) {
+      this.scheduleReconnect();
+      return;
+    }
     this.socket = socket;
     this.restartSilenceTimer();
-    socket.addEventListener('open', () =>
-      socket.send(
-        JSON.stringify({
-          type: 'subscribe',
-          token,
-          competitionId,
-        } satisfies SubscribeMessage),
-      ),
+    socket.addEventListener(
+      'open',
+      () => this.socket === socket && this.handleOpen(socket),
     );
     // A close event follows every error.
     socket.addEventListener('error', noop);
@@ -82,6 +81,18 @@ export class LiveConnection {
     this.timer = setTimeout(
       () => this.scheduleReconnect(),
       this.options.timings.silenceTimeoutMs,
+    );
+  }
+
+  private handleOpen(socket: Socket): void {
+    const {token, competitionId} = this.options;
+    this.restartSilenceTimer();
+    socket.send(
+      JSON.stringify({
+        type: 'subscribe',
+        token,
+        competitionId,
+      } satisfies SubscribeMessage),
     );
   }
 

@@ -21,9 +21,9 @@ export type MarkDraft = Pick<
 >;
 
 /** The marks that a signed-out pass left on this device. */
-export interface OrphanedQueue extends Omit<
+export interface OrphanedQueue extends Pick<
   Profile,
-  'identity' | 'paperSlips'
+  'serverUrl' | 'competitionId' | 'marks'
 > {
   profileKey: string;
 }
@@ -172,6 +172,12 @@ export class MarkQueue {
     replacedMarks: QueuedMark[],
   ): Promise<void> {
     const {persistentStore, store} = this.context;
+    if (!store.getState().profile.identity) {
+      throw new AppError({
+        code: 'SESSION_ENDED',
+        message: 'no profile is open to store the marks',
+      });
+    }
     const addedIds = addedMarks.map(mark => mark.id);
     store.dispatch(
       replaceMarks({

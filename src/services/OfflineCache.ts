@@ -45,6 +45,8 @@ export const ROUTINES_FORMAT: CacheFormat<RoutineIndex<Routine>> = {
   decode: json => mergeRoutines(undefined, routineListSchema.parse(json)),
 };
 
+const FORMAT_NAMES = [PROGRAM_FORMAT.name, ROUTINES_FORMAT.name];
+
 function getStorageKey(profileKey: string, formatName: string): string {
   return `chalkmark:${formatName}:${profileKey}`;
 }
@@ -54,10 +56,39 @@ export async function clearOfflineCaches(
   profileKey: string,
 ): Promise<void> {
   await Promise.all(
-    [PROGRAM_FORMAT, ROUTINES_FORMAT].map(({name}) =>
+    FORMAT_NAMES.map(name =>
       storage.removeItem(getStorageKey(profileKey, name)),
     ),
   );
+}
+
+/**
+ * Wraps `storage` for queued marks, whose keys end with their profile key. If a write fails, it removes
+ * the offline caches of the other profiles, which may have filled the quota, and tries once more.
+ */
+export function createQueueStorage(storage: KeyValueStorage): KeyValueStorage {
+  function isOtherProfileCache(key: string, queueKey: string): boolean {
+    return FORMAT_NAMES.map(name => getStorageKey('', name)).some(
+      prefix =>
+        key.startsWith(prefix) && !queueKey.endsWith(key.slice(prefix.length)),
+    );
+  }
+
+  return {
+    getItem: key => storage.getItem(key),
+    getAllKeys: () => storage.getAllKeys(),
+    removeItem: key => storage.removeItem(key),
+    setItem: (queueKey, value) =>
+      storage.setItem(queueKey, value).catch(async () => {
+        const keys = await storage.getAllKeys();
+        await Promise.all(
+          keys
+            .filter(key => isOtherProfileCache(key, queueKey))
+            .map(key => storage.removeItem(key)),
+        );
+        await storage.setItem(queueKey, value);
+      }),
+  };
 }
 
 /** Mirrors one query in storage, so that the console opens with no network. The server holds the original, so a failed read or write is ignored. */

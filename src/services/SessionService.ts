@@ -6,8 +6,9 @@ import type {
 } from '@chalkmark/contract';
 import {noop} from 'es-toolkit';
 import {throwStorageError} from 'data/redux/PersistentStore';
-import {clearIdentity, setIdentity} from 'data/redux/profileSlice';
+import {clearIdentity, setIdentity, syncClock} from 'data/redux/profileSlice';
 import {endSession, startSession} from 'data/redux/sessionSlice';
+import {getProfileKey} from 'data/redux/storedProfile';
 import type {Unsubscribe} from 'platform/clientAdapters';
 import {AppError, type AppErrorCode} from 'repositories/AppError';
 import type {Endpoint} from 'repositories/sendRequest';
@@ -215,11 +216,11 @@ export class SessionService {
 
   private async openSession(
     serverUrl: string,
-    {token, identity}: SignInResponse,
+    {token, identity, localTime}: SignInResponse,
     storeToken?: (profileKey: string) => Promise<void>,
   ): Promise<void> {
     const {adapters, persistentStore, store} = this.context;
-    const profileKey = `${identity.id}@${serverUrl}`;
+    const profileKey = getProfileKey(serverUrl, identity.id);
     const releaseLock = canSendMarks(identity)
       ? await requireProfileLock(adapters, profileKey)
       : noop;
@@ -231,6 +232,9 @@ export class SessionService {
       throw error;
     }
     store.dispatch(setIdentity({serverUrl, identity}));
+    if (localTime) {
+      store.dispatch(syncClock(localTime));
+    }
     // Without this wait, a reload right after the sign-in would find no stored identity.
     await persistentStore.flushProfile().catch(noop);
     const session: ActiveSession = {
@@ -268,8 +272,7 @@ export class SessionService {
     store.dispatch(clearIdentity());
     // A storage failure must not keep the user signed in, and leaves the last stored queue intact.
     await persistentStore.flushProfile().catch(noop);
-    const {marks, paperSlips} = store.getState().profile;
-    const hasMarks = marks.length + paperSlips.length > 0;
+    const hasMarks = store.getState().profile.marks.length > 0;
     persistentStore.closeProfile();
     await Promise.allSettled([
       adapters.tokenStorage.removeToken(profileKey),

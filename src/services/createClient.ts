@@ -9,6 +9,8 @@ import {
   type Repositories,
 } from 'repositories/createRepositories';
 import {MarkQueue} from './MarkQueue';
+import {createQueueStorage} from './OfflineCache';
+import {PaperSlipQueue} from './PaperSlipQueue';
 import type {ServiceContext} from './serviceContext';
 import {SessionService} from './SessionService';
 import {DEFAULT_TIMINGS, type Timings} from './timings';
@@ -20,6 +22,7 @@ export interface Client {
   repositories: Repositories;
   session: SessionService;
   markQueue: MarkQueue;
+  paperSlipQueue: PaperSlipQueue;
 }
 
 /** Wires one independent client. Start it with `session.restore()`. */
@@ -27,7 +30,8 @@ export function createClient(
   adapters: ClientAdapters,
   timings: Timings = DEFAULT_TIMINGS,
 ): Client {
-  const persistentStore = new PersistentStore(adapters.storage);
+  const queueStorage = createQueueStorage(adapters.storage);
+  const persistentStore = new PersistentStore(adapters.storage, queueStorage);
   const {store} = persistentStore;
   const queryClient = createQueryClient();
   const repositories = createRepositories({
@@ -40,6 +44,7 @@ export function createClient(
     timings,
     store,
     persistentStore,
+    paperSlipQueue: new PaperSlipQueue(store, queueStorage),
     queryClient,
     queryPatcher: new QueryPatcher(queryClient),
     repositories,
@@ -52,5 +57,6 @@ export function createClient(
     repositories,
     session,
     markQueue: new MarkQueue(context),
+    paperSlipQueue: context.paperSlipQueue,
   };
 }

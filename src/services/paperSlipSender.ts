@@ -1,8 +1,7 @@
 import {delay, noop} from 'es-toolkit';
 import {createLiveQueries} from 'data/queries/liveQueries';
 import {storeRoutine} from 'data/queries/storeRoutine';
-import {rejectPaperSlip, removePaperSlip} from 'data/redux/profileSlice';
-import type {PaperSlip} from 'data/redux/storedProfile';
+import type {StoredPaperSlip} from 'data/redux/storedProfile';
 import type {Unsubscribe} from 'platform/clientAdapters';
 import {
   getErrorCode,
@@ -13,8 +12,8 @@ import type {ServiceContext} from './serviceContext';
 
 /** Repeating the request is safe, because the server skips a field that already holds the value. */
 async function sendPaperSlip(
-  {queryPatcher, repositories, store, timings}: ServiceContext,
-  slip: PaperSlip,
+  {paperSlipQueue, queryPatcher, repositories, timings}: ServiceContext,
+  slip: StoredPaperSlip,
   signal: AbortSignal,
 ): Promise<void> {
   try {
@@ -25,7 +24,7 @@ async function sendPaperSlip(
     });
     const queries = createLiveQueries(repositories, slip.competitionId);
     storeRoutine(queryPatcher, queries, routine);
-    store.dispatch(removePaperSlip(slip.id));
+    paperSlipQueue.removeSlip(slip.id);
   } catch (error) {
     if (
       signal.aborted ||
@@ -34,9 +33,7 @@ async function sendPaperSlip(
     ) {
       await delay(timings.retryDelayMs, {signal}).catch(noop);
     } else {
-      store.dispatch(
-        rejectPaperSlip({id: slip.id, errorCode: getErrorCode(error)}),
-      );
+      paperSlipQueue.rejectSlip(slip, getErrorCode(error));
     }
   }
 }
@@ -50,7 +47,7 @@ export function startPaperSlipSender(context: ServiceContext): Unsubscribe {
   async function sendNextSlip(): Promise<void> {
     const slip = store
       .getState()
-      .profile.paperSlips.find(({errorCode}) => errorCode === null);
+      .paperSlips.find(({errorCode}) => errorCode === null);
     if (!slip || isSending || controller.signal.aborted) {
       return;
     }

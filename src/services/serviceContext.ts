@@ -5,6 +5,7 @@ import type {AppStore} from 'data/redux/store';
 import type {ClientAdapters} from 'platform/clientAdapters';
 import type {AppErrorCode} from 'repositories/AppError';
 import type {Repositories} from 'repositories/createRepositories';
+import type {PaperSlipQueue} from './PaperSlipQueue';
 import type {Timings} from './timings';
 
 /** The dependencies that one client's services share. */
@@ -13,6 +14,7 @@ export interface ServiceContext {
   timings: Timings;
   store: AppStore;
   persistentStore: PersistentStore;
+  paperSlipQueue: PaperSlipQueue;
   queryClient: QueryClient;
   queryPatcher: QueryPatcher;
   repositories: Repositories;

@@ -1,4 +1,5 @@
 import {getFieldEntry, type Identity, type Routine} from '@chalkmark/contract';
+import {noop} from 'es-toolkit';
 import {createLiveQueries, type LiveQuery} from 'data/queries/liveQueries';
 import {
   findRoutine,
@@ -91,6 +92,8 @@ export async function startSessionServices(
   identity: Identity,
 ): Promise<Unsubscribe> {
   if (identity.role === 'admin') {
+    // Slips that cannot be read now stay in storage for the next start.
+    await context.paperSlipQueue.restoreSlips().catch(noop);
     return startPaperSlipSender(context);
   }
   if (identity.apparatusId !== null) {

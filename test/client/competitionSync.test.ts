@@ -1,7 +1,11 @@
 import {FIELDS, RULE_PRESETS} from '@chalkmark/scoring';
+import {eq} from 'drizzle-orm';
 import fc from 'fast-check';
 import {once} from 'node:events';
 import {afterAll, expect, test} from 'vitest';
+import {createLiveQueries} from 'data/queries/liveQueries';
+import {rankingVersions} from '../../backend/src/rankings/tables';
+import {routines, scores} from '../../backend/src/routines/tables';
 import {createApiClient} from '../../dev/apiClient';
 import {
   createSubmission,
@@ -102,6 +106,60 @@ test('data stays stale after a reconnect until its refetch has finished', async 
   expect(getSession().connectionStatus).toBe('offline');
   heldResponses.release();
   await waitUntilOnline();
+});
+
+test('a ranking that was off screen during an outage is not shown from the cache', async () => {
+  const {competition, device, getSession, waitUntilOnline} =
+    await startViewer();
+  const {queryClient, repositories} = device.client;
+  const query = createLiveQueries(repositories, competition.id).getRanking(
+    competition.program.categories[0].id,
+  );
+  await queryClient.fetchQuery(query);
+  await server.restart(() =>
+    expect.poll(() => getSession().connectionStatus).toBe('offline'),
+  );
+  await waitUntilOnline();
+  expect(queryClient.getQueryData(query.queryKey)).toBeUndefined();
+});
+
+/** Returns the database to its state before the first mark, as a restored backup does. */
+function restoreBackup({id}) {
+  const {databaseUrl} = server;
+  return server.restart(async () => {
+    const {database, close} = await startTestServer({databaseUrl});
+    for (const table of [routines, scores, rankingVersions]) {
+      await database.delete(table).where(eq(table.competitionId, id));
+    }
+    await close();
+  });
+}
+
+test('a ranking follows a database that was restored from a backup', async () => {
+  const {competition, observeRanking} = await startViewer();
+  const getRanking = observeRanking();
+  const getBestTotal = () => getRanking()?.tables[0].rows[0].total;
+  await competition.enterMarks(competition.getRoutineKey());
+  await expect.poll(getBestTotal).toBe(13_150);
+  await restoreBackup(competition);
+  await expect.poll(getBestTotal).toBeNull();
+});
+
+test('a console stops showing marks that a restored backup lacks', async () => {
+  const competition = await createTestCompetition(server);
+  const key = competition.getRoutineKey();
+  const judge = await startTestDevice(
+    server.url,
+    competition,
+    await competition.createPass(),
+  );
+  const getRoutines = judge.observeQuery(queries =>
+    queries.getRoutines(key.apparatusId),
+  );
+  await competition.enterMarks(key);
+  await expect.poll(() => getRoutines().size).toBe(1);
+  await restoreBackup(competition);
+  await expect.poll(() => getRoutines().size).toBe(0);
 });
 
 test('the order in which marks arrive never changes the live ranking', async () => {

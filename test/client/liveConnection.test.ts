@@ -7,27 +7,38 @@ import {FakeSocket} from '../../dev/fakes/FakeSocket';
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-function openConnection() {
-  const sockets = [];
-  const onUnauthorized = vi.fn();
-  const connection = new LiveConnection({
+function createConnection(options) {
+  return new LiveConnection({
     serverUrl: 'https://scores.example.org',
     token: 'secret-token',
     competitionId: 'competition',
     timings: DEFAULT_TIMINGS,
+    onEvent: vi.fn(),
+    onDisconnect: vi.fn(),
+    onUnauthorized: vi.fn(),
+    ...options,
+  });
+}
+
+function openConnection() {
+  const sockets = [];
+  const onUnauthorized = vi.fn();
+  const connection = createConnection({
     openSocket: url => {
       sockets.push(
         Object.assign(new FakeSocket(), {url, openedAtMs: Date.now()}),
       );
       return sockets.at(-1);
     },
-    onEvent: vi.fn(),
-    onDisconnect: vi.fn(),
     onUnauthorized,
   });
   connection.connect();
   sockets[0].emitOpen();
-  sockets[0].emitEvents({type: 'subscribed', programVersion: 0});
+  sockets[0].emitEvents({
+    type: 'subscribed',
+    programVersion: 0,
+    localTime: '2030-05-01T10:00:00',
+  });
   return {connection, sockets, onUnauthorized};
 }
 
@@ -90,4 +101,23 @@ test('a resume reconnects without waiting for the delay', () => {
   sockets[0].emitClose(1006);
   connection.connect();
   expect(sockets).toHaveLength(2);
+});
+
+test('a slow handshake does not count towards the silence timeout', () => {
+  const {connection, sockets} = openConnection();
+  sockets[0].emitClose(1006);
+  connection.connect();
+  vi.advanceTimersByTime(8000);
+  sockets[1].emitOpen();
+  vi.advanceTimersByTime(5000);
+  expect(sockets[1].isClosed).toBe(false);
+});
+
+test('the client tries again if the socket constructor throws', () => {
+  const openSocket = vi.fn(() => {
+    throw new Error('The socket is blocked');
+  });
+  createConnection({openSocket}).connect();
+  vi.advanceTimersToNextTimer();
+  expect(openSocket).toHaveBeenCalledTimes(2);
 });

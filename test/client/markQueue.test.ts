@@ -51,7 +51,7 @@ describe('storage', () => {
 
   test('a failed write is reported and queues nothing', async () => {
     const judge = await startJudge();
-    judge.device.isStorageFull = true;
+    judge.device.storageQuota = 0;
     await expect(judge.enqueueMark(0, 500)).rejects.toMatchObject({
       code: 'STORAGE_FAILED',
     });
@@ -65,19 +65,59 @@ describe('storage', () => {
     await expect.poll(judge.listSentValues).toEqual(['0.30', '0.20', '0.10']);
   });
 
-  test('a profile that cannot be read is not overwritten', async () => {
-    const {device, pass} = await startOfflineJudge(500);
-    device.killApp();
-    const profileKey = [...device.storedItems.keys()].find(key =>
-      key.startsWith('chalkmark:profile:'),
+  test("another pass's offline cache gives way to a mark", async () => {
+    const judge = await startOfflineJudge();
+    judge.device.storageQuota = 100_000;
+    judge.device.storedItems.set(
+      'chalkmark:routines:other-pass',
+      'x'.repeat(100_000),
     );
-    device.storedItems.set(profileKey, '{"marks":');
-    const client = await device.launchApp();
-    device.http.interceptors.request.clear();
-    await expect(client.session.signInPass(pass)).rejects.toMatchObject({
-      code: 'STORAGE_FAILED',
+    await judge.enqueueMark(0, 500);
+    expect(judge.listMarks()).toMatchObject([{status: 'queued', value: 500}]);
+  });
+
+  test('a mark confirmed after sign-out is not reported as queued', async () => {
+    const judge = await startJudge();
+    await judge.device.client.session.signOut();
+    await expect(judge.enqueueMark(0, 500)).rejects.toMatchObject({
+      code: 'SESSION_ENDED',
     });
-    expect(device.storedItems.get(profileKey)).toBe('{"marks":');
+  });
+});
+
+describe('a corrupt profile', () => {
+  const CORRUPT_PROFILE = '{"marks":';
+
+  async function signInOverCorruptProfile() {
+    const judge = await startJudge();
+    const {device, pass} = judge;
+    device.killApp();
+    device.storedItems.set(
+      `chalkmark:profile:${pass.id}@${server.url}`,
+      CORRUPT_PROFILE,
+    );
+    await (await device.launchApp()).session.signInPass(pass);
+    return judge;
+  }
+
+  test('does not block its judge', async () => {
+    const judge = await signInOverCorruptProfile();
+    await judge.enqueueMark(0, 500);
+    await expect.poll(judge.listSentValues).toEqual(['0.50']);
+  });
+
+  test('stays on the device', async () => {
+    const {device} = await signInOverCorruptProfile();
+    expect([...device.storedItems.values()]).toContain(CORRUPT_PROFILE);
+  });
+
+  test("does not hide another pass's marks", async () => {
+    const {device} = await startOfflineJudge(500);
+    await device.client.session.signOut();
+    device.storedItems.set('chalkmark:profile:other-pass', CORRUPT_PROFILE);
+    expect(await device.client.markQueue.listOrphanedQueues()).toMatchObject([
+      {marks: [{value: 500}]},
+    ]);
   });
 });
 
@@ -178,4 +218,11 @@ test('a 401 for an older token signs nobody out', async () => {
   await session.signInPass(pass);
   await session.expireToken(olderToken, 'SESSION_ENDED');
   expect(getSession().status).toBe('signedIn');
+});
+
+test('the device id survives a restart', async () => {
+  const {device} = await startJudge();
+  const {deviceId} = device.client.store.getState().preferences;
+  const client = await device.launchApp();
+  expect(client.store.getState().preferences.deviceId).toBe(deviceId);
 });

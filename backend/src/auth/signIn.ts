@@ -5,6 +5,7 @@ import type {
 } from '@chalkmark/contract';
 import {and, eq, gt} from 'drizzle-orm';
 import {adminUsers} from '../accounts/tables';
+import {getLocalTime} from '../clock';
 import {competitions} from '../competitions/tables';
 import type {ServerContext} from '../context';
 import {runTransaction} from '../database/transaction';
@@ -149,7 +150,10 @@ export async function signInPass(
       if (pass.role !== 'viewer') {
         await claimDevice(transaction, pass, request, hashToken(session.token));
       }
-      return session;
+      return {
+        ...session,
+        localTime: getLocalTime(now, transaction.program.competition.timeZone),
+      };
     },
   );
 }

@@ -7,10 +7,11 @@ import type {WebSocket} from 'ws';
 import {authenticateClient} from '../auth/authenticate';
 import {assertCompetitionAccess} from '../auth/authorize';
 import {isPrincipalCurrent, type Principal} from '../auth/principal';
+import {getLocalTime} from '../clock';
 import type {ServerContext} from '../context';
 import {describeError} from '../describeError';
 import {ApiError} from '../http/ApiError';
-import {readProgramVersion} from '../program/readCompetition';
+import {readProgram, readProgramVersion} from '../program/readCompetition';
 import {getAudienceKey, projectEvent} from './audience';
 import type {Notification, ScopedEvent} from './notifications';
 import {PresenceTracker} from './PresenceTracker';
@@ -52,6 +53,7 @@ export class SubscriptionHub {
       const principal = await authenticateClient(this.context, tokenHash);
       await assertCompetitionAccess(database, principal, competitionId);
       const programVersion = await readProgramVersion(database, competitionId);
+      const localTime = await this.readLocalTime(principal, competitionId);
       if (!this.context.isListening()) {
         socket.close(CLOSE_CODE_TRY_AGAIN);
       } else if (this.changeCount !== changeCountBefore) {
@@ -65,7 +67,7 @@ export class SubscriptionHub {
         });
         sendMessage(
           socket,
-          serializeMessage([{type: 'subscribed', programVersion}]),
+          serializeMessage([{type: 'subscribed', programVersion, localTime}]),
         );
       }
     } catch (error) {
@@ -127,6 +129,18 @@ export class SubscriptionHub {
 
   close(): Promise<void> {
     return this.presence.stop();
+  }
+
+  /** An administrator's own time zone is her club's, which may differ from the competition's. */
+  private async readLocalTime(
+    principal: Principal,
+    competitionId: string,
+  ): Promise<string> {
+    const {timeZone} =
+      principal.identity.role === 'admin'
+        ? (await readProgram(this.context, competitionId)).competition
+        : principal;
+    return getLocalTime(this.context.clock.getNow(), timeZone);
   }
 
   private addSubscription(subscription: Subscription): void {

@@ -6,6 +6,7 @@ import {
   emptyResponseSchema,
   fieldSchema,
   idSchema,
+  localTimeSchema,
 } from './primitives';
 import {ALL_ROLES, PASS_ROLES, type RouteTable} from './route';
 
@@ -48,6 +49,8 @@ export const identitySchema = z.discriminatedUnion('role', [
 const signInResponseSchema = z.object({
   token: z.string(),
   identity: identitySchema,
+  /** Only for a pass. */
+  localTime: localTimeSchema.optional(),
 });
 
 export type AdminCredentials = z.output<typeof adminCredentialsSchema>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {idSchema, versionSchema} from './primitives';
+import {idSchema, localTimeSchema, versionSchema} from './primitives';
 import {rankingRowSchema, rankingVersionSchema} from './rankings';
 import {routineSchema, routineScoreSchema} from './routines';
 
@@ -39,7 +39,11 @@ export const liveEventSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('pass.revoked')}),
   z.object({type: z.literal('program.changed'), programVersion: versionSchema}),
   z.object({type: z.literal('dashboard.changed')}),
-  z.object({type: z.literal('subscribed'), programVersion: versionSchema}),
+  z.object({
+    type: z.literal('subscribed'),
+    programVersion: versionSchema,
+    localTime: localTimeSchema,
+  }),
   z.object({type: z.literal('heartbeat')}),
 ]);
 

@@ -71,6 +71,8 @@ export const emailSchema = z
 export const dateSchema = z.iso.date().regex(/^2[01]/);
 /** An instant in UTC. */
 export const timestampSchema = z.iso.datetime().max(32).regex(/^[12]/);
+/** The server's clock in the competition's time zone, as YYYY-MM-DDTHH:mm:ss. */
+export const localTimeSchema = z.iso.datetime({local: true});
 export const versionSchema = z.int32().min(0);
 export const fieldSchema = z.enum(FIELDS);
 export const emptyResponseSchema = z.object({isOk: z.literal(true)});

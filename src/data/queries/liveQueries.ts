@@ -14,7 +14,7 @@ import type {
 } from '@tanstack/react-query';
 import type {Repositories} from 'repositories/createRepositories';
 import {getCompetitionKey} from './queryKeys';
-import {mergeRoutines, type RoutineIndex} from './routineIndex';
+import {replaceRoutines, type RoutineIndex} from './routineIndex';
 
 /** Options for `useQuery`. Events keep the data current, so it never goes stale by age. */
 export interface LiveQuery<Data> {
@@ -34,17 +34,25 @@ export interface LiveQueries {
   getRanking(rankingId: string): LiveQuery<Ranking>;
 }
 
-/** `merge` combines a response with the cached data, which an event may have advanced during the request. */
+/**
+ * A response replaces whatever was cached before the request, even at a lower version, as after a restored backup.
+ * `merge` combines it with the cached data, which an event may have advanced since `cachedBefore`.
+ */
 function defineLiveQuery<Response, Data>(
   queryKey: unknown[],
   fetchResponse: (signal: AbortSignal) => Promise<Response>,
-  merge: (cached: Data | undefined, response: Response) => Data,
+  merge: (
+    cached: Data | undefined,
+    response: Response,
+    cachedBefore: Data | undefined,
+  ) => Data,
 ): LiveQuery<Data> {
   return {
     queryKey: queryKey as LiveQuery<Data>['queryKey'],
     queryFn: async ({client, signal}) => {
+      const cachedBefore = client.getQueryData<Data>(queryKey);
       const response = await fetchResponse(signal);
-      return merge(client.getQueryData(queryKey), response);
+      return merge(client.getQueryData(queryKey), response, cachedBefore);
     },
     staleTime: Infinity,
     structuralSharing: false,
@@ -54,14 +62,21 @@ function defineLiveQuery<Response, Data>(
 function mergeProgram(
   cached: IndexedProgram | undefined,
   program: Program,
+  cachedBefore?: IndexedProgram,
 ): IndexedProgram {
-  return cached && cached.version >= program.version
+  return cached && cached !== cachedBefore && cached.version >= program.version
     ? cached
     : indexProgram(program);
 }
 
-function mergeRanking(cached: Ranking | undefined, ranking: Ranking): Ranking {
-  return cached && compareRankingVersions(cached, ranking) >= 0
+function mergeRanking(
+  cached: Ranking | undefined,
+  ranking: Ranking,
+  cachedBefore: Ranking | undefined,
+): Ranking {
+  return cached &&
+    cached !== cachedBefore &&
+    compareRankingVersions(cached, ranking) >= 0
     ? cached
     : ranking;
 }
@@ -88,7 +103,7 @@ export function createLiveQueries(
     scores: defineLiveQuery(
       getCompetitionKey(competitionId, 'scores'),
       signal => routines.listScores({params, signal}),
-      mergeRoutines<RoutineScore>,
+      replaceRoutines<RoutineScore>,
     ),
     latestScores: defineLiveQuery<RoutineScore[], RoutineScore[]>(
       getCompetitionKey(competitionId, 'latestScores'),
@@ -100,7 +115,7 @@ export function createLiveQueries(
         getCompetitionKey(competitionId, 'routines', apparatusId),
         signal =>
           routines.listRoutines({params: {competitionId, apparatusId}, signal}),
-        mergeRoutines<Routine>,
+        replaceRoutines<Routine>,
       ),
     getRanking: rankingId =>
       defineLiveQuery(

@@ -1,5 +1,6 @@
 import type {RoutineScore} from '@chalkmark/contract';
 import {isSameRoutine, type RoutineKey} from '@chalkmark/scoring';
+import {isEqual} from 'es-toolkit';
 
 /** Routines keyed by gymnast id. A gymnast's list keeps its identity until one of her routines changes. */
 export type RoutineIndex<Item extends RoutineScore> = ReadonlyMap<
@@ -34,4 +35,25 @@ export function mergeRoutines<Item extends RoutineScore>(
     }
   }
   return index && !isChanged ? index : merged;
+}
+
+/** Indexes the complete list `items`. Of `index`, it keeps only the newer routines that arrived since `indexBefore`. */
+export function replaceRoutines<Item extends RoutineScore>(
+  index: RoutineIndex<Item> | undefined,
+  items: readonly Item[],
+  indexBefore: RoutineIndex<Item> | undefined,
+): RoutineIndex<Item> {
+  const patchedItems = [...(index?.values() ?? [])]
+    .flat()
+    .filter(item => item !== findRoutine(indexBefore, item));
+  const replaced = mergeRoutines(undefined, [...items, ...patchedItems]);
+  return new Map(
+    [...replaced].map(([gymnastId, routines]) => {
+      const current = index?.get(gymnastId);
+      return [
+        gymnastId,
+        current && isEqual(current, routines) ? current : routines,
+      ];
+    }),
+  );
 }

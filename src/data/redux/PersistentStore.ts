@@ -1,5 +1,5 @@
 import {combineReducers, configureStore, type Reducer} from '@reduxjs/toolkit';
-import {noop} from 'es-toolkit';
+import {attemptAsync, noop} from 'es-toolkit';
 import {
   getStoredState,
   persistReducer,
@@ -7,8 +7,10 @@ import {
   type PersistConfig,
   type Persistor,
 } from 'redux-persist';
+import {v4 as generateUuid} from 'uuid';
 import type {KeyValueStorage} from 'platform/clientAdapters';
 import {AppError} from 'repositories/AppError';
+import {paperSlipsSlice} from './paperSlipsSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {profileSlice, resetProfile} from './profileSlice';
 import {sessionSlice} from './sessionSlice';
@@ -20,6 +22,7 @@ import {
 } from './storedProfile';
 
 const PROFILE_KEY_PREFIX = 'chalkmark:profile:';
+const CORRUPT_PROFILE_KEY_PREFIX = 'chalkmark:corrupt-profile:';
 
 export function throwStorageError(cause: unknown): never {
   throw new AppError({code: 'STORAGE_FAILED', message: String(cause)});
@@ -51,13 +54,16 @@ export class PersistentStore {
   private readonly storage: KeyValueStorage;
   private lastProfileWrite: Promise<void> = Promise.resolve();
 
-  constructor(storage: KeyValueStorage) {
-    this.storage = storage;
+  constructor(
+    preferencesStorage: KeyValueStorage,
+    profileStorage: KeyValueStorage,
+  ) {
+    this.storage = profileStorage;
     // With its default timeout, redux-persist treats slow storage as empty and then overwrites it.
     const config = {
       key: 'preferences',
       keyPrefix: 'chalkmark:',
-      storage,
+      storage: preferencesStorage,
       timeout: 0,
     };
     this.preferencesReducer = persistReducer(
@@ -93,16 +99,26 @@ export class PersistentStore {
       .map(key => key.slice(PROFILE_KEY_PREFIX.length));
   }
 
-  /** Resolves to null if nothing is stored under `profileKey`. */
-  readStoredProfile(profileKey: string): Promise<Profile | null> {
-    return getStoredState(this.createProfileConfig(profileKey))
-      .then(state => (state ? recoverMarks(profileSchema.parse(state)) : null))
-      .catch(throwStorageError);
+  /** Resolves to null if no profile, or a corrupt one, is stored under `profileKey`. */
+  async readStoredProfile(profileKey: string): Promise<Profile | null> {
+    return this.parseProfile(
+      profileKey,
+      await this.readProfileText(profileKey),
+    );
   }
 
-  /** Loads `profileKey` into the store and persists every later change. Rejects, and overwrites nothing, if it cannot be read. */
+  /** Loads `profileKey` into the store and persists every later change. A corrupt profile is copied to another key first. */
   async openProfile(profileKey: string): Promise<void> {
-    const profile = await this.readStoredProfile(profileKey);
+    const text = await this.readProfileText(profileKey);
+    const profile = await this.parseProfile(profileKey, text);
+    if (text && !profile) {
+      await this.storage
+        .setItem(
+          `${CORRUPT_PROFILE_KEY_PREFIX}${generateUuid()}:${profileKey}`,
+          text,
+        )
+        .catch(throwStorageError);
+    }
     const config = {
       ...this.createProfileConfig(profileKey),
       getStoredState: async () =>
@@ -144,11 +160,33 @@ export class PersistentStore {
       .catch(throwStorageError);
   }
 
+  private readProfileText(profileKey: string): Promise<string | null> {
+    return this.storage
+      .getItem(PROFILE_KEY_PREFIX + profileKey)
+      .catch(throwStorageError);
+  }
+
+  private async parseProfile(
+    profileKey: string,
+    text: string | null,
+  ): Promise<Profile | null> {
+    const config = this.createProfileConfig(profileKey);
+    const [, state] = await attemptAsync(() =>
+      getStoredState({
+        ...config,
+        storage: {...config.storage, getItem: async () => text},
+      }),
+    );
+    const {data: profile} = profileSchema.safeParse(state);
+    return profile ? recoverMarks(profile) : null;
+  }
+
   private createRootReducer(profile: Reducer<Profile>): Reducer<RootState> {
     return combineReducers({
       session: sessionSlice.reducer,
       preferences: this.preferencesReducer,
       profile,
+      paperSlips: paperSlipsSlice.reducer,
     });
   }
 

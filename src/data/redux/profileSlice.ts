@@ -4,14 +4,14 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type {PaperSlip, Profile, QueuedMark} from './storedProfile';
+import type {Profile, QueuedMark} from './storedProfile';
 
 const initialState: Profile = {
   serverUrl: '',
   competitionId: null,
   identity: null,
   marks: [],
-  paperSlips: [],
+  clockOffsetMs: 0,
 };
 
 export const profileSlice = createSlice({
@@ -61,23 +61,19 @@ export const profileSlice = createSlice({
         Object.assign(mark, payload.changes);
       }
     },
-    addPaperSlip: (state, {payload}: PayloadAction<PaperSlip>) => {
-      state.paperSlips.push(payload);
-    },
-    rejectPaperSlip: (
-      state,
-      {payload}: PayloadAction<{id: string; errorCode: string}>,
-    ) => {
-      const slip = state.paperSlips.find(({id}) => id === payload.id);
-      if (slip) {
-        slip.errorCode = payload.errorCode;
-      }
-    },
-    removePaperSlip: (state, {payload}: PayloadAction<string>) => {
-      state.paperSlips = state.paperSlips.filter(({id}) => id !== payload);
+    syncClock: {
+      prepare: (localTime: string) => ({
+        payload: Date.parse(`${localTime}Z`) - Date.now(),
+      }),
+      reducer: (state, {payload}: PayloadAction<number>) => {
+        state.clockOffsetMs = payload;
+      },
     },
   },
   selectors: {
+    /** The competition's local date by the server's clock. The device's clock only measures the time since `syncClock`. */
+    selectToday: ({clockOffsetMs}) =>
+      new Date(Date.now() + clockOffsetMs).toISOString().slice(0, 10),
     /** The queued and rejected marks that are in storage, oldest first. */
     selectStoredMarks: createSelector(
       [(state: Profile) => state.marks],
@@ -87,13 +83,11 @@ export const profileSlice = createSlice({
 });
 
 export const {
-  addPaperSlip,
   clearIdentity,
-  rejectPaperSlip,
-  removePaperSlip,
   replaceMarks,
   resetProfile,
   setIdentity,
+  syncClock,
   updateMarks,
 } = profileSlice.actions;
-export const {selectStoredMarks} = profileSlice.selectors;
+export const {selectStoredMarks, selectToday} = profileSlice.selectors;

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import type {PersistState} from 'redux-persist';
 import type {preferencesSlice} from './preferencesSlice';
 import type {sessionSlice} from './sessionSlice';
-import type {Profile} from './storedProfile';
+import type {StoredPaperSlip, Profile} from './storedProfile';
 
 type Persisted<State> = State & {_persist?: PersistState};
 
@@ -12,6 +12,7 @@ export interface RootState {
   session: ReturnType<typeof sessionSlice.reducer>;
   preferences: Persisted<ReturnType<typeof preferencesSlice.reducer>>;
   profile: Persisted<Profile>;
+  paperSlips: StoredPaperSlip[];
 }
 
 export type AppStore = Store<RootState>;

@@ -29,7 +29,7 @@ const queuedMarkSchema = z.object({
 });
 
 /** One routine's marks that an administrator typed in and the server has not accepted yet. */
-const paperSlipSchema = z.object({
+export const paperSlipSchema = z.object({
   id: z.string(),
   competitionId: z.string(),
   gymnastId: z.string(),
@@ -41,6 +41,8 @@ const paperSlipSchema = z.object({
       .extend({shouldReplace: z.boolean()}),
   ),
   reason: z.string(),
+  /** Orders the slips that are queued at the same time. */
+  sequenceNumber: z.int(),
   /** Why the server rejected the slip. Null while it is queued. */
   errorCode: z.string().nullable(),
 });
@@ -54,10 +56,15 @@ export const profileSchema = z.object({
   identity: identitySchema.nullable(),
   /** Oldest first. */
   marks: z.array(queuedMarkSchema),
-  /** Oldest first. */
-  paperSlips: z.array(paperSlipSchema).default([]),
+  /** The competition's local time, read as UTC, less the device's clock. */
+  clockOffsetMs: z.number().default(0),
 });
 
 export type QueuedMark = z.output<typeof queuedMarkSchema>;
-export type PaperSlip = z.output<typeof paperSlipSchema>;
+export type StoredPaperSlip = z.output<typeof paperSlipSchema>;
+export type PaperSlip = Omit<StoredPaperSlip, 'sequenceNumber'>;
 export type Profile = z.output<typeof profileSchema>;
+
+export function getProfileKey(serverUrl: string, identityId: string): string {
+  return `${identityId}@${serverUrl}`;
+}

@@ -13,6 +13,8 @@ export const paperEntry: Translation<typeof source> = {
   errors: {
     unknownNumber: 'Toto číslo nemá žádný závodník.',
     notOnApparatus: 'Tento závodník na tomto nářadí nezávodí.',
+    notStored:
+      'Lístek se nepodařilo uložit do zařízení. Nechte aplikaci otevřenou, dokud se neodešle.',
     noMarks: 'Zadejte alespoň jednu známku.',
   },
   check: {

@@ -10,6 +10,8 @@ export const paperEntry = {
   errors: {
     unknownNumber: 'No gymnast has this number.',
     notOnApparatus: 'This gymnast does not compete on this apparatus.',
+    notStored:
+      'This device could not store the slip. Keep the app open until the slip is saved.',
     noMarks: 'Type at least one mark.',
   },
   check: {

@@ -1,10 +1,10 @@
 import {isRankingFinal, type RoutineScore} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
-import {PLAIN_DATE_FORMAT} from '@chalkmark/terms';
 import {useQueries, useQuery} from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import {compact, maxBy} from 'es-toolkit';
 import {useMemo} from 'react';
+import {selectToday} from 'data/redux/profileSlice';
+import {useAppSelector} from 'data/redux/store';
 import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
@@ -42,15 +42,12 @@ interface HallScreenViewModel {
 export function useHallScreenViewModel(pageSize: number): HallScreenViewModel {
   useUnattendedMode();
   const program = useProgram();
+  const today = useAppSelector(selectToday);
   const queries = useLiveQueries();
   const {data: latestScores} = useQuery(queries.latestScores);
   const scopes = useMemo(() => listRankingScopes(program), [program]);
 
-  const rounds = listRunningRounds(
-    program,
-    latestScores ?? [],
-    dayjs().format(PLAIN_DATE_FORMAT),
-  );
+  const rounds = listRunningRounds(program, latestScores ?? [], today);
   const categories = latestScores ? listRunningCategories(program, rounds) : [];
   const runningScopes = scopes.filter(scope =>
     scope.categories.some(category => categories.includes(category)),

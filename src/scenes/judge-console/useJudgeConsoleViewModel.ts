@@ -1,5 +1,3 @@
-import {PLAIN_DATE_FORMAT} from '@chalkmark/terms';
-import dayjs from 'dayjs';
 import {
   useCallback,
   useEffect,
@@ -8,6 +6,8 @@ import {
   useState,
   type RefObject,
 } from 'react';
+import {selectToday} from 'data/redux/profileSlice';
+import {useAppSelector} from 'data/redux/store';
 import type {DiscardGuardHandle} from 'scenes/mark-entry/DiscardGuard';
 import {useSceneNavigation} from 'scenes/routes';
 import {
@@ -62,6 +62,7 @@ export function useJudgeConsoleViewModel(): JudgeConsoleViewModel {
   const {isPhone, isShort, isWide} = useTheme();
   const navigation = useSceneNavigation();
   const program = useProgram();
+  const today = useAppSelector(selectToday);
   const {schedule, getView} = useJudging();
   const canSplit = isWide || !(isPhone || isShort);
   const [isSplit, setIsSplit] = useState(canSplit);
@@ -76,12 +77,7 @@ export function useJudgeConsoleViewModel(): JudgeConsoleViewModel {
   const selectedSlot = schedule.slotsById.get(selection.slotId ?? '');
   const rotation =
     findRotation(schedule, selection.rotationId) ??
-    findInitialRotation(
-      program,
-      schedule,
-      getView,
-      dayjs().format(PLAIN_DATE_FORMAT),
-    );
+    findInitialRotation(program, schedule, getView, today);
   const rotationId = rotation?.id;
   const currentSlot = rotation && findCurrentSlot(rotation, getView);
   if (rotationId !== selection.rotationId) {

@@ -3,7 +3,7 @@ import {isSameRoutine} from '@chalkmark/scoring';
 import {unionBy} from 'es-toolkit';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {addPaperSlip, removePaperSlip} from 'data/redux/profileSlice';
+import {useToast} from 'components/Toast';
 import type {PaperSlip} from 'data/redux/storedProfile';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
@@ -44,7 +44,8 @@ export function usePaperEntryViewModel(
   requestedApparatusId: string | undefined,
 ): PaperEntryViewModel {
   const {t} = useTranslation();
-  const {store} = useClient();
+  const {showToast} = useToast();
+  const {paperSlipQueue} = useClient();
   const navigation = useSceneNavigation();
   const program = useProgram();
   const unsavedSlips = usePaperSlips();
@@ -63,7 +64,9 @@ export function usePaperEntryViewModel(
       reason: reason.trim(),
       errorCode: null,
     };
-    store.dispatch(addPaperSlip(slip));
+    paperSlipQueue
+      .enqueueSlip(slip)
+      .catch(() => showToast(t('paperEntry.errors.notStored'), 'error'));
     setRecentSlips(slips => [slip, ...slips].slice(0, MAX_RECENT_SLIP_COUNT));
     const reviewedSlip = unsavedSlips.find(
       ({id}) => id === draft.reviewedSlipId,
@@ -75,7 +78,7 @@ export function usePaperEntryViewModel(
   }
 
   function discardSlip(id: string): void {
-    store.dispatch(removePaperSlip(id));
+    paperSlipQueue.removeSlip(id);
     setRecentSlips(slips => slips.filter(slip => slip.id !== id));
   }
 

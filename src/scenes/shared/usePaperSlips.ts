@@ -6,7 +6,7 @@ import {useProgram} from './ProgramProvider';
 /** Returns the queued and rejected paper slips of the scene's competition, oldest first. */
 export function usePaperSlips(): PaperSlip[] {
   const competitionId = useProgram().competition.id;
-  const slips = useAppSelector(state => state.profile.paperSlips);
+  const slips = useAppSelector(state => state.paperSlips);
   return useMemo(
     () => slips.filter(slip => slip.competitionId === competitionId),
     [slips, competitionId],

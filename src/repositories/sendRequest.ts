@@ -10,6 +10,7 @@ import {attempt} from 'es-toolkit';
 import {strFromU8} from 'fflate';
 import * as z from 'zod';
 import {AppError, isUnauthorizedError} from './AppError';
+import {sendHttpRequest} from './sendHttpRequest';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -90,30 +91,28 @@ export async function sendRequest(
   const {serverUrl, token} = transport.getEndpoint();
   const isBinary = route.response === fileResponseSchema;
   const pathParams = encodeInput(route.params, params);
-  const response = await transport.http
-    .request({
-      ...options,
-      method: route.method,
-      url:
-        serverUrl +
-        route.path.replace(/:(\w+)/g, (_match, name: string) =>
-          encodeURIComponent(pathParams?.[name] ?? ''),
-        ),
-      params: encodeInput(route.query, query),
-      data: encodeInput(route.body, body),
-      headers:
-        token && route.roles !== 'public'
-          ? {authorization: `Bearer ${token}`}
-          : {},
-      timeout:
-        route.timeoutMs ??
-        (transport.http.defaults.timeout || DEFAULT_TIMEOUT_MS),
-      responseType: isBinary ? 'arraybuffer' : undefined,
-      validateStatus: null,
-    })
-    .catch((error: Error) => {
-      throw new AppError({code: 'OFFLINE', message: error.message});
-    });
+  const response = await sendHttpRequest(transport.http, {
+    ...options,
+    method: route.method,
+    url:
+      serverUrl +
+      route.path.replace(/:(\w+)/g, (_match, name: string) =>
+        encodeURIComponent(pathParams?.[name] ?? ''),
+      ),
+    params: encodeInput(route.query, query),
+    data: encodeInput(route.body, body),
+    headers:
+      token && route.roles !== 'public'
+        ? {authorization: `Bearer ${token}`}
+        : {},
+    timeout:
+      route.timeoutMs ??
+      (transport.http.defaults.timeout || DEFAULT_TIMEOUT_MS),
+    responseType: isBinary ? 'arraybuffer' : undefined,
+    validateStatus: null,
+  }).catch((error: Error) => {
+    throw new AppError({code: 'OFFLINE', message: error.message});
+  });
 
   const result =
     response.status === 200 &&

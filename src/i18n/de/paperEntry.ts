@@ -12,13 +12,9 @@ export const paperEntry: Translation<typeof source> = {
   save: 'Zettel speichern',
   errors: {
     unknownNumber: 'Niemand hat diese Nummer.',
-<<<<<<< HEAD
     notOnApparatus: 'Diese Startnummer ist an diesem Gerät nicht gemeldet.',
-=======
-    notOnApparatus: 'Diese Nummer turnt nicht an diesem Gerät.',
     notStored:
       'Der Zettel konnte auf diesem Gerät nicht gespeichert werden. Lassen Sie die App geöffnet, bis er gesendet ist.',
->>>>>>> 06d5d1c (Keep the client working through storage and restore faults)
     noMarks: 'Geben Sie mindestens eine Wertung ein.',
   },
   check: {

@@ -2,7 +2,8 @@ import {build as bundle} from 'esbuild';
 import {execFileSync} from 'node:child_process';
 import {cp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {gzipSync} from 'node:zlib';
+import {promisify} from 'node:util';
+import {brotliCompress, gzip} from 'node:zlib';
 import {getBuildPaths} from '../backend/src/buildPaths';
 import {PROJECT_DIRECTORY, SOURCE_RESOURCE_PATHS} from './sourcePaths';
 
@@ -57,16 +58,21 @@ async function copyUnbundledPackages(outputDirectory: string): Promise<void> {
   }
 }
 
+async function writeCompressedCopies(filePath: string): Promise<void> {
+  const content = await readFile(filePath);
+  await writeFile(`${filePath}.gz`, await promisify(gzip)(content, {level: 9}));
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content));
+}
+
 async function buildWeb(webDirectory: string): Promise<void> {
   runNpm(['run', 'build:web', '--', '--outDir', webDirectory]);
   const assetsDirectory = path.join(webDirectory, 'assets');
-  for (const fileName of await readdir(assetsDirectory)) {
-    const filePath = path.join(assetsDirectory, fileName);
-    await writeFile(
-      `${filePath}.gz`,
-      gzipSync(await readFile(filePath), {level: 9}),
-    );
-  }
+  const fileNames = await readdir(assetsDirectory);
+  await Promise.all(
+    fileNames.map(fileName =>
+      writeCompressedCopies(path.join(assetsDirectory, fileName)),
+    ),
+  );
 }
 
 /** Builds the server, the operator's command and the browser app. `outputDirectory` then needs only Node to run. */

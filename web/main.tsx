@@ -2,11 +2,16 @@ import {createRoot} from 'react-dom/client';
 import {config as configureZod} from 'zod';
 import {createClientAdapters, createDeviceAdapters} from './adapters';
 import {StartupNotice} from './StartupNotice';
-import {activatePendingUpdate} from './updates';
+import {
+  activatePendingUpdate,
+  registerOpenPage,
+  registerServiceWorker,
+} from './updates';
 
 const root = createRoot(document.getElementById('root')!);
 
 async function startApp(): Promise<void> {
+  await registerOpenPage();
   if (await activatePendingUpdate()) {
     location.reload();
     return;
@@ -17,6 +22,15 @@ async function startApp(): Promise<void> {
   configureZod({jitless: true});
   const {App} = await import('../App');
   root.render(<App clientAdapters={createClientAdapters()} device={device} />);
+  // After a deployment, the server no longer has this version's on-demand chunks.
+  window.addEventListener('vite:preloadError', async () => {
+    if (await activatePendingUpdate()) {
+      location.reload();
+    }
+  });
+  if (import.meta.env.PROD) {
+    void registerServiceWorker();
+  }
 }
 
 if (window.isSecureContext) {

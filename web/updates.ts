@@ -1,29 +1,53 @@
-import {noop} from 'es-toolkit';
+import {attemptAsync, delay, noop} from 'es-toolkit';
 
 const OPEN_PAGE_LOCK = 'chalkmark:open-page';
 const ACTIVATION_TIMEOUT_MS = 3000;
+const INSTALL_RETRY_DELAY_MS = 10_000;
 
-/** Registers this page as open for its lifetime, and resolves to the number of other open pages. */
-async function registerOpenPage(): Promise<number> {
+/** Registers this page as open for its lifetime. */
+export function registerOpenPage(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(OPEN_PAGE_LOCK, {mode: 'shared'}, () => {
+        resolve();
+        return new Promise(noop);
+      })
+      .catch(reject);
+  });
+}
+
+async function countOpenPages(): Promise<number> {
   const {held = []} = await navigator.locks.query();
-  void navigator.locks.request(
-    OPEN_PAGE_LOCK,
-    {mode: 'shared'},
-    () => new Promise(noop),
-  );
   return held.filter(lock => lock.name === OPEN_PAGE_LOCK).length;
 }
 
 /**
+ * Installs the worker that opens the app offline. Call it once the app's code has loaded: the precache
+ * then copies the code and the fonts from the HTTP cache, and does not compete with the page for them.
+ */
+export async function registerServiceWorker(): Promise<void> {
+  await Promise.allSettled([...document.fonts].map(font => font.load()));
+  // One failed request discards the installation, so it is repeated until a worker is active.
+  while (navigator.serviceWorker) {
+    const [, registration] = await attemptAsync(() =>
+      navigator.serviceWorker.register(`${import.meta.env.BASE_URL}sw.js`),
+    );
+    if (registration?.active) {
+      return;
+    }
+    await delay(INSTALL_RETRY_DELAY_MS);
+  }
+}
+
+/**
  * Activates an already downloaded version, unless another page still runs the current one.
- * Call it before the first render. Resolves to true if the caller must reload the page.
+ * Call it after `registerOpenPage`. Resolves to true if the caller must reload the page.
  */
 export async function activatePendingUpdate(): Promise<boolean> {
-  const otherPageCount = await registerOpenPage();
   // In-app browsers on iOS have no service workers.
   const registration = await navigator.serviceWorker?.getRegistration();
   const pendingWorker = registration?.waiting;
-  if (!pendingWorker || otherPageCount > 0) {
+  if (!pendingWorker || (await countOpenPages()) > 1) {
     return false;
   }
   return new Promise(resolve => {

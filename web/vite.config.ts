@@ -45,7 +45,8 @@ export default defineConfig(({mode}) => ({
   plugins: [
     react(),
     VitePWA({
-      injectRegister: 'script-defer',
+      // main.tsx registers the worker after the app has loaded.
+      injectRegister: false,
       includeManifestIcons: false,
       manifest: {
         name: 'Chalkmark',
@@ -67,6 +68,16 @@ export default defineConfig(({mode}) => ({
       },
       workbox: {
         globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+        // A judge's device never downloads the administrator's scenes. They are cached on first use.
+        globIgnores: ['assets/adminScenes-*.js'],
+        runtimeCaching: [
+          {
+            urlPattern: /\/assets\/adminScenes-[\w-]+\.js$/,
+            handler: 'CacheFirst',
+            options: {cacheName: 'admin-scenes', expiration: {maxEntries: 2}},
+          },
+        ],
+        inlineWorkboxRuntime: true,
         maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
         navigateFallback: `${BASE_PATH}index.html`,
         // The first worker controls the page at once. An update waits, because activating it

@@ -16,47 +16,51 @@ export const SCENE_COMPONENTS: {
   MarkEntry: MarkEntryScene,
   MarkQueue: MarkQueueScene,
   AccountCode: lazy(async () => ({
-    default: (await import('./account-code')).AccountCodeScene,
+    default: (await import('./secondaryScenes')).AccountCodeScene,
   })),
   Settings: lazy(async () => ({
-    default: (await import('./settings')).SettingsScene,
+    default: (await import('./secondaryScenes')).SettingsScene,
   })),
   AccountDeletion: lazy(async () => ({
-    default: (await import('./account-deletion')).AccountDeletionScene,
+    default: (await import('./secondaryScenes')).AccountDeletionScene,
   })),
   CompetitionList: lazy(async () => ({
-    default: (await import('./competition-list')).CompetitionListScene,
+    default: (await import('./adminScenes')).CompetitionListScene,
   })),
   CompetitionDetail: lazy(async () => ({
-    default: (await import('./competition-detail')).CompetitionDetailScene,
+    default: (await import('./adminScenes')).CompetitionDetailScene,
   })),
   StartListImport: lazy(async () => ({
-    default: (await import('./start-list-import')).StartListImportScene,
+    default: (await import('./adminScenes')).StartListImportScene,
   })),
   Categories: lazy(async () => ({
-    default: (await import('./categories')).CategoriesScene,
+    default: (await import('./adminScenes')).CategoriesScene,
   })),
   Schedule: lazy(async () => ({
-    default: (await import('./schedule')).ScheduleScene,
+    default: (await import('./adminScenes')).ScheduleScene,
   })),
-  Teams: lazy(async () => ({default: (await import('./teams')).TeamsScene})),
+  Teams: lazy(async () => ({
+    default: (await import('./adminScenes')).TeamsScene,
+  })),
   ScoreDetail: lazy(async () => ({
-    default: (await import('./score-detail')).ScoreDetailScene,
+    default: (await import('./secondaryScenes')).ScoreDetailScene,
   })),
   PaperEntry: lazy(async () => ({
-    default: (await import('./paper-entry')).PaperEntryScene,
+    default: (await import('./adminScenes')).PaperEntryScene,
   })),
   AuditLog: lazy(async () => ({
-    default: (await import('./audit-log')).AuditLogScene,
+    default: (await import('./adminScenes')).AuditLogScene,
   })),
   JudgeReport: lazy(async () => ({
-    default: (await import('./judge-report')).JudgeReportScene,
+    default: (await import('./adminScenes')).JudgeReportScene,
   })),
   Rankings: lazy(async () => ({
-    default: (await import('./rankings')).RankingsScene,
+    default: (await import('./secondaryScenes')).RankingsScene,
   })),
   HallScreen: lazy(async () => ({
-    default: (await import('./hall-screen')).HallScreenScene,
+    default: (await import('./secondaryScenes')).HallScreenScene,
   })),
-  Awards: lazy(async () => ({default: (await import('./awards')).AwardsScene})),
+  Awards: lazy(async () => ({
+    default: (await import('./adminScenes')).AwardsScene,
+  })),
 };

@@ -9,6 +9,8 @@ export function createStaticWebHandler(webDirectory: string): RequestHandler {
     '/app/assets',
     serveCompressed(path.join(webDirectory, 'assets'), {
       index: false,
+      enableBrotli: true,
+      orderPreference: ['br'],
       serveStatic: {immutable: true, maxAge: '1y'},
     }),
     (_request, _response, next) => next('router'),

@@ -71,6 +71,43 @@ test('after one visit, any path opens offline with every font', async ({
   expect(fontStatuses).toEqual(['loaded', 'loaded', 'loaded', 'loaded']);
 });
 
+test("a first visit downloads none of the administrator's scenes", async ({
+  page,
+  context,
+}) => {
+  const urls = [];
+  context.on('request', request => urls.push(request.url()));
+
+  await openApp(page);
+
+  expect(urls).toContainEqual(expect.stringContaining('secondaryScenes'));
+  expect(urls).not.toContainEqual(expect.stringContaining('adminScenes'));
+});
+
+test("the precache waits for the app's code", async ({page}) => {
+  const appRoute = new Promise(resolve => page.route('**/App-*.js', resolve));
+
+  await page.goto(server.appUrl);
+  await appRoute;
+
+  expect(
+    await page.evaluate(() => navigator.serviceWorker.getRegistrations()),
+  ).toEqual([]);
+});
+
+test('a chunk that a deployment removed activates the update', async ({
+  page,
+}) => {
+  await openApp(page);
+  await deployUpdate(page);
+
+  const reload = page.waitForEvent('load');
+  await page.evaluate(() => dispatchEvent(new Event('vite:preloadError')));
+  await reload;
+
+  expect(await hasPendingUpdate(page)).toBe(false);
+});
+
 test('a reload of the only tab activates an update', async ({page}) => {
   await openApp(page);
   await deployUpdate(page);

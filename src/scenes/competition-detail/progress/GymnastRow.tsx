@@ -4,7 +4,7 @@ import {
   type RoutineScore,
 } from '@chalkmark/contract';
 import {isSameRoutine, type RoutineKey} from '@chalkmark/scoring';
-import {memo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
@@ -27,7 +27,7 @@ interface RoutineCellProps {
   onPress: (key: RoutineKey) => void;
 }
 
-function RoutineCell({
+function RoutineCellView({
   routineKey,
   result,
   isWithdrawn,
@@ -45,6 +45,7 @@ function RoutineCell({
     status === 'didNotStart' ? t('terms.statuses.didNotStartShort') : total;
   return (
     <Touchable
+      testID="progress-cell"
       aria-label={joinDetails(
         formatRoutineLabel(t, program, routineKey),
         t(`terms.statuses.${status}`),
@@ -72,6 +73,8 @@ function RoutineCell({
   );
 }
 
+const RoutineCell = memo(RoutineCellView);
+
 interface GymnastRowProps {
   gymnast: Gymnast;
   scores: readonly RoutineScore[] | undefined;
@@ -87,6 +90,10 @@ function GymnastRowView({
   const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
   const program = useProgram();
+  const routineKeys = useMemo(
+    () => listGymnastRoutineKeys(program, gymnast),
+    [program, gymnast],
+  );
   const {isWithdrawn} = gymnast;
   return (
     <View style={styles.row}>
@@ -110,7 +117,7 @@ function GymnastRowView({
         </Stack>
       </Row>
       <View style={styles.cells}>
-        {listGymnastRoutineKeys(program, gymnast).map((key, columnIndex) => (
+        {routineKeys.map((key, columnIndex) => (
           <RoutineCell
             key={columnIndex}
             routineKey={key}
@@ -124,5 +131,5 @@ function GymnastRowView({
   );
 }
 
-/** `scores` keeps its identity until one of this gymnast's routines changes, so an event redraws one row. */
+/** `scores` keeps its identity until one of this gymnast's routines changes, so an event redraws one cell. */
 export const GymnastRow = memo(GymnastRowView);

@@ -1,5 +1,5 @@
 import type {RoutineScore} from '@chalkmark/contract';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {RoutineIndex} from 'data/queries/routineIndex';
 import {useSceneNavigation, type CompetitionTab} from 'scenes/routes';
 import {useProgram} from 'scenes/shared/ProgramProvider';
@@ -10,6 +10,7 @@ import {
   type GridItem,
 } from './gridItems';
 import {useGridScores, type GridScores} from './useGridScores';
+import {useValueAfterFrame} from './useValueAfterFrame';
 
 interface ProgressViewModel extends Omit<GridScores, 'gymnasts'> {
   /** Lags behind the query, so that the grid is drawn before the dashboard walks every routine. */
@@ -40,7 +41,7 @@ export function useProgressViewModel(): ProgressViewModel {
   return {
     scoresQuery,
     scores,
-    deferredScores: useDeferredValue(scoresQuery.data ?? null, null),
+    deferredScores: useValueAfterFrame(scoresQuery.data ?? null),
     items,
     headerIndexes,
     filter,

@@ -62,7 +62,8 @@ function listStagedRoutines(
     }
     return range(1, panel.attemptCount + 1).map(attempt => {
       const key = {gymnastId, apparatusId: panel.apparatusId, attempt};
-      return {...key, stage: getStage(key, gymnast.isWithdrawn)};
+      const stage = getStage(key, gymnast.isWithdrawn);
+      return {gymnastId, apparatusId: panel.apparatusId, attempt, stage};
     });
   });
 }

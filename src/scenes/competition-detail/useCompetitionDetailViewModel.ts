@@ -71,7 +71,9 @@ export function useCompetitionDetailViewModel({
     null,
   );
   const {data: passes} = usePasses();
-  const openItemCount = useOpenItemCount();
+  const tab =
+    COMPETITION_TABS.find(name => name === route.params.tab) ?? defaultTab;
+  const openItemCount = useOpenItemCount(tab);
   const {data: issuedPasses = []} = useQuery(
     createIssuedPassesQuery(competition.id),
   );
@@ -87,10 +89,10 @@ export function useCompetitionDetailViewModel({
 
   return {
     competition,
-    tab: COMPETITION_TABS.find(tab => tab === route.params.tab) ?? defaultTab,
-    openTab: tab => {
+    tab,
+    openTab: nextTab => {
       setDialogName(null);
-      navigation.setParams({tab});
+      navigation.setParams({tab: nextTab});
     },
     openItemCount,
     nextStep: hasPasswords ? 'passwords' : setupStep,

@@ -1,33 +1,33 @@
 import {countOpenItems, type RoutineScore} from '@chalkmark/contract';
-import {buildRotations, listSkippedRoutines} from '@chalkmark/scoring';
 import {useQuery} from '@tanstack/react-query';
 import {sumBy} from 'es-toolkit';
-import {useMemo} from 'react';
+import {useCallback} from 'react';
 import type {RoutineIndex} from 'data/queries/routineIndex';
+import type {CompetitionTab} from 'scenes/routes';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {useDashboard} from 'scenes/shared/useDashboard';
 import {listApparatusProgress} from './apparatusProgress';
 
 /** Counts what needs action on the Progress tab. It keeps the scores loaded, and renders only when the count changes. */
-export function useOpenItemCount(): number {
+export function useOpenItemCount(openTab: CompetitionTab): number {
   const program = useProgram();
   const isLive = program.competition.status === 'live';
   const {data: dashboard} = useDashboard();
-  const countSkippedRoutines = useMemo(() => {
-    const rotations = isLive ? buildRotations(program) : [];
-    return (scores: RoutineIndex<RoutineScore>): number =>
+  const countSkippedRoutines = useCallback(
+    (scores: RoutineIndex<RoutineScore>) =>
       sumBy(
-        program.apparatus,
-        ({id}) =>
-          listSkippedRoutines(
-            listApparatusProgress(program, rotations, id, scores),
-          ).length,
-      );
-  }, [isLive, program]);
+        listApparatusProgress(program, scores),
+        ({skippedRoutines}) => skippedRoutines.length,
+      ),
+    [program],
+  );
   const {data: skippedCount = 0} = useQuery({
     ...useLiveQueries().scores,
-    enabled: isLive,
+    // Progress loads the scores itself, after its first rows.
+    enabled: isLive && openTab !== 'progress',
     select: countSkippedRoutines,
   });
-  return skippedCount + (dashboard ? countOpenItems(dashboard) : 0);
+  return (
+    (isLive ? skippedCount : 0) + (dashboard ? countOpenItems(dashboard) : 0)
+  );
 }

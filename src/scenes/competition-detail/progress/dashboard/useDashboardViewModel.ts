@@ -1,10 +1,5 @@
 import type {Apparatus, Pass, RoutineScore} from '@chalkmark/contract';
-import {
-  buildRotations,
-  findCurrentRotation,
-  listSkippedRoutines,
-  type Rotation,
-} from '@chalkmark/scoring';
+import {findCurrentRotation, type Rotation} from '@chalkmark/scoring';
 import {groupBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import type {RoutineIndex} from 'data/queries/routineIndex';
@@ -45,18 +40,10 @@ export function useDashboardViewModel(
   const {data: dashboard} = useDashboard();
   const {data: passes, dataUpdatedAt: passesUpdatedAtMs} = usePasses();
   const slips = usePaperSlips();
-  const rotations = useMemo(() => buildRotations(program), [program]);
+  const isLive = program.competition.status === 'live';
   const apparatusProgress = useMemo(
-    () =>
-      (program.competition.status === 'live' ? program.apparatus : []).map(
-        apparatus => ({
-          apparatus,
-          progressList:
-            scores &&
-            listApparatusProgress(program, rotations, apparatus.id, scores),
-        }),
-      ),
-    [program, rotations, scores],
+    () => (isLive && scores ? listApparatusProgress(program, scores) : []),
+    [isLive, program, scores],
   );
   const passesByApparatusId = useMemo(
     () =>
@@ -67,24 +54,27 @@ export function useDashboardViewModel(
       ),
     [passes],
   );
-  const skippedRoutines = apparatusProgress.flatMap(({progressList}) =>
-    listSkippedRoutines(progressList ?? []),
+  const skippedRoutines = apparatusProgress.flatMap(
+    progress => progress.skippedRoutines,
   );
   return {
     openItems: dashboard ? listOpenItems(dashboard, skippedRoutines) : [],
-    apparatusStates: apparatusProgress.map(({apparatus, progressList}) => {
-      const current =
-        progressList && dashboard
-          ? findCurrentRotation(progressList, program.rounds, dashboard.today)
-          : undefined;
-      return {
-        apparatus,
-        rotation: current && current.rotation,
-        finishedCount: current?.finishedCount ?? 0,
-        routineCount: current?.routines.length ?? 0,
-        passes: passesByApparatusId[apparatus.id],
-      };
-    }),
+    apparatusStates: (isLive ? program.apparatus : []).map(
+      (apparatus, index) => {
+        const progressList = apparatusProgress[index]?.progressList;
+        const current =
+          progressList && dashboard
+            ? findCurrentRotation(progressList, program.rounds, dashboard.today)
+            : undefined;
+        return {
+          apparatus,
+          rotation: current && current.rotation,
+          finishedCount: current?.finishedCount ?? 0,
+          routineCount: current?.routines.length ?? 0,
+          passes: passesByApparatusId[apparatus.id],
+        };
+      },
+    ),
     deviceReplacements: (passes ?? []).flatMap(
       ({id, label, deviceReplacedAt: replacedAt}) =>
         replacedAt &&

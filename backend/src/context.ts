@@ -2,6 +2,7 @@ import type {LimitFunction} from 'p-limit';
 import type {Logger} from 'pino';
 import type {AccountThrottles} from './accounts/accountThrottles';
 import type {PasswordVerifier} from './auth/passwordVerifier';
+import type {SignInQueue} from './auth/signInQueue';
 import type {Clock} from './clock';
 import type {PooledDatabase} from './database/database';
 import type {Mailer} from './mail/mailer';
@@ -12,6 +13,8 @@ import type {WorkerPool} from './workers/workerPool';
 /** The dependencies of one running server. */
 export interface ServerContext {
   database: PooledDatabase;
+  /** Workers open their own connections with it. */
+  databaseUrl: string;
   clock: Clock;
   /** Null if SMTP is not configured. */
   mailer: Mailer | null;
@@ -19,6 +22,7 @@ export interface ServerContext {
   publicUrl?: string | null;
   logger: Logger;
   passwordVerifier: PasswordVerifier;
+  signInQueue: SignInQueue;
   accountThrottles: AccountThrottles;
   programCache: ProgramCache;
   rankingCache: RankingCache;

@@ -5,13 +5,14 @@ import pLimit from 'p-limit';
 import type {Logger} from 'pino';
 import {createAccountThrottles} from './accounts/accountThrottles';
 import {createPasswordVerifier} from './auth/passwordVerifier';
+import {createSignInQueue} from './auth/signInQueue';
 import type {Clock} from './clock';
 import {ConfigError} from './config';
 import type {ServerContext} from './context';
 import {openDatabase} from './database/database';
 import {migrateDatabase} from './database/migrate';
 import {startCleanupJob} from './deletion/cleanupJob';
-import {MAX_RUNNING_EXPORT_COUNT} from './exports/runExport';
+import {MAX_RUNNING_EXPORT_COUNT} from './exports/exportLimits';
 import {createApp, type AppOptions} from './http/app';
 import {NotificationListener} from './live/NotificationListener';
 import {attachSocketServer} from './live/socketServer';
@@ -73,15 +74,17 @@ export async function startServer(
   const listener = new NotificationListener(databaseUrl, logger);
   const context: ServerContext = {
     database,
+    databaseUrl,
     clock: options.clock,
     mailer: options.mailer,
     publicUrl: options.publicUrl,
     logger,
     passwordVerifier: createPasswordVerifier(database),
+    signInQueue: createSignInQueue(),
     accountThrottles: createAccountThrottles(database),
     programCache: createProgramCache(),
     rankingCache: createRankingCache(),
-    workerPool: createWorkerPool(paths.workerFile),
+    workerPool: createWorkerPool(paths.workerFile, logger),
     exportQueue: pLimit(MAX_RUNNING_EXPORT_COUNT),
     fontsDirectory: paths.fontsDirectory,
     isListening: () => listener.isConnected,

@@ -9,7 +9,11 @@ import {
 import {isEqual, noop} from 'es-toolkit';
 import {createLiveQueries, type LiveQueries} from 'data/queries/liveQueries';
 import {patchLatestScores, patchRanking} from 'data/queries/patches';
-import {getCompetitionKey, getDashboardKey} from 'data/queries/queryKeys';
+import {
+  getCompetitionKey,
+  getDashboardKey,
+  getExportProgressKey,
+} from 'data/queries/queryKeys';
 import {mergeRoutines} from 'data/queries/routineIndex';
 import {setIdentity, syncClock} from 'data/redux/profileSlice';
 import {setConnectionStatus} from 'data/redux/sessionSlice';
@@ -144,6 +148,12 @@ export class CompetitionSync {
         break;
       case 'dashboard.changed':
         void this.refetchDashboard();
+        break;
+      case 'export.progress':
+        this.context.queryClient.setQueryData(
+          getExportProgressKey(event.exportId),
+          event.percentage,
+        );
         break;
       case 'pass.revoked':
         this.session.expire('PASS_REVOKED');

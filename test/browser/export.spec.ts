@@ -37,3 +37,22 @@ test('a failed export shows an error and can be repeated', async ({
   await downloadFile(page, 'Share results (CSV)');
   await expect(page.getByRole('alert')).toBeHidden();
 });
+
+test('a running export shows the progress that the server reports', async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createExportCompetition(server);
+  const page = await openPage('phone', {serviceWorkers: 'block'});
+  await openExportTab(page, competition);
+  await expect(page.getByLabel('Connected')).toBeVisible();
+  // The response is never delivered, so the export stays pending.
+  await page.route('**/exports/sign-off-sheets*', route => route.fetch());
+
+  await page.getByRole('button', {name: 'Sign-off sheets (PDF)'}).click();
+
+  await expect(
+    page.getByRole('progressbar', {name: 'Preparing the file'}),
+  ).toContainText(/[1-9]\d%/);
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+});

@@ -3,6 +3,7 @@ import {
   CLOSE_CODE_UNAUTHORIZED,
   liveEventSchema,
 } from '@chalkmark/contract';
+import {randomUUID} from 'node:crypto';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
 import {createSampleClub, setSampleDay} from '../support/sampleClub';
 import {startTestServer} from '../support/testServer';
@@ -18,6 +19,10 @@ afterAll(() => server.close());
 
 /** Publishes every event that a competition has. `program.changed` is the last. */
 async function publishEvents() {
+  await competition.adminApi.exportResults({
+    params: competition.params,
+    query: {exportId: randomUUID()},
+  });
   const routineKey = competition.getRoutineKey(3);
   const {fields} = await competition.fetchRoutine(routineKey);
   await competition.enterMarks(routineKey, {D: fields.D.value + 100});

@@ -138,5 +138,6 @@ ranking.changed         no     yes    yes   yes        yes  yes       no        
 score.updated           no     yes    yes   no         yes  no        no        yes   no         no      no       no          no
 mark.state              no     no     yes   no         yes  no        no        yes   no         no      no       no          no
 dashboard.changed       no     no     no    no         no   no        no        yes   no         no      no       no          no
+export.progress         no     no     no    no         no   no        no        yes   no         no      no       no          no
 pass.revoked            no     no     no    no         no   no        no        no    no         yes     no       no          no
 `);

@@ -15,7 +15,7 @@ import {hashToken} from '../../backend/src/auth/secrets';
 import {sessions} from '../../backend/src/auth/tables';
 import {runCleanup} from '../../backend/src/deletion/cleanupJob';
 import {requestAdminDeletion} from '../../backend/src/deletion/requestAdminDeletion';
-import {loadProgram} from '../../backend/src/program/loadProgram';
+import {readProgram} from '../../backend/src/program/readCompetition';
 import {
   createColleague,
   createEmail,
@@ -43,7 +43,7 @@ async function recordDeletionRequest({adminApi}) {
 }
 
 async function loadCompetition({id}) {
-  return (await loadProgram(server.database, id)).competition;
+  return (await readProgram(server.context, id)).competition;
 }
 
 describe("deleting an administrator's account", () => {
@@ -127,7 +127,7 @@ describe("deleting an administrator's account", () => {
     expect(await colleague.api.previewAccountDeletion()).toMatchObject([
       {id: competition.id},
     ]);
-    expect(await loadProgram(server.database, competition.id)).toEqual(
+    expect(await readProgram(server.context, competition.id)).toEqual(
       competition.program,
     );
   });

@@ -1,13 +1,13 @@
 import {findRoutineSetup, type JudgeReportRow} from '@chalkmark/contract';
 import {
-  computeJudgeStatistics,
   E_FIELDS,
-  getSentValues,
+  JudgeStatisticsAccumulator,
+  parseDecimal,
   type Field,
-  type JudgedRoutine,
 } from '@chalkmark/scoring';
 import {and, eq, inArray, isNotNull, isNull, or, sql} from 'drizzle-orm';
-import {sortBy} from 'es-toolkit';
+import {sortBy, zip} from 'es-toolkit';
+import {forEachRow} from '../database/forEachRow';
 import {marks} from '../marks/tables';
 import type {CompetitionSnapshot} from '../program/readCompetition';
 import {matchRoutine} from '../routines/routineRows';
@@ -64,19 +64,22 @@ function loadJudgeFields({
     .groupBy(marks.accessPassId, marks.apparatusId, marks.field);
 }
 
-async function loadJudgedRoutines({
+async function accumulateStatistics({
   database,
   program,
-}: CompetitionSnapshot): Promise<JudgedRoutine[]> {
+}: CompetitionSnapshot): Promise<JudgeStatisticsAccumulator> {
   const competitionId = program.competition.id;
-  const authors = database
+  const sentMarks = database
     .select({
       gymnastId: marks.gymnastId,
       apparatusId: marks.apparatusId,
       attempt: marks.attempt,
-      passIdsByField: sql<
-        Partial<Record<Field, string | null>>
-      >`json_object_agg(${marks.field}, ${marks.accessPassId})`.as('pass_ids'),
+      // Aggregates of one query see the rows in the same order, so equal indexes describe one mark.
+      fields: sql<Field[]>`json_agg(${marks.field})`.as('mark_fields'),
+      values: sql<string[]>`json_agg(${marks.value}::text)`.as('mark_values'),
+      passIds: sql<(string | null)[]>`json_agg(${marks.accessPassId})`.as(
+        'pass_ids',
+      ),
     })
     .from(marks)
     .where(
@@ -84,40 +87,48 @@ async function loadJudgedRoutines({
         eq(marks.competitionId, competitionId),
         inArray(marks.field, E_FIELDS),
         isNull(marks.supersedeCause),
+        eq(marks.state, 'sent'),
       ),
     )
     .groupBy(marks.gymnastId, marks.apparatusId, marks.attempt)
-    .as('authors');
-  const rows = await database
+    .as('sent_marks');
+  const query = database
     .select({
       gymnastId: routines.gymnastId,
       apparatusId: routines.apparatusId,
       attempt: routines.attempt,
       panelFields: routines.panelFields,
-      fields: routines.fields,
-      passIdsByField: authors.passIdsByField,
+      fields: sentMarks.fields,
+      values: sentMarks.values,
+      passIds: sentMarks.passIds,
     })
     .from(routines)
-    .innerJoin(authors, matchRoutine(authors, routines))
+    .innerJoin(sentMarks, matchRoutine(sentMarks, routines))
     .where(
       and(
         eq(routines.competitionId, competitionId),
         eq(routines.outcome, 'judged'),
       ),
     );
-  return rows.flatMap(row => {
+  const accumulator = new JudgeStatisticsAccumulator();
+  await forEachRow(database, query, row => {
     const rules = findRoutineSetup(program, row)?.category.ruleSet;
-    const values = getSentValues(row.fields);
-    const eMarks = E_FIELDS.flatMap(field => {
-      const value = values[field];
-      const passId = row.passIdsByField[field];
-      const judgeId = passId
-        ? formatJudgeId(passId, row.apparatusId, field)
-        : null;
-      return value === undefined ? [] : {field, value, judgeId};
-    });
-    return rules ? {panelFields: row.panelFields ?? [], rules, eMarks} : [];
+    const eMarks = zip(row.fields, row.values, row.passIds).map(
+      ([field, value, passId]) => ({
+        field,
+        value: parseDecimal(value) ?? Number.NaN,
+        judgeId: passId && formatJudgeId(passId, row.apparatusId, field),
+      }),
+    );
+    if (rules) {
+      accumulator.addRoutine({
+        panelFields: row.panelFields ?? [],
+        rules,
+        eMarks,
+      });
+    }
   });
+  return accumulator;
 }
 
 /** Lists every E judge who has sent a mark, by apparatus and field. */
@@ -126,12 +137,13 @@ export async function loadJudgeReport(
 ): Promise<JudgeReportRow[]> {
   const actors = await loadActors(snapshot);
   const judgeFields = await loadJudgeFields(snapshot);
-  const statistics = computeJudgeStatistics(await loadJudgedRoutines(snapshot));
+  const accumulator = await accumulateStatistics(snapshot);
   const apparatusIds = snapshot.program.apparatus.map(({id}) => id);
   const rows = judgeFields.map(row => ({
     ...row,
-    ...(statistics.get(formatJudgeId(row.passId, row.apparatusId, row.field)) ??
-      NO_STATISTICS),
+    ...(accumulator.getStatistics(
+      formatJudgeId(row.passId, row.apparatusId, row.field),
+    ) ?? NO_STATISTICS),
     judge: getActor(actors, row.passId),
   }));
   return sortBy(rows, [

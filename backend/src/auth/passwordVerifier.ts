@@ -8,7 +8,6 @@ import {
   hashToken,
   verifyPassword,
 } from './secrets';
-import {createSignInQueue} from './signInQueue';
 
 const MAX_FAILURE_COUNT = 10;
 const MAX_SHARED_FAILURE_COUNT = 1000;
@@ -26,7 +25,7 @@ export interface PasswordAttempt {
 }
 
 export interface PasswordVerifier {
-  /** Returns `account` if the password matches. An unknown account fails with the same error in the same time. */
+  /** Returns `account` if the password matches. An unknown account fails with the same error in the same time. Call it in the sign-in queue. */
   verifyAttempt<Account extends {passwordHash: string | null}>(
     attempt: PasswordAttempt,
     account: Account | undefined,
@@ -41,7 +40,6 @@ export function createPasswordVerifier(
     points: MAX_FAILURE_COUNT,
     duration: FAILURE_WINDOW_SECONDS,
   });
-  const enqueueSignIn = createSignInQueue();
   const dummyHashPromise = hashPassword(generateToken());
   const recentMatches = new LRUCache<string, true>({
     max: MAX_CACHED_MATCH_COUNT,
@@ -69,30 +67,28 @@ export function createPasswordVerifier(
       const maxFailureCount = isShared
         ? MAX_SHARED_FAILURE_COUNT
         : MAX_FAILURE_COUNT;
-      return enqueueSignIn(ipAddress, async () => {
-        // A whole hall shares one address and one viewer pass, so only failures count, per account and address.
-        const key = hashToken(`${accountKey} ${ipAddress}`);
-        const failures = await failureLimiter.get(key);
-        if (failures && failures.consumedPoints >= maxFailureCount) {
-          throw new ApiError(
-            'TOO_MANY_REQUESTS',
-            `${maxFailureCount} sign-ins failed within ${FAILURE_WINDOW_SECONDS} seconds`,
-          );
-        }
-        const verifyHash = isShared ? verifySharedPassword : verifyPassword;
-        const isMatch = await verifyHash(
-          account?.passwordHash ?? (await dummyHashPromise),
-          password,
+      // A whole hall shares one address and one viewer pass, so only failures count, per account and address.
+      const key = hashToken(`${accountKey} ${ipAddress}`);
+      const failures = await failureLimiter.get(key);
+      if (failures && failures.consumedPoints >= maxFailureCount) {
+        throw new ApiError(
+          'TOO_MANY_REQUESTS',
+          `${maxFailureCount} sign-ins failed within ${FAILURE_WINDOW_SECONDS} seconds`,
         );
-        if (!account || !isMatch) {
-          await failureLimiter.penalty(key);
-          throw new ApiError(
-            'INVALID_CREDENTIALS',
-            'the credentials match no account',
-          );
-        }
-        return account;
-      });
+      }
+      const verifyHash = isShared ? verifySharedPassword : verifyPassword;
+      const isMatch = await verifyHash(
+        account?.passwordHash ?? (await dummyHashPromise),
+        password,
+      );
+      if (!account || !isMatch) {
+        await failureLimiter.penalty(key);
+        throw new ApiError(
+          'INVALID_CREDENTIALS',
+          'the credentials match no account',
+        );
+      }
+      return account;
     },
   };
 }

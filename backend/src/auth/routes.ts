@@ -6,9 +6,9 @@ import {signInAdmin, signInPass} from './signIn';
 
 export const authHandlers: Handlers<typeof authRoutes> = {
   signInAdmin: ({body, ipAddress}, context) =>
-    signInAdmin(context, body, ipAddress),
+    context.signInQueue(ipAddress, () => signInAdmin(context, body, ipAddress)),
   signInPass: ({body, ipAddress}, context) =>
-    signInPass(context, body, ipAddress),
+    context.signInQueue(ipAddress, () => signInPass(context, body, ipAddress)),
   getIdentity: async ({principal}) => principal.identity,
   signOut: async ({principal}, context) => {
     await runTransaction(context.database, database =>

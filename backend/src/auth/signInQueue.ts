@@ -1,11 +1,11 @@
 import pLimit, {type LimitFunction} from 'p-limit';
 import {ApiError} from '../http/ApiError';
 
-/** Hashing is limited so that a burst of sign-ins leaves CPU for marks. */
-const HASH_CONCURRENCY = 2;
+/** Limited, so that a burst of sign-ins leaves CPU and database connections for marks. */
+const SIGN_IN_CONCURRENCY = 2;
 const MAX_TASKS_PER_ADDRESS = 2000;
 
-type SignInQueue = <Result>(
+export type SignInQueue = <Result>(
   ipAddress: string,
   task: () => Promise<Result>,
 ) => Promise<Result>;
@@ -17,11 +17,11 @@ interface AddressQueue {
 
 /** Each IP address has its own queue in front of the shared one, so that a flood from one address does not block the others. */
 export function createSignInQueue(): SignInQueue {
-  const limitTotalConcurrency = pLimit(HASH_CONCURRENCY);
+  const limitTotalConcurrency = pLimit(SIGN_IN_CONCURRENCY);
   const queuesByAddress = new Map<string, AddressQueue>();
   return async (ipAddress, task) => {
     const queue = queuesByAddress.get(ipAddress) ?? {
-      limitConcurrency: pLimit(HASH_CONCURRENCY),
+      limitConcurrency: pLimit(SIGN_IN_CONCURRENCY),
       taskCount: 0,
     };
     if (queue.taskCount >= MAX_TASKS_PER_ADDRESS) {

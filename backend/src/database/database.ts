@@ -21,7 +21,7 @@ export function createConnectionConfig(databaseUrl: string): pg.ClientConfig {
 
 export function openDatabase(
   databaseUrl: string,
-  logger: Logger,
+  logger: Pick<Logger, 'warn' | 'debug'>,
 ): PooledDatabase {
   const pool = new pg.Pool({
     ...createConnectionConfig(databaseUrl),

@@ -1,7 +1,10 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
+import pLimit from 'p-limit';
 import type pg from 'pg';
 import {DRIZZLE_CONFIG, type Database, type PooledDatabase} from './database';
 import {memoizeByIdentity} from './memoizeByIdentity';
+
+const MAX_RUNNING_SNAPSHOT_COUNT = 3;
 
 type Work<Result> = (database: Database) => Promise<Result>;
 
@@ -48,14 +51,21 @@ export function runTransaction<Result>(
   );
 }
 
+/** Snapshots can be long, so they share a part of the pool and leave the other connections to marks. */
+const getSnapshotQueue = memoizeByIdentity((_pool: PooledDatabase) =>
+  pLimit(MAX_RUNNING_SNAPSHOT_COUNT),
+);
+
 /** Runs read-only `work` against one consistent snapshot. */
 export function runSnapshot<Result>(
   pool: PooledDatabase,
   work: Work<Result>,
 ): Promise<Result> {
-  return runWithBeginStatement(
-    pool,
-    'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
-    work,
+  return getSnapshotQueue(pool)(() =>
+    runWithBeginStatement(
+      pool,
+      'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+      work,
+    ),
   );
 }

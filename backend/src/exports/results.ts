@@ -12,7 +12,7 @@ import type {RankingRow, Standing} from '@chalkmark/scoring';
 import {groupBy, keyBy, mapValues} from 'es-toolkit';
 import {requireFound} from '../http/ApiError';
 import {buildRankingState} from '../rankings/rankingState';
-import type {ExportJob} from './exportJob';
+import type {ExportContext} from './exportJob';
 
 export interface GymnastResult {
   gymnast: Gymnast;
@@ -51,7 +51,7 @@ export interface Results {
 }
 
 function buildCategoryResults(
-  {program, scope: {apparatusId}}: ExportJob,
+  {program, scope: {apparatusId}}: ExportContext,
   category: Category,
   scores: RoutineScore[],
 ): CategoryResults {
@@ -74,7 +74,7 @@ function buildCategoryResults(
 }
 
 function buildTeamRankingResults(
-  {program}: ExportJob,
+  {program}: ExportContext,
   teamRanking: TeamRanking,
   scores: RoutineScore[],
 ): TeamRankingResults {
@@ -100,7 +100,10 @@ function buildTeamRankingResults(
 }
 
 /** Ranks with the function that serves the screens, so a file cannot differ from them. */
-export function buildResults(job: ExportJob, scores: RoutineScore[]): Results {
+export function buildResults(
+  job: ExportContext,
+  scores: RoutineScore[],
+): Results {
   const {program, scope} = job;
   const scoresByCategoryId = groupBy(
     scores,

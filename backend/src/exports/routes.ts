@@ -1,110 +1,30 @@
 import type {exportRoutes} from '@chalkmark/contract';
 import type {Handlers} from '../http/handlerTypes';
-import {
-  loadAuditBatches,
-  loadMarkBatches,
-  loadScoreBatches,
-} from './loadBatches';
+import {readCompetition} from '../program/readCompetition';
 import {loadIssuedPasses} from './loadIssuedPasses';
 import {runExport} from './runExport';
 
 export const exportHandlers: Handlers<typeof exportRoutes> = {
   exportResults: ({params, query}, context) =>
-    runExport(
-      context,
-      {...params, ...query},
-      {
-        load: async snapshot => ({
-          format: query.format ?? 'csv',
-          scores: await loadScoreBatches(snapshot, query),
-        }),
-        render: job => context.workerPool.runTask('renderResults', job),
-      },
-    ),
-
+    runExport(context, {kind: 'results', ...params, ...query}),
   exportMarks: ({params, query}, context) =>
-    runExport(
-      context,
-      {...params, ...query},
-      {
-        load: async snapshot => ({
-          format: query.format ?? 'csv',
-          scores: await loadScoreBatches(snapshot, query),
-          marks: await loadMarkBatches(snapshot, query),
-        }),
-        render: job => context.workerPool.runTask('renderMarks', job),
-      },
-    ),
-
+    runExport(context, {kind: 'marks', ...params, ...query}),
   exportAuditLog: ({params, query}, context) =>
-    runExport(
-      context,
-      {...params, ...query},
-      {
-        load: async snapshot => ({
-          format: query.format ?? 'csv',
-          entries: await loadAuditBatches(snapshot),
-        }),
-        render: job => context.workerPool.runTask('renderAuditLog', job),
-      },
-    ),
-
+    runExport(context, {kind: 'auditLog', ...params, ...query}),
   exportSignOffSheets: ({params, query}, context) =>
-    runExport(
-      context,
-      {...params, ...query},
-      {
-        load: async snapshot => ({
-          scores: await loadScoreBatches(snapshot, query),
-          marks: await loadMarkBatches(snapshot, query),
-        }),
-        render: job => context.workerPool.runTask('renderSignOffSheets', job),
-      },
-    ),
-
+    runExport(context, {kind: 'signOffSheets', ...params, ...query}),
   exportStartOrder: ({params, query}, context) =>
-    runExport(
-      context,
-      {...params, ...query},
-      {
-        load: async () => ({}),
-        render: job => context.workerPool.runTask('renderStartOrder', job),
-      },
-    ),
-
+    runExport(context, {kind: 'startOrder', ...params, ...query}),
   exportScoreSlips: ({params, query}, context) =>
-    runExport(
-      context,
-      {...params, ...query},
-      {
-        load: async () => ({}),
-        render: job => context.workerPool.runTask('renderScoreSlips', job),
-      },
-    ),
-
+    runExport(context, {kind: 'scoreSlips', ...params, ...query}),
   exportDiplomas: ({params, query}, context) =>
-    runExport(
+    runExport(context, {kind: 'diplomas', ...params, ...query}),
+  exportPassSlips: async ({params, body}, context) => {
+    const passes = await readCompetition(
       context,
-      {...params, ...query},
-      {
-        load: async snapshot => ({
-          maxRank: query.maxRank,
-          scores: await loadScoreBatches(snapshot, query),
-        }),
-        render: job => context.workerPool.runTask('renderDiplomas', job),
-      },
-    ),
-
-  exportPassSlips: ({params, body}, context) =>
-    runExport(
-      context,
-      {...params, language: body.language},
-      {
-        load: async snapshot => ({
-          serverUrl: body.serverUrl,
-          passes: await loadIssuedPasses(snapshot, body.passes),
-        }),
-        render: job => context.workerPool.runTask('renderPassSlips', job),
-      },
-    ),
+      params.competitionId,
+      snapshot => loadIssuedPasses(snapshot, body.passes),
+    );
+    return runExport(context, {kind: 'passSlips', ...params, ...body, passes});
+  },
 };

@@ -1,85 +1,56 @@
-import type {
-  ExportScope,
-  FileContent,
-  IndexedProgram,
-} from '@chalkmark/contract';
-import type {Language} from '@chalkmark/terms';
+import type {FileContent} from '@chalkmark/contract';
+import {throttle} from 'es-toolkit';
 import type {ServerContext} from '../context';
-import {ApiError, requireFound} from '../http/ApiError';
-import {
-  readCompetition,
-  type CompetitionSnapshot,
-} from '../program/readCompetition';
-import type {ExportJob} from './exportJob';
+import {describeError} from '../describeError';
+import {ApiError} from '../http/ApiError';
+import {notifyEvents} from '../live/notifications';
+import type {ProgressListener} from '../workers/tasks';
+import type {ExportRequest} from './exportJob';
+import {MAX_QUEUED_EXPORT_COUNT} from './exportLimits';
 
-/** Each running export holds a database connection, and then a worker thread. */
-export const MAX_RUNNING_EXPORT_COUNT = 2;
-const MAX_QUEUED_EXPORT_COUNT = 20;
+const PROGRESS_INTERVAL_MS = 250;
 
-interface ExportSteps<Data> {
-  /** Reads from the snapshot on the main thread. */
-  load(snapshot: CompetitionSnapshot): Promise<Data>;
-  /** Runs the worker task, after the snapshot has released its connection. */
-  render(job: ExportJob & Data): Promise<FileContent | null>;
+/** Progress is a live event, so it reaches the administrator's socket on any server process. */
+function createProgressPublisher(
+  {database, logger}: ServerContext,
+  competitionId: string,
+  exportId: string,
+): ProgressListener {
+  return throttle(
+    (percentage: number) => {
+      notifyEvents(database, competitionId, [
+        {event: {type: 'export.progress', exportId, percentage}},
+      ]).catch(error =>
+        logger.warn(describeError(error), 'export progress not sent'),
+      );
+    },
+    PROGRESS_INTERVAL_MS,
+    {edges: ['leading']},
+  );
 }
 
-function assertValidScope(
-  program: IndexedProgram,
-  {rankingId, apparatusId}: ExportScope,
-): void {
-  if (apparatusId) {
-    requireFound(program.apparatusById.get(apparatusId), 'apparatusId');
-  }
-  if (!rankingId || program.categoriesById.has(rankingId)) {
-    return;
-  }
-  requireFound(program.teamRankingsById.get(rankingId), 'rankingId');
-  if (apparatusId) {
-    throw new ApiError(
-      'INVALID_INPUT',
-      'apparatusId: must be absent if rankingId is a team ranking',
-      {
-        field: 'apparatusId',
-      },
-    );
-  }
-}
-
-/** Builds one file from one snapshot of a competition. */
-export async function runExport<Data>(
+/** Queues `request` for a worker, which reads the competition and builds the file. */
+export async function runExport(
   context: ServerContext,
-  request: ExportScope & {competitionId: string; language?: Language},
-  {load, render}: ExportSteps<Data>,
+  request: ExportRequest,
 ): Promise<FileContent> {
-  const {clock, exportQueue, fontsDirectory} = context;
-  const {competitionId, rankingId, apparatusId, language = 'en'} = request;
-  const scope = {rankingId, apparatusId};
+  const {clock, databaseUrl, exportQueue, fontsDirectory, workerPool} = context;
+  const {competitionId, exportId} = request;
   if (exportQueue.pendingCount >= MAX_QUEUED_EXPORT_COUNT) {
     throw new ApiError(
       'TOO_MANY_REQUESTS',
       `${MAX_QUEUED_EXPORT_COUNT} exports are already queued`,
     );
   }
-  const file = await exportQueue(async () => {
-    const job = await readCompetition(
-      context,
-      competitionId,
-      async snapshot => {
-        const {program} = snapshot;
-        assertValidScope(program, scope);
-        const createdAt = clock.getNow();
-        return {
-          program,
-          scope,
-          language,
-          createdAt,
-          fontsDirectory,
-          ...(await load(snapshot)),
-        };
-      },
-    );
-    return render(job);
-  });
+  const file = await exportQueue(() =>
+    workerPool.runTask(
+      'renderExport',
+      {request, createdAt: clock.getNow(), databaseUrl, fontsDirectory},
+      exportId
+        ? createProgressPublisher(context, competitionId, exportId)
+        : undefined,
+    ),
+  );
   if (!file) {
     throw new ApiError(
       'NOTHING_TO_EXPORT',

@@ -95,13 +95,14 @@ function writeXlsx(tables: Table[]): Promise<Uint8Array> {
 export async function writeSpreadsheet(
   context: ExportContext,
   label: FileLabel,
-  format: SpreadsheetFormat,
   tables: Table[],
+  format: SpreadsheetFormat = 'csv',
 ): Promise<FileContent | null> {
   const [firstTable] = tables;
   if (!firstTable) {
     return null;
   }
+  context.reportProgress('layout', 1);
   return {
     name: buildFileName(context, label, format),
     mimeType: MIME_TYPES[format],

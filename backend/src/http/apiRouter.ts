@@ -7,7 +7,7 @@ import {
 } from '@chalkmark/contract';
 import express, {type Request, type RequestHandler, type Router} from 'express';
 import {promisify} from 'node:util';
-import type * as z from 'zod';
+import * as z from 'zod';
 import {authenticateClient} from '../auth/authenticate';
 import {assertCompetitionAccess, assertRole} from '../auth/authorize';
 import type {Principal} from '../auth/principal';
@@ -65,6 +65,7 @@ function createRouteHandler(
   const readJsonBody = promisify(
     express.json({limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES}),
   );
+  const bodySchema = route.body && z.compile(route.body);
   const sendResult = createResultSender(route);
 
   return async (request, response) => {
@@ -80,7 +81,7 @@ function createRouteHandler(
         params:
           route.params && parseInput(route.params, request.params, 'params'),
         query: route.query && parseInput(route.query, request.query, 'query'),
-        body: route.body && parseInput(route.body, request.body ?? {}, 'body'),
+        body: bodySchema && parseInput(bodySchema, request.body ?? {}, 'body'),
       },
       context,
     );

@@ -7,8 +7,8 @@ import {
 import type {Response} from 'express';
 import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
-import * as z from 'zod';
 import {memoizeByIdentity} from '../database/memoizeByIdentity';
+import {createSerializer} from './createSerializer';
 
 const MIN_COMPRESSED_BYTES = 4096;
 
@@ -32,11 +32,9 @@ export function createResultSender(route: RouteDefinition): ResultSender {
     return sendFile;
   }
   // A handler that returns a cached object, such as a program or a ranking, has it serialised and compressed once.
-  const serializeResult = memoizeByIdentity((result: object) =>
-    Buffer.from(JSON.stringify(z.encode(route.response, result))),
-  );
+  const serializeResult = memoizeByIdentity(createSerializer(route.response));
   return async (response, result) => {
-    const body = serializeResult(result);
+    const body = await serializeResult(result);
     response.type('json');
     if (
       body.length >= MIN_COMPRESSED_BYTES &&

@@ -1,9 +1,9 @@
 import type {NewImport} from '@chalkmark/contract';
 import {planImport} from '@chalkmark/start-list';
 import {and, eq} from 'drizzle-orm';
-import {compact} from 'es-toolkit';
+import {chunk, compact} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
-import {insertRows} from '../database/insertRows';
+import {defineRowWriter} from '../database/rowWriter';
 import {loadNextStartOrder} from '../gymnasts/gymnastQueries';
 import {
   assertGymnastCapacity,
@@ -18,6 +18,11 @@ import {
   insertPlannedTeams,
 } from './insertPlannedRecords';
 import {startListImports} from './tables';
+
+/** Serialising all rows at once would block the thread that accepts marks. */
+const GYMNASTS_PER_STATEMENT = 200;
+
+const writeGymnasts = defineRowWriter(gymnasts);
 
 /** Does nothing if the competition already has an import with `input.id`. */
 export async function importStartList(
@@ -74,17 +79,22 @@ export async function importStartList(
     });
   }
 
-  const firstStartOrder = await loadNextStartOrder(database, competitionId);
-  await insertRows(
-    database,
-    gymnasts,
-    plan.gymnasts.map((gymnast, index) => ({
-      ...gymnast,
-      competitionId,
-      importId: input.id,
-      startOrder: firstStartOrder + index,
-    })),
-  );
+  let nextStartOrder = await loadNextStartOrder(database, competitionId);
+  for (const plannedGymnasts of chunk(plan.gymnasts, GYMNASTS_PER_STATEMENT)) {
+    await writeGymnasts(
+      database,
+      plannedGymnasts.map(gymnast => ({
+        id: randomUUID(),
+        competitionId,
+        importId: input.id,
+        startOrder: nextStartOrder++,
+        isWithdrawn: false,
+        isGuest: false,
+        isHidden: false,
+        ...gymnast,
+      })),
+    );
+  }
   transaction.recordAudit({
     action: 'startListImported',
     targetId: input.id,

@@ -9,7 +9,7 @@ import {
 } from '@chalkmark/contract';
 import type {ImportPlan, NamedRecord} from '@chalkmark/start-list';
 import {eq, max} from 'drizzle-orm';
-import {countBy, differenceBy, uniqBy, zipWith} from 'es-toolkit';
+import {countBy, differenceBy, uniq, uniqBy, zipWith} from 'es-toolkit';
 import {insertCategories} from '../categories/insertCategories';
 import {getSingleRow} from '../database/database';
 import {insertRows} from '../database/insertRows';
@@ -23,10 +23,7 @@ export async function insertMissingCategories(
   {rows}: NewImport,
 ): Promise<NamedRecord[]> {
   const names = differenceBy(
-    uniqBy(
-      rows.map(row => row.category),
-      toNameKey,
-    ),
+    uniqBy(uniq(rows.map(row => row.category)), toNameKey),
     transaction.program.categories.map(category => category.name),
     toNameKey,
   );

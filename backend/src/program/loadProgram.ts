@@ -1,6 +1,7 @@
 import {
   indexProgram,
   type Category,
+  type Gymnast,
   type IndexedProgram,
   type Round,
   type TeamRanking,
@@ -11,6 +12,7 @@ import {apparatus} from '../apparatus/tables';
 import {categories, panels} from '../categories/tables';
 import {competitions} from '../competitions/tables';
 import type {Database} from '../database/database';
+import {collectRows} from '../database/forEachRow';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {gymnasts} from '../gymnasts/tables';
 import {requireFound} from '../http/ApiError';
@@ -59,6 +61,24 @@ async function loadCategories(
       omit(panel, ['categoryId', 'sortOrder']),
     ),
   }));
+}
+
+function loadGymnasts(
+  database: Database,
+  competitionId: string,
+): Promise<Gymnast[]> {
+  const query = database
+    .select(
+      omit(getTableColumns(gymnasts), [
+        'competitionId',
+        'startOrder',
+        'importId',
+      ]),
+    )
+    .from(gymnasts)
+    .where(eq(gymnasts.competitionId, competitionId))
+    .orderBy(gymnasts.startOrder, gymnasts.startNo);
+  return collectRows(database, query, row => row);
 }
 
 async function loadRounds(
@@ -147,17 +167,7 @@ export async function loadProgram(
       .where(eq(apparatus.competitionId, competitionId))
       .orderBy(apparatus.order, apparatus.name),
     categories: await loadCategories(database, competitionId),
-    gymnasts: await database
-      .select(
-        omit(getTableColumns(gymnasts), [
-          'competitionId',
-          'startOrder',
-          'importId',
-        ]),
-      )
-      .from(gymnasts)
-      .where(eq(gymnasts.competitionId, competitionId))
-      .orderBy(gymnasts.startOrder, gymnasts.startNo),
+    gymnasts: await loadGymnasts(database, competitionId),
     rounds: await loadRounds(database, competitionId),
     teamRankings: await loadTeamRankings(database, competitionId),
   });

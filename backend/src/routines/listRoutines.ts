@@ -10,6 +10,7 @@ import {categories, panels} from '../categories/tables';
 import {gymnasts} from '../gymnasts/tables';
 import {ApiError, requireFound} from '../http/ApiError';
 import type {Database} from '../database/database';
+import {collectRows} from '../database/forEachRow';
 import type {CompetitionSnapshot} from '../program/readCompetition';
 import {redactRoutine} from './redactRoutine';
 import {toRoutine} from './routineRows';
@@ -27,7 +28,7 @@ export async function listApparatusRoutines(
     });
   }
   requireFound(program.apparatusById.get(apparatusId), 'apparatusId');
-  const rows = await database
+  const query = database
     .select()
     .from(routines)
     .where(
@@ -36,7 +37,7 @@ export async function listApparatusRoutines(
         eq(routines.apparatusId, apparatusId),
       ),
     );
-  return rows.flatMap(row => {
+  return collectRows(database, query, row => {
     const category = findRoutineSetup(program, row)?.category;
     const isVisible =
       category &&
@@ -44,7 +45,7 @@ export async function listApparatusRoutines(
         isInPassScope(identity, apparatusId, category.id));
     return isVisible
       ? redactRoutine(toRoutine(row, category.ruleSet), identity)
-      : [];
+      : null;
   });
 }
 

@@ -1,5 +1,6 @@
 import type {routineRoutes} from '@chalkmark/contract';
 import {defineSharedRead} from '../database/defineSharedRead';
+import {runSnapshot} from '../database/transaction';
 import type {Handlers} from '../http/handlerTypes';
 import {readCompetition} from '../program/readCompetition';
 import {listApparatusRoutines, listLatestScores} from './listRoutines';
@@ -13,7 +14,9 @@ export const routineHandlers: Handlers<typeof routineRoutes> = {
       listApparatusRoutines(snapshot, principal.identity, params.apparatusId),
     ),
   listScores: ({params}, context) =>
-    loadScores(context.database, params.competitionId),
+    runSnapshot(context.database, database =>
+      loadScores(database, params.competitionId),
+    ),
   listLatestScores: ({params}, context) =>
     readLatestScores(context.database, params.competitionId),
 };

@@ -1,8 +1,9 @@
 import type {RoutineScore} from '@chalkmark/contract';
 import {eq, inArray} from 'drizzle-orm';
 import type {Database} from '../database/database';
+import {collectRows} from '../database/forEachRow';
 import {defineRowWriter} from '../database/rowWriter';
-import {gymnasts} from '../gymnasts/tables';
+import {selectGymnastIds} from '../gymnasts/selectGymnastIds';
 import {scores} from './tables';
 
 const writeScoreRows = defineRowWriter(scores, [
@@ -56,28 +57,24 @@ export function toRoutineScore(row: typeof scores.$inferSelect): RoutineScore {
   };
 }
 
-export async function loadScores(
+export function loadScores(
   database: Database,
   competitionId: string,
 ): Promise<RoutineScore[]> {
-  const rows = await database
+  const query = database
     .select()
     .from(scores)
     .where(eq(scores.competitionId, competitionId));
-  return rows.map(toRoutineScore);
+  return collectRows(database, query, toRoutineScore);
 }
 
-export async function loadCategoryScores(
+export function loadCategoryScores(
   database: Database,
   categoryIds: string[],
 ): Promise<RoutineScore[]> {
-  const gymnastIds = database
-    .select({id: gymnasts.id})
-    .from(gymnasts)
-    .where(inArray(gymnasts.categoryId, categoryIds));
-  const rows = await database
+  const query = database
     .select()
     .from(scores)
-    .where(inArray(scores.gymnastId, gymnastIds));
-  return rows.map(toRoutineScore);
+    .where(inArray(scores.gymnastId, selectGymnastIds(database, categoryIds)));
+  return collectRows(database, query, toRoutineScore);
 }

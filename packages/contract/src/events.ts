@@ -40,6 +40,11 @@ export const liveEventSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('program.changed'), programVersion: versionSchema}),
   z.object({type: z.literal('dashboard.changed')}),
   z.object({
+    type: z.literal('export.progress'),
+    exportId: idSchema,
+    percentage: z.int().min(0).max(100),
+  }),
+  z.object({
     type: z.literal('subscribed'),
     programVersion: versionSchema,
     localTime: localTimeSchema,

@@ -13,3 +13,8 @@ export function getDashboardKey(
 ): unknown[] {
   return getCompetitionKey(competitionId, 'dashboard', ...parts);
 }
+
+/** Holds the percentage of an export's latest `export.progress` event. It is never fetched. */
+export function getExportProgressKey(exportId: string | undefined): unknown[] {
+  return ['exportProgress', exportId];
+}

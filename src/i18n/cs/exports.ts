@@ -12,6 +12,8 @@ export const exportsMessages: Translation<typeof source> = {
   allApparatus: 'Všechna nářadí',
   teams: 'Družstva',
   preparing: 'Soubor se připravuje. U velkého závodu to může chvíli trvat.',
+  building: 'Soubor se připravuje',
+  percentage: '%{percentage}\u00A0%',
   finality: {
     provisional:
       'Soubory jsou označené jako průběžné, dokud kategorie není uzavřená nebo závod ukončený.',

@@ -13,6 +13,8 @@ export const exportsMessages: Translation<typeof source> = {
   teams: 'Mannschaften',
   preparing:
     'Die Datei wird erstellt. Bei einem großen Wettkampf kann das etwas dauern.',
+  building: 'Die Datei wird erstellt',
+  percentage: '%{percentage}\u00A0%',
   finality: {
     provisional:
       'Dateien sind als vorläufig gekennzeichnet, bis die Wettkampfklasse endgültig oder der Wettkampf beendet ist.',

@@ -10,6 +10,8 @@ export const exportsMessages = {
   teams: 'Teams',
   preparing:
     'Preparing the file. For a large competition this can take a while.',
+  building: 'Preparing the file',
+  percentage: '%{percentage}%',
   finality: {
     provisional:
       'Files say “provisional” until the category is final or the competition is closed.',

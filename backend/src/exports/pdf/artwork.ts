@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {memoize, range} from 'es-toolkit';
 import type {CanvasElement, ContentColumns} from 'pdfmake/interfaces';
 import {COLORS, PAGE_HEIGHT, PAGE_WIDTH, STYLES} from './theme';
 
@@ -16,7 +16,17 @@ const FRAME_MARGIN = 24;
 const WREATH_RADIUS = 88;
 const LEAF_PAIR_COUNT = 9;
 
-/** Fills `path`, which must use absolute commands. Canvas paths render several times faster than SVG. */
+/** Returns a cached function that scales a path with absolute commands. Every page draws the same few paths. */
+const getPathScaler = memoize((scale: number) =>
+  memoize((path: string) =>
+    path.replace(
+      /-?[\d.]+/g,
+      value => ` ${(Number(value) * scale).toFixed(2)}`,
+    ),
+  ),
+);
+
+/** Canvas paths render several times faster than SVG. */
 function fillPath(
   path: string,
   color: string,
@@ -24,10 +34,7 @@ function fillPath(
   y: number,
   scale = 1,
 ): CanvasElement {
-  const d = path.replace(
-    /-?[\d.]+/g,
-    value => ` ${(Number(value) * scale).toFixed(2)}`,
-  );
+  const d = getPathScaler(scale)(path);
   // @types/pdfmake does not declare the path element yet.
   return {type: 'path', d, color, x, y} as unknown as CanvasElement;
 }

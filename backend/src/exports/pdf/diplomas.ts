@@ -9,7 +9,7 @@ import type {Results} from '../results';
 import {createLogo, drawDiplomaBackground, WREATH_CENTER_Y} from './artwork';
 import {createBlankLine} from './pageLayout';
 import {COLORS, PAGE_WIDTH} from './theme';
-import type {PdfDocument} from './writePdf';
+import type {PdfDocument, PdfSection} from './writePdf';
 
 const TEXT_WIDTH = 460;
 const SIGNATURE_WIDTH = 150;
@@ -110,7 +110,7 @@ function renderDiploma(
   context: ExportContext,
   {name, affiliation, event, row}: Award,
   venueAndDates: string,
-): Content {
+): PdfSection {
   const {program, language, texts} = context;
   const points =
     row.total === null

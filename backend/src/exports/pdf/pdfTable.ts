@@ -12,6 +12,8 @@ import {formatCell, type Column} from '../tables/table';
 import {COLORS} from './theme';
 
 const CELL_PADDING = 3;
+const ROW_PADDING = 2.25;
+const RULE_WIDTH = 0.5;
 const HEADER_ROW_COUNT = 2;
 
 export const SLIP_PADDING = 12;
@@ -36,8 +38,9 @@ interface PdfTable<Item> {
 
 const TABLE_LAYOUT: CustomTableLayout = {
   vLineWidth: () => 0,
-  hLineWidth: index => (index < HEADER_ROW_COUNT ? 0 : 0.5),
-  hLineColor: index => (index === HEADER_ROW_COUNT ? COLORS.text : COLORS.rule),
+  hLineWidth: index => (index === HEADER_ROW_COUNT ? RULE_WIDTH : 0),
+  paddingTop: () => ROW_PADDING,
+  paddingBottom: () => ROW_PADDING,
   paddingLeft: () => CELL_PADDING,
   paddingRight: () => CELL_PADDING,
 };
@@ -76,6 +79,24 @@ function computeWidths<Item>({width, columns}: PdfTable<Item>): number[] {
   return columns.map(column => column.width ?? remainingWidth / flexibleCount);
 }
 
+/** Draws a line above a whole row from its first cell. The table's own lines cost one drawing operation per cell. */
+function createRowRule(width: number): Content {
+  return {
+    relativePosition: {x: -CELL_PADDING, y: -ROW_PADDING},
+    canvas: [
+      {
+        type: 'line',
+        x1: 0,
+        y1: 0,
+        x2: width,
+        y2: 0,
+        lineWidth: RULE_WIDTH,
+        lineColor: COLORS.rule,
+      },
+    ],
+  };
+}
+
 export function createPdfTable<Item>(
   {language}: ExportContext,
   table: PdfTable<Item>,
@@ -91,15 +112,19 @@ export function createPdfTable<Item>(
     ],
     alignment: getAlignment(column),
   }));
-  const rows = items.map(item =>
-    columns.map((column): TableCell => {
+  const rows = items.map((item, rowIndex): TableCell[] => {
+    const [firstCell = '', ...otherCells] = columns.map((column): Content => {
       const text = formatCell(column.getCell(item), column, language);
       const alignment = getAlignment(column);
       return column.renderLines
         ? {stack: column.renderLines(item, text), alignment}
         : {text, alignment, bold: column.isBold};
-    }),
-  );
+    });
+    return [
+      rowIndex === 0 ? firstCell : [createRowRule(table.width), firstCell],
+      ...otherCells,
+    ];
+  });
   return {
     layout: TABLE_LAYOUT,
     marginBottom: 6,

@@ -16,7 +16,7 @@ import {difference, groupBy, keyBy, range, sortBy, uniq} from 'es-toolkit';
 import type {Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
 import {getApparatusName, getRoutineTotal, joinLabels} from '../labels';
-import type {MarkRow} from '../loadBatches';
+import type {MarkRow} from '../loadExportData';
 import {createGymnastColumns} from '../tables/commonColumns';
 import {createColumn} from '../tables/table';
 import {

@@ -1,12 +1,38 @@
 import type {FileContent} from '@chalkmark/contract';
 import path from 'node:path';
-import type {Content, TDocumentDefinitions} from 'pdfmake/interfaces';
+import type {
+  Content,
+  ContentSection,
+  TDocumentDefinitions,
+} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
 import {buildFileName, type FileLabel} from '../fileName';
 import {joinLabels} from '../labels';
 import {PRODUCT_NAME} from './artwork';
 
-export type PdfDocument = TDocumentDefinitions & {content: Content[]};
+/** Starts on a new page. */
+export interface PdfSection {
+  section: Content;
+  background?(): Content;
+}
+
+export type PdfDocument = Omit<TDocumentDefinitions, 'content'> & {
+  content: PdfSection[];
+};
+
+/** The layout has no progress callback, but it requests a section's background whenever it starts a page. */
+function trackLayout(
+  {reportProgress}: ExportContext,
+  sections: PdfSection[],
+): ContentSection[] {
+  return sections.map(({section, background}, index) => ({
+    section,
+    background: () => {
+      reportProgress('layout', index / sections.length);
+      return background?.();
+    },
+  }));
+}
 
 /** Returns null if `document` has no content. */
 export async function writePdf(
@@ -29,6 +55,9 @@ export async function writePdf(
   pdfmake.setFonts(fonts);
   pdfmake.setUrlAccessPolicy(() => false);
   pdfmake.setLocalAccessPolicy(filePath => fontPaths.includes(filePath));
+  pdfmake.setProgressCallback(fraction =>
+    context.reportProgress('writing', fraction),
+  );
   const pdf = pdfmake.createPdf({
     pageSize: 'A4',
     language: context.language,
@@ -39,6 +68,7 @@ export async function writePdf(
     },
     defaultStyle: {font: 'Nunito', fontSize: 9},
     ...document,
+    content: trackLayout(context, document.content),
   });
   return {
     name: buildFileName(context, label, 'pdf'),

@@ -4,7 +4,7 @@ import {formatActor} from '@chalkmark/terms';
 import {groupBy, sortBy} from 'es-toolkit';
 import type {ExportContext} from '../exportJob';
 import {getApparatusName} from '../labels';
-import type {MarkRow} from '../loadBatches';
+import type {MarkRow} from '../loadExportData';
 import {createGymnastColumns} from './commonColumns';
 import {
   createColumn,

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
+import {ProgressBar} from 'components/ProgressBar';
 import {useTranslation} from 'i18n';
 import type {ExportViewModel} from './useExportViewModel';
 
@@ -13,5 +14,17 @@ export function ExportProgress({
   if (model.errorMessage) {
     return <Banner tone="error" message={model.errorMessage} />;
   }
-  return model.isPending ? <Banner message={t('exports.preparing')} /> : null;
+  if (!model.isPending) {
+    return null;
+  }
+  return model.percentage === undefined ? (
+    <Banner message={t('exports.preparing')} />
+  ) : (
+    <ProgressBar
+      label={t('exports.building')}
+      value={model.percentage}
+      max={100}
+      valueText={t('exports.percentage', {percentage: model.percentage})}
+    />
+  );
 }

@@ -52,9 +52,9 @@ export function createFileRequest(
   scope: ExportScope,
   {kind, format, maxRank}: ExportSelection,
 ): FileRequest {
-  return ({repositories: {exports: repository}, language}) => {
+  return ({repositories: {exports: repository}, language, exportId}) => {
     const params = {competitionId};
-    const query = {...scope, language};
+    const query = {...scope, language, exportId};
     const spreadsheetFormat = format === 'xlsx' ? format : 'csv';
     switch (kind) {
       case 'results':
@@ -76,7 +76,7 @@ export function createFileRequest(
       case 'auditLog':
         return repository.exportAuditLog({
           params,
-          query: {language, format: spreadsheetFormat},
+          query: {language, exportId, format: spreadsheetFormat},
         });
     }
   };

@@ -20,9 +20,10 @@ export interface ExportViewModel {
   apparatusSelect: ScopeSelect;
   /** `underReview` is provisional only because of a review. Undefined while that is unknown. */
   finality: 'provisional' | 'underReview' | 'final' | undefined;
-  /** The latest export, which `isPending` and `errorMessage` describe. */
+  /** The latest export, which `isPending`, `percentage` and `errorMessage` describe. */
   selection: ExportSelection | null;
   isPending: boolean;
+  percentage: number | undefined;
   errorMessage: string | undefined;
   isDiplomaDialogOpen: boolean;
   setIsDiplomaDialogOpen(isOpen: boolean): void;
@@ -33,7 +34,7 @@ export function useExportViewModel(): ExportViewModel {
   const {t} = useTranslation();
   const program = useProgram();
   const {data: scores} = useQuery(useLiveQueries().scores);
-  const {shareFile, isPending, errorMessage} = useFileExport();
+  const {shareFile, isPending, percentage, errorMessage} = useFileExport();
   const [selectedRankingId, setRankingId] = useState<string | null>(null);
   const [selectedApparatusId, setApparatusId] = useState<string | null>(null);
   const [selection, setSelection] = useState<ExportSelection | null>(null);
@@ -98,6 +99,7 @@ export function useExportViewModel(): ExportViewModel {
     finality,
     selection,
     isPending,
+    percentage,
     errorMessage,
     isDiplomaDialogOpen,
     setIsDiplomaDialogOpen,

@@ -26,6 +26,8 @@ const tokens = {colors, fonts, fontSizes, radii, shadows, sizes, spacing};
 export type Theme = typeof tokens &
   Viewport & {
     isPhone: boolean;
+    /** The window is short, in landscape, and narrower than a desktop. */
+    isLandscapePhone: boolean;
     /** The size class is desktop or tv. */
     isWide: boolean;
     /** The horizontal padding of a screen. */
@@ -44,11 +46,14 @@ export function getSizeClass(width: number): SizeClass {
 
 export function createTheme(viewport: Viewport): Theme {
   const isPhone = viewport.sizeClass === 'phone';
+  const isWide =
+    viewport.sizeClass === 'desktop' || viewport.sizeClass === 'tv';
   return {
     ...tokens,
     ...viewport,
     isPhone,
-    isWide: viewport.sizeClass === 'desktop' || viewport.sizeClass === 'tv',
+    isLandscapePhone: viewport.isLandscape && viewport.isShort && !isWide,
+    isWide,
     gutter: isPhone ? spacing.md : spacing.xl,
   };
 }

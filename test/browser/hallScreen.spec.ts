@@ -80,7 +80,7 @@ test('a new score shows with D, E, NS and its rank, and its row moves up', async
   await competition.enterTotal(12_500, 1, 1);
 
   await expect(page.getByRole('group', {name: 'Floor'})).toHaveText(
-    'Floor Place 1 Bára Benešová 12.500 D 3.500 E 9.000 NS 0.000',
+    'Floor Place 1 overall Bára Benešová 12.500 D 3.500 E 9.000 NS 0.000',
     {useInnerText: true},
   );
   await expectRowOrder(page.getByRole('row'), [

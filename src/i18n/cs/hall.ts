@@ -7,6 +7,6 @@ export const hall: Translation<typeof source> = {
   latestScores: 'Poslední známky',
   noScore: 'Zatím bez známky',
   noRankings: 'Pořadí se zobrazí s první známkou',
-  rank: '%{rank}. místo',
+  rank: 'Celkově %{rank}.',
   page: 'Strana %{number} z %{pageCount}',
 };

@@ -26,6 +26,7 @@ export const markEntry: Translation<typeof source> = {
   noPenalty: 'Bez srážky',
   outOfRange: '%{field} musí být od %{min} do %{max}.',
   offStep: '%{field} se zadává po %{step}.',
+  incomplete: 'U %{field} chybí třetí číslice: %{digits} je %{value}.',
   confirmTitle: 'Zkontrolujte a potvrďte',
   change: 'Změnit',
   likelyEScore:
@@ -38,6 +39,7 @@ export const markEntry: Translation<typeof source> = {
   queued: 'Uloženo v zařízení, odesílá se. Známku už nelze změnit.',
   queuedEditable: 'Uloženo v zařízení. Novou hodnotou známku nahradíte.',
   unlocked: 'Zadejte správnou hodnotu a odešlete ji znovu.',
+  locked: 'Známka je na serveru a je zamčena.',
   requestUnlock: 'Požádat o odemčení',
   unlockInScoreDetail: 'Odemčení nebo protest',
   unlockRequested:

@@ -7,6 +7,6 @@ export const hall: Translation<typeof source> = {
   latestScores: 'Neueste Wertungen',
   noScore: 'Noch keine Wertung',
   noRankings: 'Die Rangliste erscheint mit der ersten Wertung',
-  rank: 'Platz %{rank}',
+  rank: 'Gesamtplatz %{rank}',
   page: 'Seite %{number} von %{pageCount}',
 };

@@ -26,6 +26,7 @@ export const markEntry: Translation<typeof source> = {
   noPenalty: 'Kein Abzug',
   outOfRange: '%{field} muss zwischen %{min} und %{max} liegen.',
   offStep: '%{field} wird in Schritten von %{step} vergeben.',
+  incomplete: 'Bei %{field} fehlt die dritte Ziffer: %{digits} ist %{value}.',
   confirmTitle: 'Prüfen und bestätigen',
   change: 'Ändern',
   likelyEScore:
@@ -38,7 +39,8 @@ export const markEntry: Translation<typeof source> = {
   queued:
     'Gespeichert und unterwegs. Die Wertung lässt sich nicht mehr ändern.',
   queuedEditable: 'Gespeichert. Ein neuer Wert ersetzt die Wertung.',
-  unlocked: 'Geben Sie den richtigen Wert ein und senden Sie erneut.',
+  unlocked: 'Senden Sie jetzt den richtigen Wert.',
+  locked: 'Die Wertung ist angekommen und gesperrt.',
   requestUnlock: 'Entsperrung anfragen',
   unlockInScoreDetail: 'Entsperren oder Einspruch',
   unlockRequested:

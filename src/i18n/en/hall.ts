@@ -4,6 +4,6 @@ export const hall = {
   latestScores: 'Latest scores',
   noScore: 'No score yet',
   noRankings: 'Rankings appear with the first score',
-  rank: 'Place %{rank}',
+  rank: 'Place %{rank} overall',
   page: 'Page %{number} of %{pageCount}',
 };

@@ -23,6 +23,7 @@ export const markEntry = {
   noPenalty: 'No penalty',
   outOfRange: '%{field} must be between %{min} and %{max}.',
   offStep: '%{field} goes in steps of %{step}.',
+  incomplete: '%{field} needs a third digit: %{digits} is %{value}.',
   confirmTitle: 'Check and confirm',
   change: 'Change',
   likelyEScore:
@@ -35,6 +36,7 @@ export const markEntry = {
   queued: 'Saved on this device and on its way. It can no longer be changed.',
   queuedEditable: 'Saved on this device. Type a new value to replace it.',
   unlocked: 'Type the right value and send it again.',
+  locked: 'The server has this mark, and it is locked.',
   requestUnlock: 'Request unlock',
   unlockInScoreDetail: 'Unlock or dispute',
   unlockRequested:

@@ -22,6 +22,7 @@ import {useAnimatedTarget} from './useAnimatedTarget';
 import {usePublicLabels} from './usePublicLabels';
 
 const FLASH_DURATION_MS = 4000;
+const MAX_NAME_LENGTH = 26;
 const MAX_SINGLE_COLUMN_TILE_COUNT = 4;
 
 interface RoutineProps {
@@ -69,7 +70,7 @@ function RoutineResult({
   tileStyles: {styles, fontSizes, isWide},
 }: RoutineProps): ReactElement {
   const translator = useTranslation();
-  const {name} = usePublicLabels(routine.gymnastId);
+  const {name} = usePublicLabels(routine.gymnastId, MAX_NAME_LENGTH);
   return (
     <>
       <HallText fontSize={fontSizes.name}>{name}</HallText>

@@ -39,7 +39,7 @@ export const createTileStyles = (
       },
       heading: {flexDirection: 'row', gap: spacing.sm * scale},
       apparatus: {flex: 1},
-      rank: {width: 140 * scale},
+      rank: {width: (isWide ? 250 : 180) * scale},
       figures: isWide ? {flexDirection: 'row', alignItems: 'center'} : {},
       total: isWide ? {flex: 1} : {marginBottom: spacing.sm * scale},
       components: isWide ? {width: 150 * scale} : {flexDirection: 'row'},

@@ -8,7 +8,7 @@ import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {formatGymnastName} from 'scenes/shared/formatGymnast';
+import {formatShortName} from 'scenes/shared/formatGymnast';
 import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
@@ -21,6 +21,8 @@ import {
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
+
+const MAX_NAME_LENGTH = 40;
 
 /** The panel head's line: the spread flag, and the missing fields or the total. */
 function PanelSummary({view}: {view: RoutineView}): ReactElement {
@@ -74,7 +76,7 @@ export const RoutineRow = memo(function RoutineRowButton({
   const styles = useStyles(createStyles);
   const {slot, ownFields} = view;
   const status = describeStatus(t, view.status);
-  const value = ownFields.length === 1 ? ownFields[0]?.value : null;
+  const value = ownFields[0]?.value;
   return (
     <Touchable
       testID={`routine-${slot.gymnast.startNo}-${slot.key.attempt}`}
@@ -83,13 +85,17 @@ export const RoutineRow = memo(function RoutineRowButton({
       style={[styles.row, isHighlighted && styles.highlightedRow]}>
       <NumberTile value={slot.gymnast.startNo} tone={status.tone} />
       <Stack gap="none" isFlexible>
-        <Row>
-          <Text variant="strong" numberOfLines={1} style={styles.flexible}>
-            {formatGymnastName(t, slot.gymnast)}
+        <Row align="flex-end">
+          <Text variant="strong" style={styles.flexible}>
+            {formatShortName(t, slot.gymnast, MAX_NAME_LENGTH)}
           </Text>
-          {typeof value === 'number' && (
-            <Text variant="strong" tone={status.tone} isNumeric>
-              {formatMark(value)}
+          {ownFields.length === 1 && (
+            <Text
+              variant="strong"
+              tone={status.tone}
+              isNumeric
+              style={styles.rowValue}>
+              {typeof value === 'number' && formatMark(value)}
             </Text>
           )}
         </Row>

@@ -5,11 +5,17 @@ import {List, type ListRef} from 'components/List';
 import {useTranslation} from 'i18n';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 import {useJudging} from 'scenes/shared/judging/JudgingProvider';
+import {useTheme, type Theme} from 'theme';
 import {RoutineRow} from './RoutineRow';
 import type {JudgeConsoleViewModel} from './useJudgeConsoleViewModel';
 
-/** The count of rows that stay visible above the highlighted one. */
-const LEADING_ROW_COUNT = 3;
+/** Returns the count of rows that stay visible above the highlighted one. */
+function getLeadingRowCount({isLandscapePhone, isShort}: Theme): number {
+  if (isLandscapePhone) {
+    return 1;
+  }
+  return isShort ? 2 : 3;
+}
 
 export function StartOrderList({
   viewModel,
@@ -20,11 +26,12 @@ export function StartOrderList({
   const {pass, getView} = useJudging();
   const {currentSlot, isSearching, isSplit, openSlot, selectedSlot, slots} =
     viewModel;
+  const leadingRowCount = getLeadingRowCount(useTheme());
   const listRef = useRef<ListRef<RoutineSlot>>(null);
   const highlightedSlot = isSplit ? selectedSlot : currentSlot;
   const highlightedIndex =
     highlightedSlot && !isSearching ? slots.indexOf(highlightedSlot) : -1;
-  const firstIndex = Math.max(0, highlightedIndex - LEADING_ROW_COUNT);
+  const firstIndex = Math.max(0, highlightedIndex - leadingRowCount);
 
   const revealHighlightedRow = useEffectEvent(() => {
     const visibleRange = listRef.current?.computeVisibleIndices();

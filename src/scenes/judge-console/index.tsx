@@ -19,7 +19,7 @@ import {
   JudgingProvider,
   useJudging,
 } from 'scenes/shared/judging/JudgingProvider';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
 import {ConsoleNotice} from './ConsoleNotice';
 import {NextStep} from './NextStep';
 import {RotationButton} from './RotationButton';
@@ -69,30 +69,35 @@ function ListPane({
   const {schedule} = useJudging();
   const {isSearching, isSplit, openSlot, rotation, selectedSlot, slots} =
     viewModel;
+  const isSideBySide = useTheme().isLandscapePhone && !isSplit;
   return (
-    <View style={styles.listPane}>
-      <Row>
-        <View style={styles.flexible}>
-          <SearchField
-            label={t('console.search')}
-            value={viewModel.searchText}
-            onChange={viewModel.setSearchText}
-            onSubmitEditing={() =>
-              isSearching && slots[0] && openSlot(slots[0])
-            }
-          />
+    <View style={[styles.listPane, isSideBySide && styles.sideBySide]}>
+      <View style={styles.startOrder}>
+        <Row>
+          <View style={styles.flexible}>
+            <SearchField
+              label={t('console.search')}
+              value={viewModel.searchText}
+              onChange={viewModel.setSearchText}
+              onSubmitEditing={() =>
+                isSearching && slots[0] && openSlot(slots[0])
+              }
+            />
+          </View>
+          {schedule.rotations.length > 1 && (
+            <RotationButton viewModel={viewModel} />
+          )}
+        </Row>
+        <StartOrderList
+          key={isSearching ? 'search' : rotation?.id}
+          viewModel={viewModel}
+        />
+      </View>
+      {!isSearching && (
+        <View style={[styles.prompts, isSideBySide && styles.sidePrompts]}>
+          <ConsoleNotice onOpenSlot={openSlot} />
+          {(!isSplit || selectedSlot) && <NextStep viewModel={viewModel} />}
         </View>
-        {schedule.rotations.length > 1 && (
-          <RotationButton viewModel={viewModel} />
-        )}
-      </Row>
-      <StartOrderList
-        key={isSearching ? 'search' : rotation?.id}
-        viewModel={viewModel}
-      />
-      {!isSearching && <ConsoleNotice onOpenSlot={openSlot} />}
-      {!isSearching && (!isSplit || selectedSlot) && (
-        <NextStep viewModel={viewModel} />
       )}
     </View>
   );

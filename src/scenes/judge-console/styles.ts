@@ -3,6 +3,7 @@ import type {Theme} from 'theme';
 
 export const createStyles = ({
   colors,
+  fontScale,
   gutter,
   isShort,
   radii,
@@ -16,6 +17,10 @@ export const createStyles = ({
       gap: spacing.sm,
       paddingBottom: isShort ? spacing.sm : gutter,
     },
+    sideBySide: {flexDirection: 'row', gap: spacing.md},
+    startOrder: {flex: 1, gap: spacing.sm},
+    prompts: {gap: spacing.sm},
+    sidePrompts: {width: '40%', justifyContent: 'flex-end'},
     keypadPane: {flex: 1.15, minWidth: 320, maxWidth: sizes.formWidth},
     flexible: {flex: 1},
     nextStep: {gap: spacing.sm, alignSelf: 'stretch'},
@@ -30,6 +35,8 @@ export const createStyles = ({
       borderColor: colors.divider,
       backgroundColor: colors.surface,
     },
+    // The width is reserved, so that a name wraps alike with and without a value.
+    rowValue: {minWidth: 44 * fontScale},
     highlightedRow: {
       borderColor: colors.accent,
       backgroundColor: colors.accentSoft,

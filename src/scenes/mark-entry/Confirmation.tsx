@@ -9,11 +9,13 @@ import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {formatField} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
 import {GymnastHeading} from './GymnastHeading';
 import {ScorePreview} from './ScorePreview';
 import {createStyles} from './styles';
 import type {MarkEntryViewModel} from './useMarkEntryViewModel';
+
+const MAX_SHORT_LIST_LENGTH = 3;
 
 interface ConfirmationProps {
   slot: RoutineSlot;
@@ -26,50 +28,69 @@ export function Confirmation({
   viewModel,
 }: ConfirmationProps): ReactElement {
   const {t, formatMark} = useTranslation();
+  const {isLandscapePhone} = useTheme();
   const styles = useStyles(createStyles);
   const {blankFields, drafts, previewScore, storeError, warnings} = viewModel;
   const isSingle = drafts.length === 1;
+  const isLongList = drafts.length > MAX_SHORT_LIST_LENGTH;
+  const isGrid = isLongList && isLandscapePhone;
+  const listedValue = isGrid ? styles.gridValue : styles.listedValue;
+  const listedNumerals = isLongList
+    ? styles.longListNumerals
+    : styles.shortListNumerals;
+  const notes = (
+    <>
+      {' '}
+      {previewScore && <ScorePreview score={previewScore} />}
+      {blankFields.length > 0 && (
+        <Banner
+          message={t('markEntry.blankFields', {
+            fields: blankFields.join(', '),
+          })}
+        />
+      )}
+    </>
+  );
   return (
     <TapGuard
       role="dialog"
       aria-label={t('markEntry.confirmTitle')}
       style={styles.confirmation}>
       <ScrollArea contentContainerStyle={styles.confirmationBody}>
-        <Text variant="overline" tone="accent">
-          {t('markEntry.confirmTitle')}
-        </Text>
-        <GymnastHeading slot={slot} isConfirming />
-        <View style={[styles.display, styles.confirmedValues]}>
+        <View style={styles.confirmationHeading}>
+          <Text variant="overline" tone="accent">
+            {t('markEntry.confirmTitle')}
+          </Text>
+          <GymnastHeading slot={slot} isConfirming />
+          {isLandscapePhone && notes}
+        </View>
+        <View
+          style={[
+            styles.display,
+            styles.confirmedValues,
+            isGrid && styles.valueGrid,
+          ]}>
           {drafts.map(({field, value}) => (
             <View
               key={field}
               accessible
-              style={isSingle ? styles.singleValue : styles.listedValue}>
+              style={isSingle ? styles.singleValue : listedValue}>
               <Text
                 variant={isSingle ? 'title' : 'subtitle'}
                 tone="neutral"
                 style={styles.valueLabel}>
-                {formatField(t, field)}
+                {isGrid ? field : formatField(t, field)}
               </Text>
               <Text
                 variant="score"
                 isNumeric
-                style={
-                  isSingle ? styles.singleNumerals : styles.listedNumerals
-                }>
+                style={isSingle ? styles.singleNumerals : listedNumerals}>
                 {formatMark(value)}
               </Text>
             </View>
           ))}
         </View>
-        {previewScore && <ScorePreview score={previewScore} />}
-        {blankFields.length > 0 && (
-          <Banner
-            message={t('markEntry.blankFields', {
-              fields: blankFields.join(', '),
-            })}
-          />
-        )}
+        {!isLandscapePhone && notes}
       </ScrollArea>
       {storeError ? (
         <Banner

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {useTranslation} from 'i18n';
+import {useDevice} from 'platform/DeviceContext';
 import {useSceneNavigation} from 'scenes/routes';
 import {formatSlotLabel} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
@@ -26,7 +27,7 @@ interface DiscardGuardProps {
   ref?: Ref<DiscardGuardHandle>;
 }
 
-/** Asks before typed marks are lost to the back button or to another routine. */
+/** Asks before typed marks are lost to the back button, a reload or another routine. */
 export function DiscardGuard({
   isDirty,
   slot,
@@ -35,9 +36,14 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useSceneNavigation();
+  const {guardAgainstUnload} = useDevice();
   const [request, setRequest] = useState<{leave: () => void} | null>(null);
   usePreventRemove(isDirty, ({data}) =>
     setRequest({leave: () => navigation.dispatch(data.action)}),
+  );
+  useEffect(
+    () => (isDirty ? guardAgainstUnload() : undefined),
+    [guardAgainstUnload, isDirty],
   );
   useImperativeHandle(
     ref,

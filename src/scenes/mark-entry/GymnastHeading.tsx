@@ -5,13 +5,22 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatGymnastName} from 'scenes/shared/formatGymnast';
+import {formatGymnastName, formatShortName} from 'scenes/shared/formatGymnast';
 import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 import {usePassIdentity} from 'scenes/shared/useIdentity';
 import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
-import {useTheme} from 'theme';
+import {useStyles, useTheme} from 'theme';
+import {createStyles} from './styles';
+
+/** The count of characters that fit beside a start number on a small phone. */
+const LINE_LENGTH = 22;
+const NAME_VARIANTS = {
+  small: {short: 'subtitle', long: 'strong'},
+  medium: {short: 'title', long: 'subtitle'},
+  large: {short: 'headline', long: 'title'},
+} as const;
 
 interface GymnastHeadingProps {
   slot: RoutineSlot;
@@ -25,11 +34,19 @@ export const GymnastHeading = memo(function GymnastHeadingRow({
 }: GymnastHeadingProps): ReactElement {
   const {t} = useTranslation();
   const {isPhone, isShort} = useTheme();
+  const styles = useStyles(createStyles);
   const {role} = usePassIdentity();
   const openScoreDetail = useOpenScoreDetail();
   const {gymnast, category, key} = slot;
   const attempt = formatAttempt(t, slot);
-  const compactVariant = isConfirming ? 'title' : 'subtitle';
+  const isCondensed = isShort && !isConfirming;
+  const name = isCondensed
+    ? formatShortName(t, gymnast, 2 * LINE_LENGTH)
+    : formatGymnastName(t, gymnast);
+  const isLong = name.length > LINE_LENGTH;
+  const compactSize = isConfirming ? 'medium' : 'small';
+  const variants = NAME_VARIANTS[isPhone || isShort ? compactSize : 'large'];
+  const clubVariant = isShort ? 'strong' : 'subtitle';
   return (
     <Row gap="md">
       <Text variant="display" tone="gold">
@@ -37,18 +54,19 @@ export const GymnastHeading = memo(function GymnastHeadingRow({
       </Text>
       <Stack gap="none" isFlexible>
         <Text
-          variant={isPhone || isShort ? compactVariant : 'headline'}
+          variant={isLong ? variants.long : variants.short}
           headingLevel={2}
-          numberOfLines={isShort && !isConfirming ? 1 : 3}>
-          {formatGymnastName(t, gymnast)}
+          numberOfLines={isCondensed ? 2 : undefined}
+          style={isCondensed && isLong && styles.condensedName}>
+          {name}
         </Text>
         <Text
-          variant={isConfirming ? 'subtitle' : 'caption'}
+          variant={isConfirming ? clubVariant : 'caption'}
           tone="secondary"
           numberOfLines={isConfirming ? 3 : 1}>
           {attempt && (
             <Text
-              variant={isConfirming ? 'subtitle' : 'label'}
+              variant={isConfirming ? clubVariant : 'label'}
               tone="gold">{`${attempt} · `}</Text>
           )}
           {joinDetails(gymnast.clubName, !isConfirming && category.name)}

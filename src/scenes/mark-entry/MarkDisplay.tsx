@@ -16,8 +16,13 @@ import {
   describeStatus,
 } from 'scenes/shared/judging/judgeStatus';
 import type {FieldView, RoutineView} from 'scenes/shared/judging/routineView';
+import {usePassIdentity} from 'scenes/shared/useIdentity';
 import {useStyles, useTheme} from 'theme';
-import {getDecimalPadding, insertDecimalPoint} from './markText';
+import {
+  getDecimalPadding,
+  insertDecimalPoint,
+  isMarkTextIncomplete,
+} from './markText';
 import {createStyles} from './styles';
 import type {MarkEntryViewModel} from './useMarkEntryViewModel';
 
@@ -30,11 +35,14 @@ interface MarkDisplayProps {
 function getMessage(
   {t, formatScore}: Translator,
   {activeText, conflict, previewScore, valueError}: MarkEntryViewModel,
-  {field, lockCause, state, storedMark}: FieldView,
+  {field, lockCause, state, storedMark, unlockRequest}: FieldView,
+  canUnlock: boolean,
 ): {text: string; tone: TextTone} {
   const problem = valueError ?? conflict;
   if (problem) {
-    return {text: problem, tone: 'danger'};
+    // Every three-digit deduction is incomplete for a moment, which is no error.
+    const tone = isMarkTextIncomplete(field, activeText) ? 'neutral' : 'danger';
+    return {text: problem, tone};
   }
   if (activeText) {
     const text = previewScore
@@ -55,6 +63,12 @@ function getMessage(
       tone: 'info',
     };
   }
+  if (
+    lockCause === 'ALREADY_SUBMITTED' &&
+    (canUnlock || unlockRequest === 'open')
+  ) {
+    return {text: t('markEntry.locked'), tone: 'neutral'};
+  }
   if (lockCause) {
     return {text: t(`errors.${lockCause}`), tone: 'neutral'};
   }
@@ -71,16 +85,26 @@ export function MarkDisplay({
 }: MarkDisplayProps): ReactElement {
   const translator = useTranslation();
   const {t, decimalSeparator, formatMark} = translator;
+  const {role} = usePassIdentity();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const decimal = insertDecimalPoint(fieldView.field, viewModel.activeText);
   const storedValue = decimal ? null : fieldView.value;
   const state = describeFieldState(t, fieldView);
-  const message = getMessage(translator, viewModel, fieldView);
+  const message = getMessage(
+    translator,
+    viewModel,
+    fieldView,
+    role === 'panelHead',
+  );
+  const padding = isMarkTextIncomplete(fieldView.field, viewModel.activeText)
+    ? '-'
+    : getDecimalPadding(decimal);
   return (
     <View
       style={[
         styles.display,
+        !viewModel.isEditable && styles.lockedDisplay,
         storedValue !== null && {borderColor: colors.status[state.tone].border},
       ]}>
       <Row justify="space-between" style={styles.displayHeader}>
@@ -105,13 +129,14 @@ export function MarkDisplay({
         align="center"
         isNumeric
         aria-live="polite"
+        numberOfLines={1}
         style={styles.numerals}>
         {storedValue === null
           ? decimal.replace('.', decimalSeparator)
           : formatMark(storedValue)}
         {storedValue === null && (
           <Text variant="score" style={[styles.numerals, styles.padding]}>
-            {getDecimalPadding(decimal).replace('.', decimalSeparator)}
+            {padding.replace('.', decimalSeparator)}
           </Text>
         )}
       </Text>

@@ -1,5 +1,5 @@
 import {
-  getFieldLimit,
+  isEField,
   parseDecimal,
   type Field,
   type Thousandths,
@@ -14,19 +14,25 @@ export function normalizeMarkText(text: string): string | null {
   return MARK_TEXT_PATTERN.test(normalizedText) ? normalizedText : null;
 }
 
+/** Two digits of a deduction are ambiguous: "45" may mean 4.5, or .45 with a missed point. */
+export function isMarkTextIncomplete(field: Field, text: string): boolean {
+  return isEField(field) && /^[1-9]\d$/.test(text);
+}
+
 /**
- * Returns the decimal that the typed `text` stands for. Digits that cannot be a whole mark
- * get a point after the first one: "125" is 1.25 and "08" is 0.8, but "10" is 10.
+ * Returns the decimal that the typed `text` stands for. A point is implied only after a leading zero ("08" is 0.8)
+ * and before the hundredths of a deduction ("125" is 1.25). Any other number stays whole.
  */
 export function insertDecimalPoint(field: Field, text: string): string {
   if (text.includes('.')) {
     return text.startsWith('.') ? `0${text}` : text;
   }
-  const isWholeMark =
-    text.length < 2 ||
-    (!text.startsWith('0') &&
-      (parseDecimal(text) ?? 0) <= getFieldLimit(field).max);
-  return isWholeMark ? text : `${text.slice(0, 1)}.${text.slice(1)}`;
+  const hasLeadingZero = text.startsWith('0');
+  if (text.length < 2 || !(hasLeadingZero || isEField(field))) {
+    return text;
+  }
+  const pointIndex = hasLeadingZero ? 1 : Math.max(1, text.length - 2);
+  return `${text.slice(0, pointIndex)}.${text.slice(pointIndex)}`;
 }
 
 /** Returns null while `text` has no digit. */

@@ -6,18 +6,20 @@ export const createStyles = ({
   fontSizes,
   gutter,
   isLandscape,
+  isLandscapePhone,
   isPhone,
   isShort,
-  isWide,
   radii,
   sizes,
   spacing,
 }: Theme) => {
-  const isLandscapePhone = isLandscape && isShort && !isWide;
   const gap = isPhone || isShort ? spacing.sm : spacing.md;
   const numeralSize = isShort ? fontSizes.score : fontSizes.scoreLarge;
-  const listedSize =
-    isPhone || isShort || isLandscape ? fontSizes.display : fontSizes.score;
+  const compactListSize = isLandscapePhone
+    ? fontSizes.headline
+    : fontSizes.display;
+  const shortListSize = isPhone || isShort ? compactListSize : fontSizes.score;
+  const longListSize = isLandscape ? compactListSize : shortListSize;
   const column = isLandscapePhone ? {flexGrow: 1, flexBasis: 0} : {};
   return StyleSheet.create({
     panel: {flex: 1, paddingBottom: isShort ? spacing.sm : gutter},
@@ -53,14 +55,29 @@ export const createStyles = ({
       borderColor: colors.accentBorder,
       backgroundColor: colors.surfaceSunken,
     },
+    lockedDisplay: {paddingBottom: spacing.sm},
+    // Two such lines and the club are as high as the start number.
+    condensedName: {lineHeight: 18},
     fieldLabel: {flex: 1, minWidth: sizes.touchTarget},
     displayHeader: {minHeight: 28},
     displayMessage: {minHeight: 38, justifyContent: 'center'},
     numerals: {fontSize: numeralSize, lineHeight: numeralSize * 1.05},
     padding: {color: colors.borderControl},
     confirmation: {flex: 1, gap},
-    confirmationBody: {gap, paddingBottom: 0},
-    confirmedValues: {justifyContent: 'center', paddingBottom: spacing.sm},
+    confirmationBody: {
+      flexDirection: isLandscapePhone ? 'row' : 'column',
+      gap,
+      paddingBottom: 0,
+    },
+    confirmationHeading: {gap, ...column},
+    confirmedValues: {
+      justifyContent: 'center',
+      paddingBottom: spacing.sm,
+      ...(isLandscapePhone && {
+        ...column,
+        alignSelf: 'flex-start',
+      }),
+    },
     singleValue: {alignItems: 'center'},
     listedValue: {
       flexDirection: 'row',
@@ -68,11 +85,17 @@ export const createStyles = ({
       justifyContent: 'space-between',
       gap,
     },
+    valueGrid: {flexDirection: 'row', flexWrap: 'wrap'},
+    gridValue: {alignItems: 'center', minWidth: '33%'},
     valueLabel: {flexShrink: 1},
-    singleNumerals: {
-      fontSize: isLandscapePhone ? fontSizes.display : fontSizes.scoreLarge,
+    singleNumerals: isLandscapePhone
+      ? {lineHeight: fontSizes.score * 1.15}
+      : {fontSize: fontSizes.scoreLarge},
+    shortListNumerals: {
+      fontSize: shortListSize,
+      lineHeight: shortListSize * 1.15,
     },
-    listedNumerals: {fontSize: listedSize, lineHeight: listedSize * 1.15},
+    longListNumerals: {fontSize: longListSize, lineHeight: longListSize * 1.15},
     confirmButton: {flex: 1, minHeight: sizes.keypadKey},
   });
 };

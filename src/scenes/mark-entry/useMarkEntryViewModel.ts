@@ -16,12 +16,13 @@ import {
 } from 'react';
 import type {TextInput} from 'react-native';
 import type {KeypadKey} from 'components/Keypad';
-import {useTranslation} from 'i18n';
+import {useTranslation, type Translator} from 'i18n';
 import {useJudging} from 'scenes/shared/judging/JudgingProvider';
 import type {FieldView, RoutineView} from 'scenes/shared/judging/routineView';
 import {formatValueError, formatValueWarning} from 'scenes/shared/markChecks';
 import {formatError} from 'scenes/shared/useErrorMessage';
 import {useClient} from 'services/ClientProvider';
+import {isMarkTextIncomplete} from './markText';
 import {useDrafts, type Draft} from './useDrafts';
 
 export interface MarkEntryViewModel {
@@ -72,6 +73,19 @@ function computePreviewScore(
     fields.map(({field}) => field),
     slot.category.ruleSet,
   );
+}
+
+function formatDraftError(
+  translator: Translator,
+  {field, text, value}: Draft,
+): string | undefined {
+  return isMarkTextIncomplete(field, text)
+    ? translator.t('markEntry.incomplete', {
+        field,
+        digits: `${text}0`,
+        value: translator.formatMark(value),
+      })
+    : formatValueError(translator, field, value);
 }
 
 /** `onDone` is called once every field that needs a mark is in the queue. */
@@ -132,7 +146,7 @@ export function useMarkEntryViewModel(
     .find(({field}) => otherBlankFields.includes(field))?.field;
   const nextField = laterField ?? otherBlankFields[0];
   const [valueError] = compact(
-    drafts.map(({field, value}) => formatValueError(translator, field, value)),
+    drafts.map(draft => formatDraftError(translator, draft)),
   );
   const conflicts = view.ownFields.flatMap(({field, lockCause, revision}) => {
     const draft = drafts.find(candidate => candidate.field === field);
@@ -229,8 +243,7 @@ export function useMarkEntryViewModel(
         activateField(nextField);
       } else if (
         drafts.every(
-          ({field, value}) =>
-            field === 'NS' || !formatValueError(translator, field, value),
+          draft => draft.field === 'NS' || !formatDraftError(translator, draft),
         )
       ) {
         showStep('confirming');

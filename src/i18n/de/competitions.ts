@@ -77,7 +77,7 @@ export const competitions: Translation<typeof source> = {
     },
     fieldsWithoutJudgeHint:
       'Stellen Sie Zugänge aus oder tragen Sie diese Wertungen von Zetteln ein.',
-    dayWithoutJudge: 'Am %{day} fehlen Kampfrichter',
+    dayWithoutJudge: 'Am %{day} fehlen Kampfrichter/innen',
     dayWithoutJudgeHint:
       'Ergänzen Sie den Tag in ihren Zugängen oder stellen Sie dafür neue aus.',
     passesWithoutValidDay: {

@@ -63,7 +63,7 @@ export const panels: Translation<typeof source> = {
   links: {
     title: 'Weitere Einstellungen',
     description: 'Ein kleiner Wettkampf braucht nichts davon.',
-    Categories: 'Wertungsregeln, zusammenlegen und teilen',
+    Categories: 'Wertungsregeln, zusammenlegen und aufteilen',
     Schedule: 'Wer wann an welchem Gerät beginnt',
     Teams: 'Mannschaftswertungen, Mitglieder und Abzüge',
   },

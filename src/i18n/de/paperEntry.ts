@@ -14,7 +14,7 @@ export const paperEntry: Translation<typeof source> = {
     unknownNumber: 'Niemand hat diese Nummer.',
     notOnApparatus: 'Diese Startnummer ist an diesem Gerät nicht gemeldet.',
     notStored:
-      'Der Zettel konnte auf diesem Gerät nicht gespeichert werden. Lassen Sie die App geöffnet, bis er gesendet ist.',
+      'Der Zettel konnte auf diesem Endgerät nicht gespeichert werden. Lassen Sie die App geöffnet, bis er gesendet ist.',
     noMarks: 'Geben Sie mindestens eine Wertung ein.',
   },
   check: {

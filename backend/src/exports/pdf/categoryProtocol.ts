@@ -50,7 +50,7 @@ function renderComponents(
   const text = values
     .map(value => formatScore(value, language))
     .join(COMPONENT_SEPARATOR);
-  return text ? {text, ...STYLES.caption} : [];
+  return text ? {text, noWrap: true, ...STYLES.caption} : [];
 }
 
 /** Returns a column for each attempt, or none if `panel` has a single attempt. */

@@ -1,4 +1,5 @@
 import type {Gymnast} from '@chalkmark/contract';
+import type {Language} from '@chalkmark/terms';
 import {sumBy} from 'es-toolkit';
 import type {
   Content,
@@ -9,6 +10,7 @@ import type {
 import type {ExportContext} from '../exportJob';
 import {createGymnastColumns} from '../tables/commonColumns';
 import {formatCell, type Column} from '../tables/table';
+import {PACKED_SCORE_WIDTH, packScores} from './packedScores';
 import {COLORS} from './theme';
 
 const CELL_PADDING = 3;
@@ -19,7 +21,7 @@ const HEADER_ROW_COUNT = 2;
 export const SLIP_PADDING = 12;
 
 export interface PdfColumn<Item> extends Column<Item> {
-  /** Columns without a width share the remaining space. */
+  /** Columns without a width share the remaining space. Columns of `PACKED_SCORE_WIDTH` must be adjacent. */
   width?: number;
   isBold?: boolean;
   /** Drawn under the title. */
@@ -38,7 +40,7 @@ interface PdfTable<Item> {
 
 const TABLE_LAYOUT: CustomTableLayout = {
   vLineWidth: () => 0,
-  hLineWidth: index => (index === HEADER_ROW_COUNT ? RULE_WIDTH : 0),
+  hLineWidth: index => (index === HEADER_ROW_COUNT ? 2 * RULE_WIDTH : 0),
   paddingTop: () => ROW_PADDING,
   paddingBottom: () => ROW_PADDING,
   paddingLeft: () => CELL_PADDING,
@@ -82,7 +84,7 @@ function computeWidths<Item>({width, columns}: PdfTable<Item>): number[] {
 /** Draws a line above a whole row from its first cell. The table's own lines cost one drawing operation per cell. */
 function createRowRule(width: number): Content {
   return {
-    relativePosition: {x: -CELL_PADDING, y: -ROW_PADDING},
+    relativePosition: {x: -CELL_PADDING, y: RULE_WIDTH / 2 - ROW_PADDING},
     canvas: [
       {
         type: 'line',
@@ -95,6 +97,33 @@ function createRowRule(width: number): Content {
       },
     ],
   };
+}
+
+function createRow<Item>(
+  {width, columns}: PdfTable<Item>,
+  item: Item,
+  language: Language,
+): TableCell[] {
+  const getText = (column: PdfColumn<Item>): string =>
+    formatCell(column.getCell(item), column, language);
+  const [firstCell = '', ...otherCells] = columns.map((column): Content => {
+    const text = getText(column);
+    const alignment = getAlignment(column);
+    return column.renderLines
+      ? {stack: column.renderLines(item, text), alignment}
+      : {text, alignment, bold: column.isBold};
+  });
+  const cells: TableCell[] = [[createRowRule(width), firstCell], ...otherCells];
+
+  const isPackable = (column: PdfColumn<Item>): boolean =>
+    column.width === PACKED_SCORE_WIDTH;
+  const packedCells = packScores(columns.filter(isPackable).map(getText));
+  cells.splice(
+    columns.findIndex(isPackable),
+    packedCells.length,
+    ...packedCells,
+  );
+  return cells;
 }
 
 export function createPdfTable<Item>(
@@ -112,19 +141,7 @@ export function createPdfTable<Item>(
     ],
     alignment: getAlignment(column),
   }));
-  const rows = items.map((item, rowIndex): TableCell[] => {
-    const [firstCell = '', ...otherCells] = columns.map((column): Content => {
-      const text = formatCell(column.getCell(item), column, language);
-      const alignment = getAlignment(column);
-      return column.renderLines
-        ? {stack: column.renderLines(item, text), alignment}
-        : {text, alignment, bold: column.isBold};
-    });
-    return [
-      rowIndex === 0 ? firstCell : [createRowRule(table.width), firstCell],
-      ...otherCells,
-    ];
-  });
+  const rows = items.map(item => createRow(table, item, language));
   return {
     layout: TABLE_LAYOUT,
     marginBottom: 6,

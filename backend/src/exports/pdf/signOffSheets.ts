@@ -19,6 +19,7 @@ import {getApparatusName, getRoutineTotal, joinLabels} from '../labels';
 import type {MarkRow} from '../loadExportData';
 import {createGymnastColumns} from '../tables/commonColumns';
 import {createColumn} from '../tables/table';
+import {PACKED_SCORE_WIDTH} from './packedScores';
 import {
   createDocument,
   createResultHeading,
@@ -27,8 +28,6 @@ import {
 import {createPdfTable, createStartNoColumn, type PdfColumn} from './pdfTable';
 import {CONTENT_WIDTHS} from './theme';
 import type {PdfDocument} from './writePdf';
-
-const MARK_WIDTH = 35;
 
 interface RoutineLine {
   gymnast: Gymnast;
@@ -75,13 +74,13 @@ function listColumns(
           marks.find(mark => mark.field === field),
         ),
       ),
-      width: MARK_WIDTH,
+      width: PACKED_SCORE_WIDTH,
     })),
     {
       ...createColumn<RoutineLine>(columns.eScore, 'score', ({routine}) =>
         routine?.isUnderReview ? null : routine?.score?.eScore,
       ),
-      width: 38,
+      width: PACKED_SCORE_WIDTH,
     },
     {
       ...createColumn<RoutineLine>(

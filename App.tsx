@@ -21,7 +21,7 @@ export function App({clientAdapters, device}: AppProps): ReactElement {
     <DeviceContext value={device}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
-        <ThemeProvider>
+        <ThemeProvider textScale={device.textScale}>
           <ClientProvider adapters={clientAdapters}>
             <LanguageProvider>
               <ToastProvider>

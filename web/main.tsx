@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import {config as configureZod} from 'zod';
 import {createClientAdapters, createDeviceAdapters} from './adapters';
+import {enableArrowKeys} from './arrowKeys';
 import {StartupNotice} from './StartupNotice';
 import {
   activatePendingUpdate,
@@ -16,6 +17,7 @@ async function startApp(): Promise<void> {
     location.reload();
     return;
   }
+  enableArrowKeys();
   const device = createDeviceAdapters();
   // zod reads `jitless` when a schema is defined, so the app is imported after it is set.
   // Otherwise zod calls `new Function`, which the content security policy forbids.

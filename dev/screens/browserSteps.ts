@@ -1,11 +1,11 @@
 import {expect, type Page} from '@playwright/test';
 import type {Translate} from 'i18n/createTranslator';
-import {SAMPLE_ADMIN, SAMPLE_PASSWORDS} from '../sample/sampleLogins';
 import type {CatalogueScreen, ScreenRole} from './catalogue';
 import {resolvePath} from './resolvePath';
 import type {SampleIds} from './sampleIds';
-import {pressControl, typeText, type Step} from './steps';
+import {listSignInSteps, pressControl, type Step} from './steps';
 
+const DEFAULT_FONT_SIZE = 16;
 const LOAD_TIMEOUT_MS = 30_000;
 const IDLE_FRAME_COUNT = 5;
 const SPINNER_SELECTOR = '[role=progressbar][aria-hidden=true]:visible';
@@ -25,7 +25,15 @@ export interface SamplePage {
   t: Translate;
 }
 
-/** Waits until nothing is loading, and the DOM has not changed for a few frames. */
+/** Changes the browser's font size setting. The app reads it when it starts. */
+export async function setTextScale(page: Page, scale: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', {
+    fontSizes: {standard: Math.round(DEFAULT_FONT_SIZE * scale)},
+  });
+}
+
+/** Waits until nothing is loading, and nothing has changed or scrolled for a few frames. */
 export async function waitUntilIdle({page, t}: SamplePage): Promise<void> {
   await page.getByRole('main').first().waitFor();
   const indicators = page
@@ -42,11 +50,20 @@ export async function waitUntilIdle({page, t}: SamplePage): Promise<void> {
         childList: true,
         subtree: true,
       });
+      const listening = new AbortController();
+      document.addEventListener(
+        'scroll',
+        () => {
+          remainingCount = idleFrameCount;
+        },
+        {capture: true, signal: listening.signal},
+      );
       await document.fonts.ready;
       for (; remainingCount > 0; remainingCount--) {
         await new Promise(requestAnimationFrame);
       }
       observer.disconnect();
+      listening.abort();
     }, IDLE_FRAME_COUNT);
     expect(await indicators.count(), 'loading indicators').toBe(0);
   }).toPass({timeout: LOAD_TIMEOUT_MS, intervals: [50]});
@@ -71,22 +88,11 @@ export async function signInAs(
   if (role === 'signedOut') {
     return;
   }
-  const credentialSteps =
-    role === 'admin'
-      ? [
-          pressControl('signIn.adminTab', 'tab'),
-          typeText('signIn.email', SAMPLE_ADMIN.email),
-          typeText('signIn.password', SAMPLE_ADMIN.password),
-        ]
-      : [
-          typeText('signIn.code', samplePage.sampleIds.code),
-          typeText('signIn.accessPassword', SAMPLE_PASSWORDS[role]),
-        ];
   await samplePage.page.goto('/app/sign-in');
-  await runSteps(samplePage, [
-    ...credentialSteps,
-    pressControl('signIn.submit'),
-  ]);
+  await runSteps(samplePage, listSignInSteps(role, samplePage.sampleIds.code));
+  if (await samplePage.page.getByRole('dialog').isVisible()) {
+    await runSteps(samplePage, [pressControl('signIn.passInUse.confirm')]);
+  }
   await samplePage.page.waitForURL(url => !url.pathname.endsWith('sign-in'));
 }
 

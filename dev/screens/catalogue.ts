@@ -69,7 +69,11 @@ const SCENES: Record<
   panels: {
     role: 'admin',
     path: `${COMPETITION}/panels`,
-    states: {add: ['panels.add'], edit: ['panels.editPanel']},
+    states: {
+      add: ['common.moreActions', 'panels.add'],
+      set: ['panels.sets.title'],
+      edit: ['panels.editPanel'],
+    },
   },
   access: {
     role: 'admin',
@@ -105,6 +109,7 @@ const SCENES: Record<
       preview: [
         typeText('startListImport.source.pastedName', PASTED_ROWS),
         'startListImport.source.readPasted',
+        'startListImport.mapping.more',
       ],
     },
   },
@@ -172,7 +177,7 @@ const SCENES: Record<
 
 /** Scenes that look different for another role or other parameters. */
 const SCENE_VARIANTS: Record<string, SceneEntry> = {
-  AccountCodeRedeem: {role: 'signedOut', path: 'account-code?step=redeem'},
+  AccountCodeRequest: {role: 'signedOut', path: 'account-code?step=request'},
   PanelHeadConsole: {role: 'panelHead', path: SCENES.JudgeConsole.path},
   PanelHeadMarkEntry: {role: 'panelHead', path: SCENES.MarkEntry.path},
   MarkEntrySent: {role: 'judge', path: 'console/:scoredGymnastId/1'},

@@ -5,11 +5,13 @@ import {uniq} from 'es-toolkit';
 import path from 'node:path';
 import {createTranslator} from 'i18n/createTranslator';
 import {findChromium} from '../findChromium';
+import {createIntegerParser} from '../parseInteger';
 import {seedSampleData} from '../sample/seedSampleData';
 import {createScratchDeployment} from '../scratchDeployment';
 import {PROJECT_DIRECTORY} from '../sourcePaths';
 import {
   openScreen,
+  setTextScale,
   signInAs,
   VIEWPORTS,
   waitUntilIdle,
@@ -39,10 +41,12 @@ const options = program
       .choices(Object.keys(VIEWPORTS))
       .default(['phone', 'tablet', 'tv']),
   )
+  .option('--text <percent>', 'the text size', createIntegerParser(100), 100)
   .parse()
   .opts<{
     language: Language;
     only?: string[];
+    text: number;
     sizes: (keyof typeof VIEWPORTS)[];
   }>();
 
@@ -87,6 +91,7 @@ async function captureScreens(
       locale: options.language,
       serviceWorkers: 'block',
     });
+    await setTextScale(page, options.text / 100);
     const samplePage = {page, sampleIds, t};
     await signInAs(samplePage, role);
     for (const screen of screens.filter(candidate => candidate.role === role)) {

@@ -1,5 +1,7 @@
+import type {Role} from '@chalkmark/contract';
 import {escapeRegExp} from 'es-toolkit';
 import type {Translate, TranslationKey} from 'i18n/createTranslator';
+import {SAMPLE_ADMIN, SAMPLE_PASSWORDS} from '../sample/sampleLogins';
 
 /** Presses the first control that matches, or types `text` into it. Playwright and Testing Library can both run it. */
 export interface Step {
@@ -30,4 +32,19 @@ export function pressNamedControl(
 
 export function typeText(labelKey: TranslationKey, text: string): Step {
   return {...pressControl(labelKey, 'textbox'), text};
+}
+
+export function listSignInSteps(role: Role, competitionCode: string): Step[] {
+  const credentialSteps =
+    role === 'admin'
+      ? [
+          pressControl('signIn.adminTab', 'tab'),
+          typeText('signIn.email', SAMPLE_ADMIN.email),
+          typeText('signIn.password', SAMPLE_ADMIN.password),
+        ]
+      : [
+          typeText('signIn.code', competitionCode),
+          typeText('signIn.accessPassword', SAMPLE_PASSWORDS[role]),
+        ];
+  return [...credentialSteps, pressControl('signIn.submit')];
 }

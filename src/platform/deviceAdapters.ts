@@ -24,6 +24,8 @@ export interface DeviceAdapters {
   getLanguageTags(): string[];
   /** Declares the language of the app's text, so that a browser's screen reader pronounces it. */
   setContentLanguage(languageTag: string): void;
+  /** The browser's text size as a multiple of the default. A phone scales text itself. */
+  textScale?: number;
   /** An IANA time zone name. */
   getTimeZone(): string;
   /** Keeps the screen on until the returned function is called. Calls may overlap. */
@@ -32,6 +34,8 @@ export interface DeviceAdapters {
   guardAgainstUnload(): Unsubscribe;
   /** Calls `listener` with the `key` of each key press outside inputs and dialogs. Only a browser reports them. */
   subscribeToKeyPresses?(listener: (key: string) => void): Unsubscribe;
+  /** Reloads a browser's page, if the server answers. */
+  reloadApp?(): Promise<void>;
   /** Has a screen reader speak `message`. */
   announceMessage(message: string): void;
   /** Returns the sign-in link that opened the app, once, and clears its fragment from the address bar. */

@@ -29,7 +29,7 @@ function SceneLayout({route, children}: SceneLayoutProps): ReactElement {
     ? passCompetitionId
     : pathCompetitionId && (passCompetitionId ?? pathCompetitionId);
   return (
-    <ErrorBoundary onBack={goBack}>
+    <ErrorBoundary onBack={goBack} isUnattended={route.name === 'HallScreen'}>
       <Suspense
         fallback={
           <Screen>

@@ -12,6 +12,7 @@ import {useTheme} from 'theme';
 import {SCENE_PATHS, SCENES_BY_ROLE, type SceneParams} from './routes';
 import {SCENE_COMPONENTS} from './sceneComponents';
 import {renderSceneLayout} from './SceneLayout';
+import {joinDetails} from './shared/formatRoutine';
 import {SignInLinkProvider} from './sign-in/SignInLinkProvider';
 
 const Stack = createNativeStackNavigator<SceneParams>();
@@ -49,7 +50,10 @@ export function Scenes(): ReactElement | null {
       <NavigationContainer
         linking={LINKING}
         theme={navigationTheme}
-        documentTitle={{formatter: () => t('common.appName')}}>
+        documentTitle={{
+          formatter: options =>
+            joinDetails(options?.title, t('common.appName')),
+        }}>
         <Stack.Navigator
           // A link that needs a sign-in opens after it.
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

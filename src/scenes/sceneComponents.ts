@@ -1,4 +1,5 @@
-import {lazy, type ComponentType} from 'react';
+import type {ComponentType} from 'react';
+import {createLazyComponent} from 'components/ErrorBoundary';
 import {JudgeConsoleScene} from './judge-console';
 import {MarkEntryScene} from './mark-entry';
 import {MarkQueueScene} from './mark-queue';
@@ -15,52 +16,52 @@ export const SCENE_COMPONENTS: {
   JudgeConsole: JudgeConsoleScene,
   MarkEntry: MarkEntryScene,
   MarkQueue: MarkQueueScene,
-  AccountCode: lazy(async () => ({
-    default: (await import('./secondaryScenes')).AccountCodeScene,
-  })),
-  Settings: lazy(async () => ({
-    default: (await import('./secondaryScenes')).SettingsScene,
-  })),
-  AccountDeletion: lazy(async () => ({
-    default: (await import('./secondaryScenes')).AccountDeletionScene,
-  })),
-  CompetitionList: lazy(async () => ({
-    default: (await import('./adminScenes')).CompetitionListScene,
-  })),
-  CompetitionDetail: lazy(async () => ({
-    default: (await import('./adminScenes')).CompetitionDetailScene,
-  })),
-  StartListImport: lazy(async () => ({
-    default: (await import('./adminScenes')).StartListImportScene,
-  })),
-  Categories: lazy(async () => ({
-    default: (await import('./adminScenes')).CategoriesScene,
-  })),
-  Schedule: lazy(async () => ({
-    default: (await import('./adminScenes')).ScheduleScene,
-  })),
-  Teams: lazy(async () => ({
-    default: (await import('./adminScenes')).TeamsScene,
-  })),
-  ScoreDetail: lazy(async () => ({
-    default: (await import('./secondaryScenes')).ScoreDetailScene,
-  })),
-  PaperEntry: lazy(async () => ({
-    default: (await import('./adminScenes')).PaperEntryScene,
-  })),
-  AuditLog: lazy(async () => ({
-    default: (await import('./adminScenes')).AuditLogScene,
-  })),
-  JudgeReport: lazy(async () => ({
-    default: (await import('./adminScenes')).JudgeReportScene,
-  })),
-  Rankings: lazy(async () => ({
-    default: (await import('./secondaryScenes')).RankingsScene,
-  })),
-  HallScreen: lazy(async () => ({
-    default: (await import('./secondaryScenes')).HallScreenScene,
-  })),
-  Awards: lazy(async () => ({
-    default: (await import('./adminScenes')).AwardsScene,
-  })),
+  AccountCode: createLazyComponent(
+    async () => (await import('./secondaryScenes')).AccountCodeScene,
+  ),
+  Settings: createLazyComponent(
+    async () => (await import('./secondaryScenes')).SettingsScene,
+  ),
+  AccountDeletion: createLazyComponent(
+    async () => (await import('./secondaryScenes')).AccountDeletionScene,
+  ),
+  CompetitionList: createLazyComponent(
+    async () => (await import('./adminScenes')).CompetitionListScene,
+  ),
+  CompetitionDetail: createLazyComponent(
+    async () => (await import('./adminScenes')).CompetitionDetailScene,
+  ),
+  StartListImport: createLazyComponent(
+    async () => (await import('./adminScenes')).StartListImportScene,
+  ),
+  Categories: createLazyComponent(
+    async () => (await import('./adminScenes')).CategoriesScene,
+  ),
+  Schedule: createLazyComponent(
+    async () => (await import('./adminScenes')).ScheduleScene,
+  ),
+  Teams: createLazyComponent(
+    async () => (await import('./adminScenes')).TeamsScene,
+  ),
+  ScoreDetail: createLazyComponent(
+    async () => (await import('./secondaryScenes')).ScoreDetailScene,
+  ),
+  PaperEntry: createLazyComponent(
+    async () => (await import('./adminScenes')).PaperEntryScene,
+  ),
+  AuditLog: createLazyComponent(
+    async () => (await import('./adminScenes')).AuditLogScene,
+  ),
+  JudgeReport: createLazyComponent(
+    async () => (await import('./adminScenes')).JudgeReportScene,
+  ),
+  Rankings: createLazyComponent(
+    async () => (await import('./secondaryScenes')).RankingsScene,
+  ),
+  HallScreen: createLazyComponent(
+    async () => (await import('./secondaryScenes')).HallScreenScene,
+  ),
+  Awards: createLazyComponent(
+    async () => (await import('./adminScenes')).AwardsScene,
+  ),
 };

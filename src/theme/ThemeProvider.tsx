@@ -14,15 +14,26 @@ const SHORT_WINDOW_HEIGHT = 700;
 const ThemeContext = createContext<Theme | null>(null);
 
 /** Requires a SafeAreaProvider. The theme changes identity at breakpoints, not on every resize. */
-export function ThemeProvider({children}: PropsWithChildren): ReactElement {
+export function ThemeProvider({
+  textScale = 1,
+  children,
+}: PropsWithChildren<{textScale?: number}>): ReactElement {
   const {width, height, fontScale} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sizeClass = getSizeClass(width);
   const isLandscape = width > height;
   const isShort = height < SHORT_WINDOW_HEIGHT;
   const theme = useMemo(
-    () => createTheme({sizeClass, isLandscape, isShort, fontScale, insets}),
-    [sizeClass, isLandscape, isShort, fontScale, insets],
+    () =>
+      createTheme({
+        sizeClass,
+        isLandscape,
+        isShort,
+        fontScale: fontScale * textScale,
+        textScale,
+        insets,
+      }),
+    [sizeClass, isLandscape, isShort, fontScale, textScale, insets],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

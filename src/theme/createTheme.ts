@@ -18,6 +18,8 @@ export interface Viewport {
   isShort: boolean;
   /** The system's font size multiplier. */
   fontScale: number;
+  /** The part of `fontScale` that the platform leaves to the app: all of it in a browser, and 1 on a phone. */
+  textScale: number;
   insets: EdgeInsets;
 }
 

@@ -98,6 +98,20 @@ test('on iOS a menu action runs after the menu is dismissed', () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
+test('on iOS a menu inside a dialog runs its action without a second modal', () => {
+  const onPress = jest.fn();
+  render(
+    <Dialog title="Squad" onClose={jest.fn()}>
+      <ActionMenu title="Anna" actions={[{label: 'Edit', onPress}]} />
+    </Dialog>,
+    RENDER_OPTIONS,
+  );
+  pressButton('More actions: Anna');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  pressButton('Edit');
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
 test('a loading button reports that it is busy', () => {
   render(
     <Button label="Send" variant="primary" isLoading onPress={jest.fn()} />,

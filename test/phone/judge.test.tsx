@@ -6,10 +6,11 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {AccessibilityInfo, Dimensions, StyleSheet} from 'react-native';
+import {AccessibilityInfo, Dimensions} from 'react-native';
 import * as judging from 'scenes/shared/judging/JudgingProvider';
 import appConfig from '../../app.json';
 import {installNetworkSwitch} from './fakes/network';
+import {pressControl} from './pressControl';
 import {renderPhoneApp} from './renderPhoneApp';
 import {startServerProcess} from './startServerProcess';
 
@@ -40,17 +41,8 @@ beforeEach(async () => {
   await screen.findByText('Ada Albrecht');
 });
 
-/** Waits until no TapGuard covers the button. */
 async function pressButton(name) {
-  const button = await screen.findByRole('button', {name});
-  await waitFor(() => {
-    for (let element = button; element; element = element.parent) {
-      expect(StyleSheet.flatten(element.props.style)?.pointerEvents).not.toBe(
-        'box-only',
-      );
-    }
-  });
-  fireEvent.press(button);
+  await pressControl(await screen.findByRole('button', {name}));
 }
 
 async function sendFirstMark() {

@@ -8,5 +8,6 @@ const [, createRootComponent] = registerComponent.mock.lastCall;
 /** Renders the component that index.js registers, as a launch of the app does. */
 export function renderPhoneApp() {
   const Root = createRootComponent();
-  return render(<Root />);
+  // A phone throws on a string outside <Text>. The test renderer does so only on request.
+  return render(<Root />, {unstable_validateStringsRenderedWithinText: true});
 }

@@ -1,4 +1,6 @@
 import {once} from 'node:events';
+import {seedSampleData} from '../../dev/sample/seedSampleData';
+import {fetchSampleIds} from '../../dev/screens/sampleIds';
 import {createTestCompetition} from '../support/testCompetition';
 import {startTestServer} from '../support/testServer';
 
@@ -11,6 +13,11 @@ const commands = {
     competition = await createTestCompetition(server);
     return {competitionId: competition.id, admin: competition.club.admin};
   },
+  seedSample: async () =>
+    fetchSampleIds(
+      server.url,
+      await seedSampleData(server.database, server.url),
+    ),
   createPass: options => competition.createPass(options),
   fetchRoutine: gymnastIndex =>
     competition.fetchRoutine(competition.getRoutineKey(gymnastIndex)),

@@ -1,14 +1,8 @@
 import {test as baseTest, expect} from '@playwright/test';
+import {VIEWPORTS} from '../../dev/screens/browserSteps';
 import {startTestServer} from './testServer';
 
-export {expect};
-
-export const VIEWPORTS = {
-  phone: {width: 360, height: 640},
-  tablet: {width: 820, height: 1180},
-  desktop: {width: 1280, height: 800},
-  tv: {width: 1920, height: 1080},
-};
+export {expect, VIEWPORTS};
 
 /** Chromium itself logs these for a refused request or a lost connection, which tests cause on purpose. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection to/;

@@ -6,9 +6,12 @@ import {downloadFile, pickFile} from './files';
 import {subscribeToKeyPresses} from './keyboard';
 import {guardAgainstUnload, lifecycle} from './lifecycle';
 import {profileSelection} from './profileSelection';
+import {reloadIfReachable} from './reload';
 import {createSignInLinks} from './signInLinks';
 import {createStorage, createTokenStorage} from './storage';
 import {keepScreenAwake} from './wakeLock';
+
+const DEFAULT_FONT_SIZE = 16;
 
 export function createClientAdapters(): ClientAdapters {
   return {
@@ -32,6 +35,10 @@ export function createDeviceAdapters(): DeviceAdapters {
       document.documentElement.lang = languageTag;
     },
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    textScale:
+      parseFloat(getComputedStyle(document.documentElement).fontSize) /
+      DEFAULT_FONT_SIZE,
+    reloadApp: reloadIfReachable,
     keepScreenAwake,
     guardAgainstUnload,
     announceMessage: createAnnouncer(),

@@ -8,7 +8,12 @@ export function subscribeToKeyPresses(
     const isCaptured =
       event.target instanceof Element &&
       event.target.closest('input, textarea, [aria-modal]');
-    if (!hasModifier && !isCaptured && !event.repeat) {
+    if (
+      !hasModifier &&
+      !isCaptured &&
+      !event.repeat &&
+      !event.defaultPrevented
+    ) {
       listener(event.key);
     }
   }

@@ -49,7 +49,9 @@ export function ActionMenu({
   }
 
   // iOS cannot present a dialog, picker or share sheet until the menu's modal has been dismissed.
-  const selectAction = Platform.OS === 'ios' ? setDeferredAction : runAction;
+  // A browser must first return the focus to the button. Android does not report a dismissal.
+  const selectAction =
+    Platform.OS === 'android' ? runAction : setDeferredAction;
 
   return (
     <>

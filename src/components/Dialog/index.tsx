@@ -2,9 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import {Banner} from 'components/Banner';
@@ -14,9 +14,14 @@ import {IconButton} from 'components/IconButton';
 import {SlideIn} from 'components/SlideIn';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
+import {DialogWindow} from './DialogWindow';
 import {DiscardPrompt} from './DiscardPrompt';
 import {createStyles} from './styles';
+import {useIsScreenCovered} from './useIsScreenCovered';
+
+/** With less height, as above the keyboard of a phone in landscape, the title and the buttons scroll with the body. */
+const MIN_HEIGHT_FOR_FIXED_BARS = 280;
 
 export interface DialogProps {
   title: string;
@@ -42,13 +47,13 @@ export interface DialogProps {
   width?: 'narrow' | 'form' | 'content';
   /** Keeps the height constant while the content changes, as in a filtered list. */
   hasFixedHeight?: boolean;
-  /** iOS calls it once the native modal has been dismissed after `isVisible` became false. */
+  /** iOS and browsers call it once the modal has been dismissed after `isVisible` became false. */
   onDismiss?: () => void;
 }
 
 /**
  * A bottom sheet on a phone and a centred panel elsewhere.
- * iOS presents one modal per parent, so render a nested dialog among `children`, never as a sibling.
+ * iOS presents one modal at a time, so render a nested dialog among `children`, never as a sibling.
  */
 export function Dialog({
   title,
@@ -68,7 +73,13 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const isScreenCovered = useIsScreenCovered();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {fontScale} = useTheme();
+  const [availableHeight, setAvailableHeight] = useState(
+    useWindowDimensions().height,
+  );
+  const isCramped = availableHeight < MIN_HEIGHT_FOR_FIXED_BARS * fontScale;
 
   function requestClose(): void {
     if (isDirty) {
@@ -92,14 +103,65 @@ export function Dialog({
   const hasButtons = Boolean(primaryAction || leadingAction);
   const hasFooter = hasButtons || Boolean(error || footer);
 
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text
+          variant="title"
+          headingLevel={2}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon={X}
+        tone="secondary"
+        label={t('common.close')}
+        onPress={requestClose}
+      />
+    </View>
+  );
+  const actions = (
+    <>
+      {isConfirmingDiscard && (
+        <DiscardPrompt
+          onDiscard={closeDialog}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+      {!isConfirmingDiscard && hasFooter && (
+        <View style={styles.footer}>
+          {error ? <Banner tone="error" message={error} /> : null}
+          {footer}
+          {hasButtons && (
+            <View style={styles.buttons}>
+              {leadingAction && (
+                <Button style={styles.button} {...leadingAction} />
+              )}
+              {primaryAction && (
+                <Button
+                  variant="primary"
+                  style={styles.button}
+                  {...primaryAction}
+                />
+              )}
+            </View>
+          )}
+        </View>
+      )}
+    </>
+  );
+
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
+    <DialogWindow
+      label={title}
+      isVisible={isVisible && !isScreenCovered}
       onRequestClose={requestClose}
       onDismiss={onDismiss}>
       <Pressable
@@ -110,7 +172,11 @@ export function Dialog({
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View style={styles.viewport}>
+        <View
+          style={styles.viewport}
+          onLayout={event =>
+            setAvailableHeight(event.nativeEvent.layout.height)
+          }>
           <SlideIn
             offset={24}
             onAccessibilityEscape={requestClose}
@@ -119,64 +185,17 @@ export function Dialog({
               styles[width],
               hasFixedHeight && styles.fixedHeight,
             ]}>
-            <View style={styles.header}>
-              <View style={styles.titles}>
-                <Text
-                  variant="title"
-                  headingLevel={2}
-                  numberOfLines={3}
-                  maxFontSizeMultiplier={1.5}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text
-                    variant="caption"
-                    tone="secondary"
-                    maxFontSizeMultiplier={1.5}>
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
-              <IconButton
-                icon={X}
-                tone="secondary"
-                label={t('common.close')}
-                onPress={requestClose}
-              />
-            </View>
+            {!isCramped && header}
             {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-            <FormScrollView contentContainerStyle={styles.body}>
-              {children}
+            <FormScrollView>
+              {isCramped && header}
+              <View style={styles.body}>{children}</View>
+              {isCramped && actions}
             </FormScrollView>
-            {isConfirmingDiscard && (
-              <DiscardPrompt
-                onDiscard={closeDialog}
-                onCancel={() => setIsConfirmingDiscard(false)}
-              />
-            )}
-            {!isConfirmingDiscard && hasFooter && (
-              <View style={styles.footer}>
-                {error ? <Banner tone="error" message={error} /> : null}
-                {footer}
-                {hasButtons && (
-                  <View style={styles.buttons}>
-                    {leadingAction && (
-                      <Button style={styles.button} {...leadingAction} />
-                    )}
-                    {primaryAction && (
-                      <Button
-                        variant="primary"
-                        style={styles.button}
-                        {...primaryAction}
-                      />
-                    )}
-                  </View>
-                )}
-              </View>
-            )}
+            {!isCramped && actions}
           </SlideIn>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogWindow>
   );
 }

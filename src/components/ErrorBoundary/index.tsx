@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {
   ErrorBoundary as BaseErrorBoundary,
   useErrorBoundary,
@@ -6,18 +6,39 @@ import {
 import {ErrorState} from 'components/ErrorState';
 import {Screen} from 'components/Screen';
 import {useTranslation} from 'i18n';
+import {useDevice} from 'platform/DeviceContext';
+import {CodeLoadError} from './createLazyComponent';
+
+export {createLazyComponent} from './createLazyComponent';
+
+const AUTOMATIC_RETRY_INTERVAL_MS = 5000;
 
 export interface ErrorBoundaryProps {
   children: ReactNode;
   /** Navigates away from the failed screen. */
   onBack?: () => void;
+  /** Retries automatically, for a screen that nobody operates. */
+  isUnattended?: boolean;
 }
 
 function CrashScreen({
   onBack,
-}: Pick<ErrorBoundaryProps, 'onBack'>): ReactElement {
+  isUnattended,
+}: Omit<ErrorBoundaryProps, 'children'>): ReactElement {
   const {t} = useTranslation();
-  const {resetBoundary} = useErrorBoundary();
+  const {reloadApp} = useDevice();
+  const {error, resetBoundary} = useErrorBoundary();
+  const needsReload = error instanceof CodeLoadError && reloadApp !== undefined;
+  const retryScreen = needsReload ? reloadApp : resetBoundary;
+  const topic = needsReload ? 'loadFailed' : 'crash';
+
+  useEffect(() => {
+    if (!isUnattended) {
+      return undefined;
+    }
+    const timer = setInterval(retryScreen, AUTOMATIC_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isUnattended, retryScreen]);
 
   function leaveScreen(): void {
     onBack?.();
@@ -25,11 +46,11 @@ function CrashScreen({
   }
 
   return (
-    <Screen>
+    <Screen isCentered>
       <ErrorState
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        onRetry={resetBoundary}
+        title={t(`common.${topic}.title`)}
+        message={t(`common.${topic}.message`)}
+        onRetry={retryScreen}
         secondaryAction={
           onBack && {label: t('common.back'), onPress: leaveScreen}
         }
@@ -40,10 +61,10 @@ function CrashScreen({
 
 export function ErrorBoundary({
   children,
-  onBack,
+  ...crashScreenProps
 }: ErrorBoundaryProps): ReactElement {
   return (
-    <BaseErrorBoundary fallback={<CrashScreen onBack={onBack} />}>
+    <BaseErrorBoundary fallback={<CrashScreen {...crashScreenProps} />}>
       {children}
     </BaseErrorBoundary>
   );

@@ -29,13 +29,16 @@ export function Field({
   hint,
   error,
   messageId,
+  isFocused = false,
   style,
   children,
-}: PropsWithChildren<FieldProps & {messageId?: string}>): ReactElement {
+}: PropsWithChildren<
+  FieldProps & {messageId?: string; isFocused?: boolean}
+>): ReactElement {
   const {t} = useTranslation();
   const {sizes} = useTheme();
   const styles = useStyles(createStyles);
-  const fieldRef = useScrollIntoView(Boolean(error));
+  const fieldRef = useScrollIntoView(Boolean(error), isFocused);
   return (
     <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       {!isLabelHidden && (

@@ -16,22 +16,28 @@ const FIELD_MARGIN = 16;
 const SCROLL_THROTTLE_MS = 50;
 const VALIDATION_BATCH_MS = 50;
 
-const ScrollIntoViewContext = createContext<((field: View) => void) | null>(
-  null,
-);
+interface FormScroller {
+  revealInvalidField(field: View): void;
+  /** Keeps `field` in view while the viewport is resized, until the returned function is called. */
+  trackFocusedField(field: View): () => void;
+}
+
+const FormScrollerContext = createContext<FormScroller | null>(null);
 
 export interface FormScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView | null>;
 }
 
-/** A ScrollView that brings the first invalid Field into view, so that a rejected submission is never silent. */
+/** A ScrollView that reveals the first invalid Field after a submission, and the focused Field when the keyboard opens. */
 export function FormScrollView({
   ref,
+  onLayout,
   onScroll,
   ...scrollProps
 }: FormScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
+  const focusedFieldRef = useRef<View>(null);
   useImperativeHandle<ScrollView | null, ScrollView | null>(
     ref,
     () => scrollRef.current,
@@ -54,36 +60,60 @@ export function FormScrollView({
       );
   }
 
-  // Fields report in document order, so the leading call of a batch is the first invalid field.
-  const [scrollToFirstField] = useState(() =>
-    debounce(scrollToField, VALIDATION_BATCH_MS, {edges: ['leading']}),
-  );
+  const [scroller] = useState<FormScroller>(() => ({
+    // Fields report in document order, so the leading call of a batch is the first invalid field.
+    revealInvalidField: debounce(scrollToField, VALIDATION_BATCH_MS, {
+      edges: ['leading'],
+    }),
+    trackFocusedField: field => {
+      focusedFieldRef.current = field;
+      return () => {
+        focusedFieldRef.current = null;
+      };
+    },
+  }));
 
   return (
-    <ScrollIntoViewContext value={scrollToFirstField}>
+    <FormScrollerContext value={scroller}>
       <ScrollView
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={SCROLL_THROTTLE_MS}
         {...scrollProps}
         ref={scrollRef}
+        onLayout={event => {
+          if (focusedFieldRef.current) {
+            scrollToField(focusedFieldRef.current);
+          }
+          onLayout?.(event);
+        }}
         onScroll={event => {
           offsetRef.current = event.nativeEvent.contentOffset.y;
           onScroll?.(event);
         }}
       />
-    </ScrollIntoViewContext>
+    </FormScrollerContext>
   );
 }
 
-/** Returns a ref for a view that the enclosing FormScrollView reveals when `isInvalid` becomes true. */
-export function useScrollIntoView(isInvalid: boolean): RefObject<View | null> {
-  const scrollToField = useContext(ScrollIntoViewContext);
+/** Returns a ref for a view that the enclosing FormScrollView reveals when `isInvalid` becomes true, and keeps above the keyboard while `isFocused`. */
+export function useScrollIntoView(
+  isInvalid: boolean,
+  isFocused: boolean,
+): RefObject<View | null> {
+  const scroller = useContext(FormScrollerContext);
   const fieldRef = useRef<View>(null);
   useEffect(() => {
     if (isInvalid && fieldRef.current) {
-      scrollToField?.(fieldRef.current);
+      scroller?.revealInvalidField(fieldRef.current);
     }
-  }, [isInvalid, scrollToField]);
+  }, [isInvalid, scroller]);
+  useEffect(
+    () =>
+      isFocused && fieldRef.current
+        ? scroller?.trackFocusedField(fieldRef.current)
+        : undefined,
+    [isFocused, scroller],
+  );
   return fieldRef;
 }

@@ -1,5 +1,12 @@
+import {NavigationContext} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Logo} from 'components/Logo';
@@ -32,6 +39,9 @@ export function Header({
   const styles = useStyles(createStyles);
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
+  const navigation = useContext(NavigationContext);
+  // A browser shows it in the tab and the history, and its screen reader speaks it.
+  useEffect(() => navigation?.setOptions({title}), [navigation, title]);
   // Sides of equal width centre the title. A phone needs that space for the title itself.
   const sideStyle = isPhone
     ? styles.compactSide
@@ -61,7 +71,7 @@ export function Header({
           headingLevel={1}
           align="center"
           numberOfLines={subtitle ? 1 : 2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={isPhone ? 1.2 : 1.5}
           style={[
             styles.title,
             isPhone && title.length > LONG_TITLE_LENGTH && styles.longTitle,
@@ -74,7 +84,7 @@ export function Header({
             tone="secondary"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}>
+            maxFontSizeMultiplier={isPhone ? 1.2 : 1.5}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,7 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
+  useWindowDimensions,
   View,
+  type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -9,6 +11,10 @@ import {ScrollArea} from 'components/ScrollArea';
 import {useStyles} from 'theme';
 import {BackgroundGlow} from './BackgroundGlow';
 import {createStyles} from './styles';
+
+/** The keyboard of a phone in landscape leaves less, and the header would push the focused field under it. */
+const MIN_HEIGHT_FOR_HEADER = 240;
+const MIN_KEYBOARD_HEIGHT = 100;
 
 export interface ScreenProps {
   children: ReactNode;
@@ -35,6 +41,8 @@ export function Screen({
   contentStyle,
 }: ScreenProps): ReactElement {
   const styles = useStyles(createStyles);
+  const {height: windowHeight} = useWindowDimensions();
+  const [isCramped, setIsCramped] = useState(false);
   const columnStyle = [styles.column, styles[width]];
   const bodyStyle = [
     columnStyle,
@@ -42,13 +50,24 @@ export function Screen({
     isCentered && styles.centered,
     contentStyle,
   ];
+
+  function updateIsCramped({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    // In a browser, a covered screen has no height.
+    const isKeyboardOpen =
+      layout.height > 0 && windowHeight - layout.height > MIN_KEYBOARD_HEIGHT;
+    setIsCramped(isKeyboardOpen && layout.height < MIN_HEIGHT_FOR_HEADER);
+  }
+
   return (
     <View role="main" style={styles.screen}>
       <BackgroundGlow />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View style={styles.safeArea}>
+        <View style={styles.safeArea} onLayout={updateIsCramped}>
           {header ? (
-            <View style={[columnStyle, styles.header]}>{header}</View>
+            <View
+              style={[columnStyle, styles.header, isCramped && styles.hidden]}>
+              {header}
+            </View>
           ) : null}
           {layout === 'scroll' ? (
             <ScrollArea contentContainerStyle={bodyStyle}>

@@ -31,6 +31,7 @@ export const createStyles = ({
       gap: spacing.sm,
       paddingTop: isPhone || isShort ? spacing.sm : spacing.lg,
     },
+    hidden: {display: 'none'},
     body: {paddingTop: isPhone || isShort ? spacing.md : spacing.xl},
     fill: {flex: 1, gap: spacing.md},
     centered: {justifyContent: 'center'},

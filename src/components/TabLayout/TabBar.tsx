@@ -33,7 +33,7 @@ export function TabBar<Value extends string>({
 
   useEffect(() => {
     scrollRef.current?.scrollTo({x: targetOffset});
-  }, [targetOffset]);
+  }, [targetOffset, contentWidth]);
 
   function recordCenter(tabValue: Value, {x, width}: LayoutRectangle): void {
     setCentersByValue(centers => ({...centers, [tabValue]: x + width / 2}));

@@ -3,7 +3,8 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
+import {MAX_FONT_SCALE, scaleFont} from './scaleFont';
 import {createStyles, createToneStyles, createVariantStyles} from './styles';
 
 export type TextVariant = keyof ReturnType<typeof createVariantStyles>;
@@ -17,6 +18,7 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
   /** Tabular digits, right-aligned unless `align` is set. */
   isNumeric?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
@@ -25,27 +27,38 @@ export function Text({
   align,
   headingLevel,
   isNumeric = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = variant === 'score' || variant === 'display'
+    ? 1.2
+    : MAX_FONT_SCALE,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const styles = useStyles(createStyles);
   const variantStyles = useStyles(createVariantStyles);
   const toneStyles = useStyles(createToneStyles);
+  const {textScale} = useTheme();
+  const scale = allowFontScaling
+    ? Math.min(textScale, maxFontSizeMultiplier)
+    : 1;
   return (
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={
-        variant === 'score' || variant === 'display' ? 1.2 : 2
-      }
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
-      style={[
-        variantStyles[variant],
-        toneStyles[tone],
-        isNumeric && styles.numeric,
-        align && styles[align],
-        style,
-      ]}
+      style={scaleFont(
+        [
+          styles.text,
+          variantStyles[variant],
+          toneStyles[tone],
+          isNumeric && styles.numeric,
+          align && styles[align],
+          style,
+        ],
+        scale,
+      )}
     />
   );
 }

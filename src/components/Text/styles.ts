@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import type {Theme} from 'theme';
 
 export const createVariantStyles = ({fonts, fontSizes}: Theme) =>
@@ -35,6 +35,8 @@ export const createToneStyles = ({colors}: Theme) =>
 
 export const createStyles = () =>
   StyleSheet.create({
+    // Yoga wraps text at its parent's width. In a row, a browser does so only with this limit.
+    text: Platform.select({web: {maxWidth: '100%'}, default: {}}),
     numeric: {fontVariant: ['tabular-nums'], textAlign: 'right'},
     left: {textAlign: 'left'},
     center: {textAlign: 'center'},

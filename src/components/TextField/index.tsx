@@ -18,6 +18,7 @@ import {Field, type FieldProps} from 'components/Field';
 import {createStyles as createFieldStyles} from 'components/Field/styles';
 import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
+import {MAX_FONT_SCALE, scaleFont} from 'components/Text/scaleFont';
 import type {IconComponent} from 'components/types';
 import {useTranslation} from 'i18n';
 import {useStyles, useTheme} from 'theme';
@@ -62,7 +63,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, textScale} = useTheme();
   const styles = useStyles(createStyles);
   const fieldStyles = useStyles(createFieldStyles);
   const messageId = useId();
@@ -86,6 +87,7 @@ export function TextField({
       hint={hint}
       error={error}
       messageId={messageId}
+      isFocused={isFocused}
       style={style}>
       <View style={isDisabled && styles.disabled}>
         <TextInput
@@ -94,7 +96,7 @@ export function TextField({
           aria-disabled={isDisabled}
           aria-describedby={error || hint ? messageId : undefined}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accentText}
           readOnly={isDisabled}
@@ -110,16 +112,19 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            fieldStyles.box,
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            icon && styles.afterIcon,
-            Boolean(trailingAction) && styles.beforeAction,
-            isFocused && styles.focused,
-            Boolean(error) && fieldStyles.invalidBox,
-            inputStyle,
-          ]}
+          style={scaleFont(
+            [
+              fieldStyles.box,
+              styles.input,
+              inputProps.multiline && styles.multiline,
+              icon && styles.afterIcon,
+              Boolean(trailingAction) && styles.beforeAction,
+              isFocused && styles.focused,
+              Boolean(error) && fieldStyles.invalidBox,
+              inputStyle,
+            ],
+            Math.min(textScale, MAX_FONT_SCALE),
+          )}
         />
         {icon && (
           <View style={styles.icon}>

@@ -4,6 +4,11 @@ import type {Translation} from '../types';
 export const shared: Translation<typeof source> = {
   settings: 'Nastavení',
   stale: 'Offline – údaje nemusí být aktuální. Obnovuje se spojení…',
+  competitionNotFound: {
+    title: 'Závod nenalezen',
+    message: 'Odkaz není úplný, nebo byl závod smazán či patří jinému oddílu.',
+    action: 'Zobrazit moje závody',
+  },
   ruleImpact: {
     title: 'Změnit pravidla?',
     confirm: 'Provést změnu',

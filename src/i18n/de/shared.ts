@@ -5,6 +5,12 @@ export const shared: Translation<typeof source> = {
   settings: 'Einstellungen',
   stale:
     'Offline – die Anzeige kann veraltet sein. Verbindung wird wiederhergestellt…',
+  competitionNotFound: {
+    title: 'Wettkampf nicht gefunden',
+    message:
+      'Der Link ist unvollständig, oder der Wettkampf wurde gelöscht oder gehört einem anderen Verein.',
+    action: 'Meine Wettkämpfe anzeigen',
+  },
   ruleImpact: {
     title: 'Regeln ändern?',
     confirm: 'Änderung übernehmen',

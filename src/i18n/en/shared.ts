@@ -1,6 +1,12 @@
 export const shared = {
   settings: 'Settings',
   stale: 'Offline – what you see may be stale. Reconnecting…',
+  competitionNotFound: {
+    title: 'Competition not found',
+    message:
+      'The link is incomplete, or the competition was deleted or belongs to another club.',
+    action: 'Show my competitions',
+  },
   ruleImpact: {
     title: 'Change the rules?',
     confirm: 'Apply change',

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import type {Theme} from 'theme';
 
-export const createStyles = () =>
-  StyleSheet.create({select: {flexGrow: 1, flexBasis: 150}});
+export const createStyles = ({fontScale}: Theme) =>
+  StyleSheet.create({select: {flexGrow: 1, flexBasis: 150 * fontScale}});

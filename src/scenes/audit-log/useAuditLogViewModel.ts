@@ -27,7 +27,10 @@ export function useAuditLogViewModel(
   const {t} = useTranslation();
   const {repositories} = useClient();
   const program = useProgram();
-  const [filter, setFilter] = useState(initialFilter);
+  const [filter, setFilter] = useState<AuditFilter>({
+    ...initialFilter,
+    gymnastId: program.gymnastsById.get(initialFilter.gymnastId ?? '')?.id,
+  });
   const query = useInfiniteQuery(
     createAuditLogQuery(repositories, program.competition.id, filter),
   );

@@ -57,7 +57,7 @@ function AwardsContent({model}: AwardsProps): ReactElement {
   const {t} = useTranslation();
   const {isWide} = useTheme();
   const isFirstStep = !model.previousStep;
-  if (!model.query.data) {
+  if (model.scope && !model.query.data) {
     return <QueryFallback query={model.query} />;
   }
   if (!model.step) {

@@ -80,7 +80,11 @@ function CompactCode({
             {statusLabel}
           </Text>
         </Row>
-        <Text variant="title" tone="gold" style={styles.code}>
+        <Text
+          variant="title"
+          tone="gold"
+          maxFontSizeMultiplier={1.2}
+          style={styles.code}>
           {code}
         </Text>
       </Stack>

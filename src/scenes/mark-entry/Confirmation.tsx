@@ -103,7 +103,7 @@ export function Confirmation({
           <Banner tone="warning" message={warnings.join('\n')} />
         )
       )}
-      <Row align="stretch">
+      <Row align="stretch" canWrap>
         <Button
           label={t('markEntry.change')}
           onPress={viewModel.closeConfirmation}

@@ -50,7 +50,7 @@ const FieldCell = memo(function FieldCellButton({
         <Text variant="overline" tone={tone} maxFontSizeMultiplier={1.2}>
           {field}
         </Text>
-        {state !== 'empty' && valueText && (
+        {state !== 'empty' && Boolean(valueText) && (
           <Icon icon={icon} tone={tone} size={11} />
         )}
       </View>

@@ -39,7 +39,7 @@ function UnlockRequestButton({
     (slotField.unlockRequest === 'denied' && t('markEntry.unlockDenied'));
   return (
     <>
-      {message && <Banner tone="error" message={message} />}
+      {message ? <Banner tone="error" message={message} /> : null}
       <Button
         icon={LockOpen}
         label={t('markEntry.requestUnlock')}

@@ -108,7 +108,11 @@ export function MarkDisplay({
         storedValue !== null && {borderColor: colors.status[state.tone].border},
       ]}>
       <Row justify="space-between" style={styles.displayHeader}>
-        <Text variant="strong" numberOfLines={1} style={styles.fieldLabel}>
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.fieldLabel}>
           {formatField(t, fieldView.field)}
         </Text>
         {storedValue !== null && <StatusPill {...state} />}
@@ -143,7 +147,11 @@ export function MarkDisplay({
       <LiveRegion
         announcement={viewModel.valueError}
         style={styles.displayMessage}>
-        <Text variant="label" tone={message.tone} align="center">
+        <Text
+          variant="label"
+          tone={message.tone}
+          align="center"
+          maxFontSizeMultiplier={1.5}>
           {message.text}
         </Text>
       </LiveRegion>

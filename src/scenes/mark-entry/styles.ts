@@ -96,6 +96,6 @@ export const createStyles = ({
       lineHeight: shortListSize * 1.15,
     },
     longListNumerals: {fontSize: longListSize, lineHeight: longListSize * 1.15},
-    confirmButton: {flex: 1, minHeight: sizes.keypadKey},
+    confirmButton: {flexGrow: 1, minHeight: sizes.keypadKey},
   });
 };

@@ -15,8 +15,10 @@ import type {SceneProps} from 'scenes/routes';
 import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {UnsavedInputGuard} from 'scenes/shared/UnsavedInputGuard';
 import {useStyles, useTheme} from 'theme';
 import {SlipCard} from './SlipCard';
+import {hasTypedMarks} from './slipDraft';
 import {SlipForm} from './SlipForm';
 import {createStyles} from './styles';
 import {usePaperEntryViewModel} from './usePaperEntryViewModel';
@@ -100,6 +102,7 @@ export function PaperEntryScene({
       ) : (
         <EmptyState icon={LayoutGrid} title={t('progress.noApparatus.title')} />
       )}
+      <UnsavedInputGuard isDirty={hasTypedMarks(batch.draft)} />
     </Screen>
   );
 }

@@ -30,6 +30,10 @@ export const EMPTY_DRAFT: SlipDraft = {
   reviewedSlipId: null,
 };
 
+export function hasTypedMarks(draft: SlipDraft): boolean {
+  return Object.values(draft.values).some(value => value !== null);
+}
+
 export function toSlipDraft(
   program: IndexedProgram,
   slip: PaperSlip,

@@ -144,15 +144,16 @@ export const TeamCard = memo(
   ({row, hasDetails}: TeamCardProps): ReactElement => {
     const translator = useTranslation();
     const {t, formatScore} = translator;
+    const styles = useStyles(createStyles);
     const team = useProgram().teamsById.get(row.id);
     const name = team?.name || t('terms.columns.team');
     const tone = row.rank === 1 ? 'gold' : undefined;
     const isScored = row.total !== null;
     return (
       <Card role="group" aria-label={name} tone={tone} padding="md" gap="sm">
-        <Row gap="md">
+        <Row gap="md" canWrap justify="flex-end">
           <NumberTile value={row.rank ?? NO_VALUE} tone={tone} />
-          <Stack gap="none" isFlexible>
+          <Stack gap="none" style={styles.teamName}>
             <Text
               variant="subtitle"
               tone={isScored ? 'default' : 'secondary'}

@@ -22,6 +22,7 @@ export const createStyles = ({
       marginTop: -spacing.xs,
     },
     teamListHeader: {paddingBottom: spacing.md},
+    teamName: {flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale},
     gridRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import type {IndexedProgram} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
 import {compact} from 'es-toolkit';
-import {useMemo} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import type {Column} from 'components/Table';
 import {useTranslation, type Translator} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
@@ -15,13 +15,21 @@ import {useTheme, type Theme} from 'theme';
 import {NameCell, TotalCell} from './cells';
 import {PHONE_RANK_WIDTH} from './styles';
 
+/** With larger text, a phone would show the total only after scrolling sideways. */
+const MAX_FONT_SCALE_FOR_TOTAL_COLUMN = 1.3;
+
 function createColumns(
   translator: Translator,
   program: IndexedProgram,
-  {isPhone, isWide}: Theme,
+  {fontScale, isPhone, isWide}: Theme,
   apparatusCount: number,
 ): Column<RankingRow>[] {
   const {t} = translator;
+  const isTotalUnderName =
+    isPhone && fontScale > MAX_FONT_SCALE_FOR_TOTAL_COLUMN;
+  const renderTotal = (row: RankingRow): ReactElement => (
+    <TotalCell row={row} apparatusCount={apparatusCount} />
+  );
   return compact<Column<RankingRow> | false>([
     {
       key: 'rank',
@@ -46,7 +54,12 @@ function createColumns(
       title: t('terms.columns.name'),
       width: 110,
       flex: 3,
-      renderCell: row => <NameCell row={row} />,
+      renderCell: row => (
+        <>
+          <NameCell row={row} />
+          {isTotalUnderName && renderTotal(row)}
+        </>
+      ),
     },
     isWide && {
       key: 'club',
@@ -68,14 +81,12 @@ function createColumns(
           renderCell: row => formatOptionalScore(translator, row[key]),
         },
     ),
-    {
+    !isTotalUnderName && {
       key: 'total',
       title: t('terms.columns.total'),
       width: isWide ? 150 : isPhone ? 84 : 98,
       align: 'right',
-      renderCell: row => (
-        <TotalCell row={row} apparatusCount={apparatusCount} />
-      ),
+      renderCell: renderTotal,
     },
   ]);
 }

@@ -23,7 +23,7 @@ function ExportButton({
         isLoading={isPending}
         onPress={() => shareFile(request)}
       />
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 import type {IndexedProgram} from '@chalkmark/contract';
 import {useQuery} from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
 import {
   createContext,
   useContext,
@@ -8,14 +9,20 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {createLiveQueries, type LiveQueries} from 'data/queries/liveQueries';
 import {useTranslation} from 'i18n';
+import {getErrorCode, type AppErrorCode} from 'repositories/AppError';
+import {useSceneNavigation} from 'scenes/routes';
 import {useClient} from 'services/ClientProvider';
 import {QueryFallback} from './QueryFallback';
 import {SettingsButton} from './SettingsButton';
 import {useGoBack} from './useGoBack';
+
+/** Only an administrator gets these, because a pass always loads its own competition. */
+const BAD_LINK_CODES: AppErrorCode[] = ['NOT_FOUND', 'INVALID_INPUT'];
 
 const ProgramContext = createContext<IndexedProgram | null>(null);
 
@@ -24,6 +31,22 @@ export function useCompetitionQueries(competitionId: string): LiveQueries {
   return useMemo(
     () => createLiveQueries(repositories, competitionId),
     [repositories, competitionId],
+  );
+}
+
+function CompetitionNotFound(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useSceneNavigation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('shared.competitionNotFound.title')}
+      message={t('shared.competitionNotFound.message')}
+      primaryAction={{
+        label: t('shared.competitionNotFound.action'),
+        onPress: () => navigation.reset({routes: [{name: 'CompetitionList'}]}),
+      }}
+    />
   );
 }
 
@@ -51,7 +74,11 @@ export function ProgramProvider({
             actions={<SettingsButton />}
           />
         }>
-        <QueryFallback query={query} />
+        {BAD_LINK_CODES.includes(getErrorCode(query.error)) ? (
+          <CompetitionNotFound />
+        ) : (
+          <QueryFallback query={query} />
+        )}
       </Screen>
     );
   }

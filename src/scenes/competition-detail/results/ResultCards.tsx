@@ -31,9 +31,10 @@ function CardHeading({
   subtitle,
   children,
 }: PropsWithChildren<{title: string; subtitle: string}>): ReactElement {
+  const styles = useStyles(createStyles);
   return (
-    <Row>
-      <Stack gap="none" isFlexible>
+    <Row canWrap>
+      <Stack gap="none" style={styles.heading}>
         <Text variant="subtitle" headingLevel={3}>
           {title}
         </Text>

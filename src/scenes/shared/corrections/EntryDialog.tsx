@@ -42,7 +42,7 @@ export function EntryDialog(
         onChange={setValue}
         error={error}
       />
-      {warning && <Banner tone="warning" message={warning} />}
+      {warning ? <Banner tone="warning" message={warning} /> : null}
     </CorrectionForm>
   );
 }

@@ -37,7 +37,7 @@ export function UnlockRequestCard({
             </Text>
           )}
         </Row>
-        {errorMessage && <Banner tone="error" message={errorMessage} />}
+        {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
         <Row justify="flex-end" canWrap>
           {(['denyUnlockRequest', 'unlockField'] as const).map(routeName => (
             <Button

@@ -116,3 +116,23 @@ test('issuing again after a lost response shows passwords and doubles no pass', 
   const {adminApi, params} = competition;
   expect(await adminApi.listPasses({params})).toHaveLength(2);
 });
+
+test('the number of E judges can be lowered while issuing passes for a small panel', async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createTestCompetition(server, {
+    apparatusNames: ['Beam'],
+  });
+  const page = await openCompetition(openPage, competition, 'access');
+  await clickButton(page, 'Issue all passes');
+  await page.getByRole('radio', {name: '3'}).click();
+  await clickButton(page, 'Edit all panels');
+  await page
+    .getByRole('radiogroup', {name: 'E judges'})
+    .getByRole('radio', {name: '2'})
+    .click();
+  await clickButton(page, 'Save');
+
+  await expect(page.getByText('E1, E2, Panel head (D + NS)')).toBeVisible();
+});

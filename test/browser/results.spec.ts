@@ -155,3 +155,23 @@ test('awards start from a chosen rank and follow the arrow keys', async ({
   await page.keyboard.press('ArrowLeft');
   await expect(heading).toHaveText('Place 2');
 });
+
+test("the tab's badge counts a category from its last score until it is final", async ({
+  server,
+  openPage,
+}) => {
+  const competition = await createResultsCompetition(server, {
+    apparatusNames: ['Beam'],
+    gymnastsPerCategory: 1,
+  });
+  const page = await openAdminPage(openPage, competition, 'progress');
+  const tab = page.getByRole('tab', {name: 'Results'});
+  await competition.enterTotal(12_000, 0);
+  await expect(tab).toContainText('1');
+
+  await competition.adminApi.finaliseCategory({
+    params: competition.categoryParams,
+  });
+
+  await expect(tab).not.toContainText('1');
+});

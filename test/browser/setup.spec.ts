@@ -1,5 +1,6 @@
 import {omit} from 'es-toolkit';
 import {expect, signInAdmin, test} from '../support/browserTest';
+import {getCard} from '../support/competitionSteps';
 import {createSetupCompetition, WOMENS_APPARATUS} from '../support/setupSteps';
 import {EXAMPLE_MARKS} from '../support/testCompetition';
 
@@ -11,10 +12,6 @@ async function openScene(openPage, competition, path, size = 'desktop') {
     `competitions/${competition.id}/${path}`,
   );
   return page;
-}
-
-function getCard(page, name) {
-  return page.getByRole('group', {name, exact: true});
 }
 
 async function pressButton(scope, name) {

@@ -154,6 +154,7 @@ test('an import can be undone later from the start list', async ({
   const {page} = await openImport({server, openPage});
   await chooseImportFile(page, CSV);
   await clickButton(page, 'Import 2 valid rows');
+  await clickButton(page, 'Import, categories, squads and teams');
   await clickButton(page, 'Undo an import');
   await clickButton(page, 'Undo import');
   await expect(

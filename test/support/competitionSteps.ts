@@ -43,7 +43,9 @@ export function getPassRow(page, passLabel) {
 
 /** Reads the code and the password that the Access tab shows once. */
 export async function readCredentials(page, passLabel) {
-  const card = page.getByRole('group', {name: passLabel, exact: true});
+  const card = getCard(page, passLabel);
+  // The list is virtualised, so scrolling to this card renders the next ones.
+  await card.scrollIntoViewIfNeeded();
   return {
     code: await card.getByText(/^[A-Z\d]{6}$/).innerText(),
     password: await card.getByText(/^\w{5}-\w{5}-\w{5}$/).innerText(),
@@ -65,4 +67,17 @@ export async function dropNextPostResponse(page, urlPattern) {
     await route.fetch();
     return route.abort();
   });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', {name}).click();
+}
+
+export function getCard(page, name) {
+  return page.getByRole('group', {name, exact: true});
+}
+
+export async function chooseOption(page, selectName, optionName) {
+  await page.getByRole('button', {name: `${selectName}:`}).click();
+  await page.getByRole('dialog').getByRole('radio', {name: optionName}).click();
 }

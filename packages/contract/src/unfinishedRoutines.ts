@@ -5,6 +5,7 @@ import {
   type RoutineKey,
   type RoutineResult,
 } from '@chalkmark/scoring';
+import type {Gymnast} from './program';
 import type {IndexedProgram} from './programIndex';
 
 export type UnfinishedCause = 'underReview' | 'partial' | 'notStarted';
@@ -28,6 +29,25 @@ function findUnfinishedCause(
   }
 }
 
+export function listGymnastUnfinishedRoutines(
+  program: IndexedProgram,
+  {id: gymnastId, categoryId, isWithdrawn}: Gymnast,
+  findResult: (key: RoutineKey) => RoutineResult | undefined,
+): UnfinishedRoutine[] {
+  const routines: UnfinishedRoutine[] = [];
+  const panels = program.categoriesById.get(categoryId)?.panels ?? [];
+  for (const {apparatusId, attemptCount} of panels) {
+    for (let attempt = 1; attempt <= attemptCount; attempt++) {
+      const key = {gymnastId, apparatusId, attempt};
+      const cause = findUnfinishedCause(findResult(key), isWithdrawn);
+      if (cause) {
+        routines.push({...key, categoryId, cause});
+      }
+    }
+  }
+  return routines;
+}
+
 /** Lists the routines that keep a category from becoming final, in start order. */
 export function listUnfinishedRoutines(
   program: IndexedProgram,
@@ -36,21 +56,9 @@ export function listUnfinishedRoutines(
   const scoresByKey = new Map(
     Array.from(scores, score => [formatRoutineKey(score), score]),
   );
-  const routines: UnfinishedRoutine[] = [];
-  for (const {id: gymnastId, categoryId, isWithdrawn} of program.gymnasts) {
-    const panels = program.categoriesById.get(categoryId)?.panels ?? [];
-    for (const {apparatusId, attemptCount} of panels) {
-      for (let attempt = 1; attempt <= attemptCount; attempt++) {
-        const key = {gymnastId, apparatusId, attempt};
-        const cause = findUnfinishedCause(
-          scoresByKey.get(formatRoutineKey(key)),
-          isWithdrawn,
-        );
-        if (cause) {
-          routines.push({...key, categoryId, cause});
-        }
-      }
-    }
-  }
-  return routines;
+  return program.gymnasts.flatMap(gymnast =>
+    listGymnastUnfinishedRoutines(program, gymnast, key =>
+      scoresByKey.get(formatRoutineKey(key)),
+    ),
+  );
 }

@@ -54,6 +54,8 @@ export const passes: Translation<typeof source> = {
     action: 'Vydat všechny přístupy',
     panelSize: 'Kolik lidí sedí v jednom panelu?',
     panelSizeHint: 'Včetně vrchního rozhodčího, který dostane zbývající pole.',
+    surplusEFields:
+      'Jedna osoba by odesílala více známek E. Máte-li méně rozhodčích E, upravte panely.',
     hallScreen: 'Výsledková tabule',
     nothingMissing: 'Každé pole už má rozhodčího.',
     submit: {

@@ -54,6 +54,8 @@ export const passes: Translation<typeof source> = {
     panelSize: 'Wie viele Personen sitzen in einem Kampfgericht?',
     panelSizeHint:
       'Oberkampfrichter/innen zählen mit und übernehmen die übrigen Felder.',
+    surplusEFields:
+      'Eine Person würde mehrere E-Wertungen senden. Gibt es weniger davon, ändern Sie die Kampfgerichte.',
     hallScreen: 'Hallenanzeige',
     nothingMissing: 'Alle Felder sind bereits besetzt.',
     submit: {

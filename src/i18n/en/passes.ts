@@ -51,6 +51,8 @@ export const passes = {
     panelSize: 'How many people sit at a panel?',
     panelSizeHint:
       'Count the panel head, who takes the fields that are left over.',
+    surplusEFields:
+      'One person would send several E marks. If you have fewer E judges, edit the panels.',
     hallScreen: 'Hall screen',
     nothingMissing: 'Every field already has a judge.',
     submit: {

@@ -21,7 +21,7 @@ import type {CompetitionDetailViewModel} from './useCompetitionDetailViewModel';
 
 type StatusPanelProps = Pick<
   CompetitionDetailViewModel,
-  'competition' | 'nextStep' | 'openDialog'
+  'competition' | 'isStatusChangeDue' | 'openDialog'
 >;
 
 const LIFECYCLE_ACTIONS = {
@@ -32,7 +32,7 @@ const LIFECYCLE_ACTIONS = {
 
 function LifecycleButton({
   competition,
-  nextStep,
+  isStatusChangeDue,
   openDialog,
 }: StatusPanelProps): ReactElement {
   const {t} = useTranslation();
@@ -44,7 +44,7 @@ function LifecycleButton({
   ) : (
     <Button
       isCompact
-      variant={name === 'goLive' && !nextStep ? 'primary' : 'secondary'}
+      variant={isStatusChangeDue ? 'primary' : 'secondary'}
       icon={icon}
       label={t(`competitions.${name}.action`)}
       onPress={() => openDialog(name)}

@@ -1,5 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
@@ -14,19 +15,25 @@ export function NextStepButton({
   onPress,
 }: {
   step: SetupStep;
-  onPress(): void;
+  /** Omitted while the step's tab is open. */
+  onPress?(): void;
 }): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  return (
+  const texts = (
+    <Stack gap="none" isFlexible>
+      <Text variant="overline" tone="accent">
+        {t('competitions.nextStep')}
+      </Text>
+      <Text variant="strong">{t(`competitions.steps.${step}`)}</Text>
+    </Stack>
+  );
+  return onPress ? (
     <Touchable onPress={onPress} style={styles.nextStep}>
-      <Stack gap="none" isFlexible>
-        <Text variant="overline" tone="accent">
-          {t('competitions.nextStep')}
-        </Text>
-        <Text variant="strong">{t(`competitions.steps.${step}`)}</Text>
-      </Stack>
+      {texts}
       <Icon icon={ArrowRight} />
     </Touchable>
+  ) : (
+    <View style={styles.nextStep}>{texts}</View>
   );
 }

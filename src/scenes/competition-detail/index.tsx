@@ -47,13 +47,16 @@ export function CompetitionDetailScene(
   const statusPanel = (
     <CompetitionStatusPanel
       competition={competition}
-      nextStep={nextStep}
+      isStatusChangeDue={viewModel.isStatusChangeDue}
       openDialog={openDialog}
     />
   );
   const nextTab = nextStep === 'passwords' ? 'access' : nextStep;
   const nextStepButton = nextStep && nextTab && (
-    <NextStepButton step={nextStep} onPress={() => openTab(nextTab)} />
+    <NextStepButton
+      step={nextStep}
+      onPress={nextTab === tab ? undefined : () => openTab(nextTab)}
+    />
   );
   return (
     <Screen
@@ -82,7 +85,7 @@ export function CompetitionDetailScene(
           label: t(`competitions.tabs.${value}`),
           hint: t(`competitions.tabHints.${value}`),
           icon: TAB_DEFINITIONS[value].icon,
-          badgeCount: value === 'progress' ? viewModel.openItemCount : 0,
+          badgeCount: viewModel.badgeCounts[value],
         }))}
         value={tab}
         onChange={openTab}

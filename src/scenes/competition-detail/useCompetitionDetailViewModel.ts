@@ -3,6 +3,7 @@ import {
   listUnstaffedPanels,
   type Competition,
   type CompetitionStatus,
+  type IndexedProgram,
   type Pass,
   type Program,
 } from '@chalkmark/contract';
@@ -17,6 +18,7 @@ import {
 } from 'scenes/routes';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {usePasses} from 'scenes/shared/usePasses';
+import {useFinishedCategoryCount} from './useFinishedCategoryCount';
 import {useOpenItemCount} from './useOpenItemCount';
 
 export type CompetitionDialogName =
@@ -28,9 +30,11 @@ export interface CompetitionDetailViewModel {
   tab: CompetitionTab;
   /** Also closes the open dialog. */
   openTab(tab: CompetitionTab): void;
-  openItemCount: number;
+  badgeCounts: Partial<Record<CompetitionTab, number>>;
   /** Null once nothing is left to set up. */
   nextStep: SetupStep | null;
+  /** True if going live, or closing, is all that is left to do. */
+  isStatusChangeDue: boolean;
   dialogName: CompetitionDialogName | null;
   openDialog(name: CompetitionDialogName): void;
   closeDialog(): void;
@@ -58,6 +62,15 @@ function findNextStep(
     : null;
 }
 
+function hasOnlyFinalResults({
+  gymnasts,
+  categoriesById,
+}: IndexedProgram): boolean {
+  return gymnasts.every(
+    ({categoryId}) => categoriesById.get(categoryId)?.isFinal,
+  );
+}
+
 export function useCompetitionDetailViewModel({
   navigation,
   route,
@@ -74,6 +87,7 @@ export function useCompetitionDetailViewModel({
   const tab =
     COMPETITION_TABS.find(name => name === route.params.tab) ?? defaultTab;
   const openItemCount = useOpenItemCount(tab);
+  const finishedCategoryCount = useFinishedCategoryCount();
   const {data: issuedPasses = []} = useQuery(
     createIssuedPassesQuery(competition.id),
   );
@@ -86,6 +100,7 @@ export function useCompetitionDetailViewModel({
     () => (hasPasswords ? guardAgainstUnload() : undefined),
     [hasPasswords, guardAgainstUnload],
   );
+  const nextStep = hasPasswords ? 'passwords' : setupStep;
 
   return {
     competition,
@@ -94,8 +109,12 @@ export function useCompetitionDetailViewModel({
       setDialogName(null);
       navigation.setParams({tab: nextTab});
     },
-    openItemCount,
-    nextStep: hasPasswords ? 'passwords' : setupStep,
+    badgeCounts: {progress: openItemCount, results: finishedCategoryCount},
+    nextStep,
+    isStatusChangeDue:
+      competition.status === 'draft'
+        ? nextStep === null
+        : competition.status === 'live' && hasOnlyFinalResults(program),
     dialogName,
     openDialog: setDialogName,
     closeDialog: () => setDialogName(null),

@@ -23,6 +23,7 @@ export function RoundDialog({
   const {t, formatDay} = useTranslation();
   const {competition, rounds} = useProgram();
   const mutation = useProgramMutation();
+  const dates = listDates(competition);
   const template = round ?? rounds.at(-1);
   const {control, formState, handleSubmit} = useZodForm(roundFormSchema, {
     name: round?.name ?? suggestName(t('terms.columns.round'), rounds),
@@ -53,15 +54,17 @@ export function RoundDialog({
       onSubmit={submit}
       onClose={onClose}>
       <FormTextField control={control} name="name" label={t('setup.name')} />
-      <FormChipGroup
-        control={control}
-        name="date"
-        label={t('schedule.round.day')}
-        options={listDates(competition).map(date => ({
-          value: date,
-          label: formatDay(date),
-        }))}
-      />
+      {dates.length > 1 && (
+        <FormChipGroup
+          control={control}
+          name="date"
+          label={t('schedule.round.day')}
+          options={dates.map(date => ({
+            value: date,
+            label: formatDay(date),
+          }))}
+        />
+      )}
       <FormTextField
         isOptional
         control={control}

@@ -13,7 +13,7 @@ import {formatGymnastName} from 'scenes/shared/formatGymnast';
 import {formatRoutineApparatus, joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {getRoutineStatus} from 'scenes/shared/routineStatus';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 
 interface ScoreSummaryProps {
@@ -28,6 +28,7 @@ export function ScoreSummary({
   routine,
 }: ScoreSummaryProps): ReactElement {
   const {t, formatScore} = useTranslation();
+  const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
   const program = useProgram();
 
@@ -45,7 +46,7 @@ export function ScoreSummary({
             <Text variant="overline" tone="accent">
               {formatRoutineApparatus(t, program, routineKey)}
             </Text>
-            <Text variant="title" headingLevel={2}>
+            <Text variant={isPhone ? 'subtitle' : 'title'} headingLevel={2}>
               {formatGymnastName(t, gymnast)}
             </Text>
             <Text variant="caption" tone="secondary">

@@ -30,7 +30,11 @@ export function AccessHeader({
   return (
     <Section
       title={title}
-      description={t('passes.onlineCount', {count: onlineCount})}
+      description={
+        onlineCount > 0
+          ? t('passes.onlineCount', {count: onlineCount})
+          : undefined
+      }
       actions={
         <>
           <Button

@@ -12,19 +12,52 @@ import {Select} from 'components/Select';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useStyles} from 'theme';
 import {DiplomaDialog} from './DiplomaDialog';
 import {EXPORT_GROUPS} from './exportItems';
 import {ExportProgress} from './ExportProgress';
 import {ExportRow} from './ExportRow';
 import {createStyles} from './styles';
-import {useExportViewModel} from './useExportViewModel';
+import {useExportViewModel, type ExportViewModel} from './useExportViewModel';
+
+function ResultsAction({model}: {model: ExportViewModel}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const {finality, selection, isPending} = model;
+  const isCsvSelected =
+    selection?.kind === 'results' && selection.format === 'csv';
+  return (
+    <>
+      {' '}
+      <Button
+        variant="primary"
+        icon={Share}
+        label={t('exports.shareResults')}
+        isLoading={isPending && isCsvSelected}
+        isDisabled={isPending && !isCsvSelected}
+        onPress={() => model.shareExport({kind: 'results', format: 'csv'})}
+        style={styles.mainAction}
+      />
+      {isCsvSelected && <ExportProgress model={model} />}
+      {finality && (
+        <Row canWrap gap="sm">
+          <StatusPill status={finality === 'final' ? 'final' : 'provisional'} />
+          <Text variant="caption" tone="secondary" style={styles.wrappingItem}>
+            {t(`exports.finality.${finality}`)}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}
 
 export function ExportTab(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const model = useExportViewModel();
-  const {finality, selection, isPending, apparatusSelect} = model;
+  const {apparatusSelect} = model;
+  const isDraft = useProgram().competition.status === 'draft';
   if (!model.hasGymnasts) {
     return (
       <EmptyState
@@ -34,49 +67,31 @@ export function ExportTab(): ReactElement {
       />
     );
   }
-  const isCsvSelected =
-    selection?.kind === 'results' && selection.format === 'csv';
+  // A draft has no results yet.
+  const groups = EXPORT_GROUPS.filter(
+    ({name}) => !isDraft || name !== 'results',
+  );
   return (
     <>
       <ScrollArea>
-        <Card variant="accent">
-          <Row canWrap align="flex-start">
-            <View style={styles.wrappingItem}>
-              <Select label={t('exports.scope')} {...model.rankingSelect} />
-            </View>
-            <View style={styles.wrappingItem}>
-              <Select
-                label={t('terms.columns.apparatus')}
-                isDisabled={apparatusSelect.options.length === 1}
-                {...apparatusSelect}
-              />
-            </View>
-          </Row>
-          <Button
-            variant="primary"
-            icon={Share}
-            label={t('exports.shareResults')}
-            isLoading={isPending && isCsvSelected}
-            isDisabled={isPending && !isCsvSelected}
-            onPress={() => model.shareExport({kind: 'results', format: 'csv'})}
-            style={styles.mainAction}
-          />
-          {isCsvSelected && <ExportProgress model={model} />}
-          {finality && (
-            <Row canWrap gap="sm">
-              <StatusPill
-                status={finality === 'final' ? 'final' : 'provisional'}
-              />
-              <Text
-                variant="caption"
-                tone="secondary"
-                style={styles.wrappingItem}>
-                {t(`exports.finality.${finality}`)}
-              </Text>
+        <Section title={t('competitions.tabs.export')}>
+          <Card variant="accent">
+            <Row canWrap align="flex-start">
+              <View style={styles.wrappingItem}>
+                <Select label={t('exports.scope')} {...model.rankingSelect} />
+              </View>
+              <View style={styles.wrappingItem}>
+                <Select
+                  label={t('terms.columns.apparatus')}
+                  isDisabled={apparatusSelect.options.length === 1}
+                  {...apparatusSelect}
+                />
+              </View>
             </Row>
-          )}
-        </Card>
-        {EXPORT_GROUPS.map(({name, kinds}) => (
+            {!isDraft && <ResultsAction model={model} />}
+          </Card>
+        </Section>
+        {groups.map(({name, kinds}) => (
           <Section key={name} title={t(`exports.groups.${name}`)}>
             {kinds.map(kind => (
               <ExportRow key={kind} kind={kind} model={model} />

@@ -5,7 +5,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type {ReactElement} from 'react';
-import {Grid} from 'components/Grid';
+import {Row} from 'components/Row';
 import {useTranslation, type Translate} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {formatPanel, listPanels} from 'scenes/shared/setup/panelSettings';
@@ -100,10 +100,11 @@ export function ApparatusCard({
         },
       ]}>
       {assignments.length > 0 && (
-        <Grid minColumnWidth={136} gap="xs">
+        <Row canWrap align="stretch" gap="xs">
           {assignments.map(assignment => (
             <FieldTile
               key={assignment.field}
+              apparatusName={apparatus.name}
               assignment={assignment}
               onPress={() =>
                 onOpenDialog({
@@ -114,7 +115,7 @@ export function ApparatusCard({
               }
             />
           ))}
-        </Grid>
+        </Row>
       )}
     </SetupCard>
   );

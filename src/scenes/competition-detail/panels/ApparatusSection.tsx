@@ -91,7 +91,7 @@ export function ApparatusSection({
           action={{label: t('common.retry'), onPress: viewModel.refetchPasses}}
         />
       ) : null}
-      <Grid minColumnWidth={330}>
+      <Grid minColumnWidth={360}>
         {overviews.map(overview => (
           <ApparatusCard
             key={overview.apparatus.id}

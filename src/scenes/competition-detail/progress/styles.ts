@@ -26,7 +26,7 @@ export const createStyles = ({
       paddingBottom: spacing.sm,
       backgroundColor: colors.background,
     },
-    rowTitle: isPhone ? {} : {width: isWide ? '28%' : '30%'},
+    rowTitle: isPhone ? {} : {width: isWide ? '30%' : '34%'},
     startNo: {minWidth: isPhone ? 0 : 40},
     shrinking: {flexShrink: 1},
     cells: {

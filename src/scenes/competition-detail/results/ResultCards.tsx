@@ -51,9 +51,12 @@ function CardActions({
   rankingId,
   model,
   children,
-}: PropsWithChildren<CardProps & {rankingId: string}>): ReactElement {
+}: PropsWithChildren<CardProps & {rankingId: string}>): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  if (model.status === 'draft') {
+    return null;
+  }
   return (
     <Row canWrap>
       <Button

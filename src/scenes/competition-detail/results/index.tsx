@@ -9,7 +9,7 @@ import {Section} from 'components/Section';
 import {useTranslation} from 'i18n';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
 import {ReopenCategoryDialog} from 'scenes/shared/ReopenCategoryDialog';
-import {useStyles} from 'theme';
+import {useStyles, useTheme} from 'theme';
 import {FinaliseDialog} from './FinaliseDialog';
 import {CategoryCard, TeamRankingCard} from './ResultCards';
 import {createStyles} from './styles';
@@ -17,6 +17,7 @@ import {useResultsViewModel} from './useResultsViewModel';
 
 export function ResultsTab(): ReactElement {
   const {t} = useTranslation();
+  const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
   const model = useResultsViewModel();
   const {dialog, progressList} = model;
@@ -49,7 +50,9 @@ export function ResultsTab(): ReactElement {
             <Section
               title={t('results.title')}
               description={
-                model.status === 'closed' ? undefined : t('results.description')
+                model.status === 'live' && !isPhone
+                  ? t('results.description')
+                  : undefined
               }
               actions={
                 <Button

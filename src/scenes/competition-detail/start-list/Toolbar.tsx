@@ -8,8 +8,7 @@ import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Row';
 import {SearchField} from 'components/SearchField';
-import {Stack} from 'components/Stack';
-import {Text} from 'components/Text';
+import {Section} from 'components/Section';
 import {useTranslation} from 'i18n';
 import {useStyles, useTheme} from 'theme';
 import {SETUP_SCENES, useSceneLinks} from '../useSceneLinks';
@@ -68,28 +67,20 @@ export function Toolbar({
     );
   }
   return (
-    <Stack gap="xs">
-      <Row>
-        {searchField}
-        {canEdit && <Button {...importAction} />}
-        {canEdit && <Button {...addAction} />}
-      </Row>
-      <Row canWrap gap="xs">
-        <Text variant="label" tone="secondary" style={styles.count}>
-          {countText}
-        </Text>
-        {links.map(({icon, label, onPress}) => (
-          <Button
-            key={label}
-            variant="ghost"
-            isCompact
-            style={styles.link}
-            icon={icon}
-            label={label}
-            onPress={onPress}
+    <Section
+      title={countText}
+      actions={
+        <>
+          {canEdit && <Button isCompact {...importAction} />}
+          {canEdit && <Button isCompact {...addAction} />}
+          <ActionMenu
+            title={countText}
+            label={t('startList.moreActions')}
+            actions={links}
           />
-        ))}
-      </Row>
-    </Stack>
+        </>
+      }>
+      <Row>{searchField}</Row>
+    </Section>
   );
 }

@@ -76,7 +76,7 @@ function GymnastList({
         onAction={viewModel.runAction}
       />
     ) : (
-      <Row style={styles.heading}>
+      <Row canWrap style={styles.heading}>
         <Text variant="subtitle" headingLevel={2} style={styles.categoryName}>
           {item.category.name}
         </Text>

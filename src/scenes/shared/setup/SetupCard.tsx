@@ -55,7 +55,12 @@ export function SetupCard({
       {isEditable && buttons.length > 0 && (
         <Row canWrap style={styles.buttons}>
           {buttons.map(button => (
-            <Button key={button.label} isCompact {...button} />
+            <Button
+              key={button.label}
+              isCompact
+              style={styles.button}
+              {...button}
+            />
           ))}
         </Row>
       )}

@@ -1,11 +1,13 @@
 import {FIELDS} from '@chalkmark/scoring';
 import type {ReactElement} from 'react';
+import {Banner} from 'components/Banner';
 import {Card} from 'components/Card';
 import {Dialog} from 'components/Dialog';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {PanelDialog} from 'scenes/shared/setup/PanelDialog';
 import {CategoryRestriction} from '../CategoryRestriction';
 import {useIssueAllViewModel} from './useIssueAllViewModel';
 
@@ -21,6 +23,9 @@ export function IssueAllDialog({onClose}: {onClose(): void}): ReactElement {
     changeOptions,
     previewRows,
     passCount,
+    hasSurplusEFields,
+    isPanelDialogOpen,
+    setIsPanelDialogOpen,
     mutation,
     issuePasses,
   } = useIssueAllViewModel(onClose);
@@ -42,6 +47,15 @@ export function IssueAllDialog({onClose}: {onClose(): void}): ReactElement {
         value={options.panelSize}
         onChange={panelSize => changeOptions({panelSize})}
       />
+      {hasSurplusEFields && (
+        <Banner
+          message={t('passes.issueAll.surplusEFields')}
+          action={{
+            label: t('panels.editAllPanels'),
+            onPress: () => setIsPanelDialogOpen(true),
+          }}
+        />
+      )}
       <CategoryRestriction
         value={options.categoryIds}
         onChange={categoryIds => changeOptions({categoryIds})}
@@ -59,6 +73,13 @@ export function IssueAllDialog({onClose}: {onClose(): void}): ReactElement {
           </Stack>
         ))}
       </Card>
+      {isPanelDialogOpen && (
+        <PanelDialog
+          apparatus={null}
+          initialCategoryId={options.categoryIds?.[0] ?? null}
+          onClose={() => setIsPanelDialogOpen(false)}
+        />
+      )}
     </Dialog>
   );
 }

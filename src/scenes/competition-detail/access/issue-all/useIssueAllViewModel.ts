@@ -6,13 +6,14 @@ import {
   type PassPlanOptions,
   type PassRights,
 } from '@chalkmark/contract';
-import {isEField} from '@chalkmark/scoring';
 import {groupBy, uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation, type Translate} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
+import {countEFields} from 'scenes/shared/setup/panelSettings';
 import {usePasses} from 'scenes/shared/usePasses';
 import {useRecordIds} from 'scenes/shared/useRecordIds';
+import {addApparatusPrefix} from '../../passLabels';
 import {usePassMutation, type PassMutation} from '../usePassMutation';
 
 interface IssueAllViewModel {
@@ -21,6 +22,10 @@ interface IssueAllViewModel {
   /** One row per apparatus, and one for the hall screen. */
   previewRows: {key: string; title: string; description: string}[];
   passCount: number;
+  /** True if one person would send several E marks, which suggests that the panels have too many E fields. */
+  hasSurplusEFields: boolean;
+  isPanelDialogOpen: boolean;
+  setIsPanelDialogOpen(isOpen: boolean): void;
   mutation: PassMutation;
   issuePasses(): void;
 }
@@ -30,7 +35,7 @@ function getDefaultPanelSize({categories}: IndexedProgram): number {
   const fields = categories
     .flatMap(category => category.panels)
     .flatMap(panel => panel.fields);
-  return uniq(fields).filter(isEField).length + 1;
+  return countEFields(uniq(fields)) + 1;
 }
 
 function createLabel(
@@ -44,7 +49,7 @@ function createLabel(
   }
   const position =
     role === 'judge' ? fields.join(' ') : t('terms.roles.panelHead');
-  const label = `${apparatus.name} – ${position}`;
+  const label = addApparatusPrefix(apparatus.name, position);
   return label.length <= MAX_NAME_LENGTH ? label : position;
 }
 
@@ -64,6 +69,7 @@ export function useIssueAllViewModel(onIssued: () => void): IssueAllViewModel {
   const {data: existingPasses} = usePasses();
   const addId = useRecordIds();
   const mutation = usePassMutation(onIssued);
+  const [isPanelDialogOpen, setIsPanelDialogOpen] = useState(false);
   const [options, setOptions] = useState<PassPlanOptions>(() => ({
     panelSize: getDefaultPanelSize(program),
     categoryIds: null,
@@ -91,6 +97,9 @@ export function useIssueAllViewModel(onIssued: () => void): IssueAllViewModel {
         .join(', '),
     })),
     passCount: plan.length,
+    hasSurplusEFields: plan.some(({fields}) => countEFields(fields) > 1),
+    isPanelDialogOpen,
+    setIsPanelDialogOpen,
     mutation,
     issuePasses: () => {
       const validDays = listDates(program.competition);

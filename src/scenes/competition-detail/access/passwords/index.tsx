@@ -1,5 +1,6 @@
 import type {IssuedPass} from '@chalkmark/contract';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {ConfirmDialog} from 'components/ConfirmDialog';
@@ -24,13 +25,16 @@ export function IssuedPasswords({
   const count = passes.length;
   return (
     <>
-      <Row canWrap justify="space-between">
-        <PassSlipsButton
-          isCompact
-          variant="primary"
-          competitionId={viewModel.competitionId}
-          passes={passes}
-        />
+      <Row justify="space-between" align="flex-start">
+        <View style={styles.printButton}>
+          {' '}
+          <PassSlipsButton
+            isCompact
+            variant="primary"
+            competitionId={viewModel.competitionId}
+            passes={passes}
+          />
+        </View>
         <Button
           isCompact
           label={t('common.done')}

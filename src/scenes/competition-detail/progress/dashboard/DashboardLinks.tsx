@@ -12,7 +12,7 @@ const PHONE_LINK_COUNT = 2;
 
 export function DashboardLinks(): ReactElement {
   const {t} = useTranslation();
-  const {isPhone} = useTheme();
+  const {isPhone, isWide} = useTheme();
   const styles = useStyles(createStyles);
   const buttons = useSceneLinks([
     'PaperEntry',
@@ -22,9 +22,9 @@ export function DashboardLinks(): ReactElement {
   ]).map(({scene, ...link}) => (
     <Button key={scene} isCompact style={styles.link} {...link} />
   ));
-  return isPhone ? (
-    <Row canWrap>{buttons.slice(0, PHONE_LINK_COUNT)}</Row>
-  ) : (
+  return isWide ? (
     <Section title={t('competitions.tabs.progress')} actions={buttons} />
+  ) : (
+    <Row canWrap>{isPhone ? buttons.slice(0, PHONE_LINK_COUNT) : buttons}</Row>
   );
 }

@@ -32,7 +32,7 @@ export const createStyles = ({
       borderRadius: radii.sm,
     },
     apparatusCard: isPhone
-      ? {width: 172 * fontScale}
+      ? {width: 196 * fontScale}
       : {flexGrow: 1, flexBasis: 160 * fontScale},
     shrinking: {flexShrink: 1},
   });

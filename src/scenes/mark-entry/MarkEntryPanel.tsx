@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type {ReactElement, Ref} from 'react';
-import {View} from 'react-native';
+import {View, type PointerEvent} from 'react-native';
 import {
   HardwareKeyboardInput,
   Keypad,
@@ -72,6 +72,13 @@ function listKeypadActions(
   ];
 }
 
+/** A browser would focus each touched key, and moving the focus there and back delays the digit. */
+function keepFocusOnTouch(event: PointerEvent): void {
+  if (event.nativeEvent.pointerType === 'touch') {
+    event.preventDefault();
+  }
+}
+
 /** Takes the marks of one routine. Give it the slot's id as its `key`, so that typed text never passes to another routine. */
 export function MarkEntryPanel({
   view,
@@ -119,7 +126,9 @@ export function MarkEntryPanel({
               />
             )}
           </View>
-          <TapGuard style={[styles.controls, isEditable && styles.keypad]}>
+          <TapGuard
+            onPointerDown={isEditable ? keepFocusOnTouch : undefined}
+            style={[styles.controls, isEditable && styles.keypad]}>
             {isEditable ? (
               <Keypad
                 onKeyPress={viewModel.pressKey}

@@ -7,7 +7,7 @@ const DEV_DATABASE_NAME = 'chalkmark_dev';
 /** The default socket directories on Linux and macOS. A socket allows peer authentication, which needs no password. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   url: string;
   drop(): Promise<void>;
 }

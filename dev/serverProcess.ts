@@ -6,7 +6,7 @@ import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {buildProduction} from './buildProduction';
 
-export interface TemporaryBuild {
+interface TemporaryBuild {
   directory: string;
   remove(): Promise<void>;
 }
@@ -19,7 +19,7 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-export interface ProcessOptions {
+interface ProcessOptions {
   cwd: string;
   env: NodeJS.ProcessEnv;
   onLogLine?(line: string): void;

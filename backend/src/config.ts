@@ -6,7 +6,7 @@ import * as z from 'zod';
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|::1|127(\.\d+){3})$/;
 
-export interface Config {
+interface Config {
   databaseUrl: string;
   host: string;
   port: number;

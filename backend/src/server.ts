@@ -35,7 +35,7 @@ export interface ResourcePaths {
   workerFile: string;
 }
 
-export interface ServerOptions extends AppOptions {
+interface ServerOptions extends AppOptions {
   /** An HTTP or HTTPS server that is not yet listening. */
   httpServer: Server;
   host: string;
@@ -48,7 +48,7 @@ export interface ServerOptions extends AppOptions {
   paths: ResourcePaths;
 }
 
-export interface RunningServer {
+interface RunningServer {
   context: ServerContext;
   port: number;
   /** Closes sockets with code 1001, lets requests finish and then disconnects from the database. */

@@ -5,7 +5,7 @@ import type {ClientAdapters, KeyValueStorage} from 'platform/clientAdapters';
 import {createClient, type Client} from 'services/createClient';
 import type {Timings} from 'services/timings';
 
-export interface FakeDeviceOptions {
+interface FakeDeviceOptions {
   requestTimeoutMs?: number;
   timings?: Timings;
   /** Devices with the same map are tabs of one browser. */

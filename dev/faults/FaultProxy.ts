@@ -13,7 +13,7 @@ export const REQUEST_FAULTS = [
   'loginPage',
   'badGateway',
 ] as const;
-export type RequestFault = (typeof REQUEST_FAULTS)[number];
+type RequestFault = (typeof REQUEST_FAULTS)[number];
 
 const LOOPBACK_HOST = '127.0.0.1';
 const MAX_DELAY_MS = 4000;

@@ -14,7 +14,7 @@ import type {SeededRandom} from '../SeededRandom';
 
 const MAX_PAUSE_MS = 700;
 
-export interface JudgeAssignment {
+interface JudgeAssignment {
   competitionId: string;
   apparatusId: string;
   field: Field;

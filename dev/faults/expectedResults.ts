@@ -11,7 +11,7 @@ export interface ExpectedScore {
   dScore: number;
 }
 
-export interface RankedRow {
+interface RankedRow {
   id: string;
   rank: number | null;
   total: number | null;

@@ -25,7 +25,7 @@ const MARKS_PER_FAULT: Record<FaultKind, number> = {
 };
 const SETTLE_TIMEOUT_MS = 60_000;
 
-export interface FaultReport {
+interface FaultReport {
   marks: number;
   faultCounts: Record<FaultKind, number>;
   lost: number;

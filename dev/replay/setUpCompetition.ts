@@ -10,7 +10,7 @@ import type {ReplayRow} from './readReplayFile';
 /** A row of the file with the ids that the server gave it. */
 export type ResolvedRow = ReplayRow & {key: RoutineKey; categoryId: string};
 
-export interface ReplayRules {
+interface ReplayRules {
   ruleSet: RuleSet;
   /** Without it there is no team ranking. */
   countingScoreCount?: number;

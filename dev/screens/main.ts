@@ -1,4 +1,5 @@
-import {LANGUAGES, type Language} from '@chalkmark/terms';
+import {LANGUAGES} from '@chalkmark/contract';
+import type {Language} from '@chalkmark/terms';
 import {chromium, type Browser} from '@playwright/test';
 import {Option, program} from 'commander';
 import {uniq} from 'es-toolkit';

@@ -11,7 +11,7 @@ import {attempt, noop, random} from 'es-toolkit';
 import type {Socket} from 'platform/clientAdapters';
 import type {Timings} from './timings';
 
-export interface LiveConnectionOptions {
+interface LiveConnectionOptions {
   serverUrl: string;
   token: string;
   competitionId: string;

@@ -1,4 +1,4 @@
 export type {SizeClass, Theme} from './createTheme';
 export {ThemeProvider, useTheme} from './ThemeProvider';
-export {colors, fonts, type Spacing, type StatusTone} from './tokens';
+export {colors, type Spacing, type StatusTone} from './tokens';
 export {useStyles} from './useStyles';

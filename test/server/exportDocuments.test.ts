@@ -1,6 +1,6 @@
-import {formatFullName} from '@chalkmark/contract';
+import {formatFullName, LANGUAGES} from '@chalkmark/contract';
 import {buildRotations} from '@chalkmark/scoring';
-import {describeRules, LANGUAGES} from '@chalkmark/terms';
+import {describeRules} from '@chalkmark/terms';
 import {range} from 'es-toolkit';
 import {afterAll, expect, test} from 'vitest';
 import {createExportCompetition} from '../support/exportCompetition';

@@ -50,7 +50,7 @@ async function submitSignIn(page) {
 }
 
 /** Fills and submits the form without waiting for the result. */
-export async function submitAdminSignIn(page, {email, password}) {
+async function submitAdminSignIn(page, {email, password}) {
   await page.goto('/app/sign-in');
   await page.getByRole('tab', {name: 'Administrator'}).click();
   await page.getByLabel('E-mail', {exact: true}).fill(email);

@@ -6,7 +6,7 @@ import {request as createHttpRequest} from 'node:http';
 import {text} from 'node:stream/consumers';
 
 /** Lists every value inside `value`, containers included, with its dotted path. */
-export function listNestedValues(value, parentPath = '') {
+function listNestedValues(value, parentPath = '') {
   if (typeof value !== 'object' || value === null) {
     return [];
   }

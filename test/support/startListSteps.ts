@@ -2,7 +2,7 @@ import {asc, eq} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 import {auditEntries} from '../../backend/src/audit/tables';
 
-export function createImportRow(startNo, overrides = {}) {
+function createImportRow(startNo, overrides = {}) {
   return {
     startNo,
     firstName: 'Ada',

@@ -16,7 +16,7 @@ import {auditEntries} from './tables';
 
 type AuditRow = typeof auditEntries.$inferSelect;
 
-export interface AuditSelection extends AuditFilter {
+interface AuditSelection extends AuditFilter {
   routine?: RoutineKey;
   beforeId?: number;
   limit?: number;

@@ -23,7 +23,7 @@ export interface CorrectionRequest<Body> {
 }
 
 /** Writes a correction's own rows and audit entries, and returns the change to the routine. */
-export type Correction<Body> = (
+type Correction<Body> = (
   transaction: CompetitionTransaction,
   locked: LockedRoutine,
   body: Body,

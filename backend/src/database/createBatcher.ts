@@ -4,10 +4,7 @@ type BatchProcessor<Input, Output> = (
   inputs: Input[],
 ) => Promise<(Output | Error)[]>;
 
-export type Batcher<Input, Output> = (
-  key: string,
-  input: Input,
-) => Promise<Output>;
+type Batcher<Input, Output> = (key: string, input: Input) => Promise<Output>;
 
 interface PendingInput<Input, Output> {
   input: Input;

@@ -6,7 +6,7 @@ import type {Database} from './database';
 import {definePreparedQuery} from './preparedQuery';
 
 /** Writes any number of rows with one prepared statement. An omitted column is NULL, not its default. */
-export type RowWriter<Row> = (
+type RowWriter<Row> = (
   database: Database,
   rows: readonly Row[],
 ) => Promise<void>;

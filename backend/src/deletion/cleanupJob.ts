@@ -13,7 +13,7 @@ import {finishAdminDeletion} from './finishAdminDeletion';
 
 const CLEANUP_INTERVAL_MS = 5 * 60_000;
 
-export interface CleanupJob {
+interface CleanupJob {
   /** Resolves once a running cleanup has ended. */
   stop(): Promise<void>;
 }

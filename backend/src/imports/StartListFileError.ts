@@ -22,7 +22,7 @@ const MESSAGES = {
   WORKBOOK_TOO_LARGE: `The workbook unpacks to more than ${MAX_UNPACKED_BYTES} bytes, or has too many sheets or cells. Copy the list into a new workbook.`,
 };
 
-export type StartListFileErrorCode = keyof typeof MESSAGES;
+type StartListFileErrorCode = keyof typeof MESSAGES;
 
 interface StartListFileErrorOptions extends ErrorOptions {
   rowNumber?: number;

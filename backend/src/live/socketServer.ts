@@ -21,7 +21,7 @@ const CLOSE_CODE_GOING_AWAY = 1001;
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
 const HEARTBEAT_MESSAGE = serializeMessage([{type: 'heartbeat'}]);
 
-export interface SocketServer {
+interface SocketServer {
   close(): void;
 }
 

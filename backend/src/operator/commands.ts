@@ -3,10 +3,11 @@ import {
   dateSchema,
   emailSchema,
   idSchema,
+  LANGUAGES,
   MAX_TITLE_LENGTH,
   nameSchema,
 } from '@chalkmark/contract';
-import {LANGUAGES, type Language} from '@chalkmark/terms';
+import type {Language} from '@chalkmark/terms';
 import {Argument, Command, InvalidArgumentError, Option} from 'commander';
 import type * as z from 'zod';
 import {

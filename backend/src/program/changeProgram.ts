@@ -12,7 +12,7 @@ import {
 import {assertFinalResultsUnchanged} from './finalResults';
 import {loadProgram} from './loadProgram';
 
-export interface ProgramChangeScope extends CompetitionScope {
+interface ProgramChangeScope extends CompetitionScope {
   /** Required if the change alters the rules of a routine that has marks. */
   reason?: string;
   isAllowedWhenClosed?: boolean;

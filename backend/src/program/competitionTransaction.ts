@@ -22,7 +22,7 @@ export interface CompetitionScope {
 }
 
 /** Routines change under the shared lock. The set-up and access rights change under the exclusive lock. */
-export type LockMode = 'shared' | 'exclusive';
+type LockMode = 'shared' | 'exclusive';
 
 export type AuditRecord = Omit<NewAuditEntry, 'competitionId' | 'at'>;
 

@@ -1,5 +1,5 @@
-import {LANGUAGES} from '@chalkmark/terms';
 import * as z from 'zod';
+import {LANGUAGES} from './languages';
 import {
   createTextSchema,
   emailSchema,

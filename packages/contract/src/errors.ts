@@ -15,7 +15,7 @@ import {scheduleErrors} from './schedule';
 import {teamErrors} from './teams';
 import {ruleImpactSchema} from './ruleImpact';
 
-export const commonErrors = {
+const commonErrors = {
   INVALID_INPUT: 400,
   FORBIDDEN: 403,
   NOT_FOUND: 404,

@@ -18,6 +18,7 @@ export * from './finality';
 export * from './gymnasts';
 export * from './health';
 export * from './imports';
+export * from './languages';
 export * from './marks';
 export * from './passes';
 export * from './passPlan';

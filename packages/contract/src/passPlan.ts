@@ -4,7 +4,7 @@ import type {Pass, PassDetails} from './passes';
 import type {Category, Program} from './program';
 
 export type PassRights = Omit<PassDetails, 'label' | 'validDays'>;
-export type ExistingPass = PassRights & Pick<Pass, 'revoked'>;
+type ExistingPass = PassRights & Pick<Pass, 'revoked'>;
 
 export interface PassPlanOptions {
   /** The number of people at each apparatus, the panel head included. */

@@ -6,7 +6,7 @@ import {
   type ScheduledCategory,
 } from './circuits';
 
-export interface SquadCandidate {
+interface SquadCandidate {
   id: string;
   categoryId: string;
   /** Equal for gymnasts of one club. Empty for a gymnast with no club. */

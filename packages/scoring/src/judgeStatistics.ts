@@ -3,21 +3,21 @@ import type {Field} from './fields';
 import type {RuleSet} from './ruleSet';
 import {computeEDeduction, selectEMarks, type MarkValues} from './score';
 
-export interface AttributedMark {
+interface AttributedMark {
   field: Field;
   value: Thousandths;
   /** Null for a mark that counts for the panel but for no judge. */
   judgeId: string | null;
 }
 
-export interface JudgedRoutine {
+interface JudgedRoutine {
   panelFields: readonly Field[];
   rules: Pick<RuleSet, 'threeJudgeMethod'>;
   eMarks: readonly AttributedMark[];
 }
 
 /** A distance is the judge's deduction less the panel's, so a strict judge has a positive mean. */
-export interface JudgeStatistics {
+interface JudgeStatistics {
   routineCount: number;
   meanSignedDistance: Thousandths;
   meanAbsoluteDistance: Thousandths;

@@ -1,12 +1,12 @@
 import type {Thousandths} from './decimal';
 import type {Field} from './fields';
 
-export interface FieldLimit {
+interface FieldLimit {
   max: Thousandths;
   step: Thousandths;
 }
 
-export type MarkValueError = 'outOfRange' | 'offStep';
+type MarkValueError = 'outOfRange' | 'offStep';
 
 const DEDUCTION_LIMIT: FieldLimit = {max: 10_000, step: 50};
 const DIFFICULTY_LIMIT: FieldLimit = {max: 20_000, step: 10};

@@ -2,7 +2,7 @@ import {assignRanks} from './rankEntries';
 import type {RankingRow} from './rankingTypes';
 
 /** A row and its index in the new table. */
-export interface RowChange {
+interface RowChange {
   index: number;
   row: RankingRow;
 }

@@ -12,7 +12,7 @@ interface DatedRound {
 }
 
 /** The parts of an indexed program that rotation progress reads. */
-export interface IndexedSchedule {
+interface IndexedSchedule {
   rounds: readonly DatedRound[];
   gymnastsById: ReadonlyMap<string, {categoryId: string; isWithdrawn: boolean}>;
   categoriesById: ReadonlyMap<string, {panels: readonly Panel[]}>;
@@ -110,12 +110,12 @@ export function listRotationProgress(
   }));
 }
 
-export function isRotationFinished(progress: RotationProgress): boolean {
+function isRotationFinished(progress: RotationProgress): boolean {
   return progress.finishedCount === progress.routines.length;
 }
 
 /** Lists the rounds on `today`. If there are none, lists those of the latest earlier day, or else of the first day. */
-export function listRoundsOfDay<Round extends DatedRound>(
+function listRoundsOfDay<Round extends DatedRound>(
   rounds: readonly Round[],
   today: string,
 ): Round[] {

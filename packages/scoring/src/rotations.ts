@@ -27,7 +27,7 @@ interface ScheduledGymnast {
 }
 
 /** `gymnasts` are in start order, and each category's `panels` in apparatus order. */
-export interface Schedule {
+interface Schedule {
   categories: readonly ScheduledCategory[];
   rounds: readonly ScheduledRound[];
   gymnasts: readonly ScheduledGymnast[];

@@ -16,7 +16,7 @@ type FieldValues = Partial<
 >;
 
 /** The inputs of a routine's result. */
-export interface RoutineInput {
+interface RoutineInput {
   /** The panel as of the first mark. Null while the routine has no marks. */
   panelFields: Field[] | null;
   fields: FieldValues;
@@ -130,8 +130,7 @@ export function deriveRoutineResult(
   };
 }
 
-export type RoutineProgress =
-  'scored' | 'didNotStart' | 'underReview' | 'pending';
+type RoutineProgress = 'scored' | 'didNotStart' | 'underReview' | 'pending';
 
 /**
  * Classifies a routine for rankings and progress. `result` is undefined for a routine that was never touched.

@@ -6,12 +6,12 @@ import type {RuleSet} from './ruleSet';
 
 export type MarkValues = Partial<Record<Field, Thousandths>>;
 
-export interface EMark {
+interface EMark {
   field: EField;
   value: Thousandths;
 }
 
-export interface EMarkSelection {
+interface EMarkSelection {
   counting: EMark[];
   droppedLow: EField | null;
   droppedHigh: EField | null;

@@ -4,7 +4,7 @@ import type {Circuit} from './circuits';
 /** An apparatus id, or null for a rest slot. */
 export type Slot = string | null;
 
-export interface SquadStart {
+interface SquadStart {
   firstApparatusId: string | null;
   /** Null for a squad with no gymnasts. */
   circuit: Circuit | null;

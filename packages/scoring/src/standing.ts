@@ -13,7 +13,7 @@ export interface Competitor {
   teamId: string | null;
 }
 
-export interface CategoryRules {
+interface CategoryRules {
   ruleSet: RuleSet;
   panels: Panel[];
 }

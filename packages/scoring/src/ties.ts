@@ -10,7 +10,7 @@ export const TIE_BREAKS = [
 ] as const;
 export type TieBreak = (typeof TIE_BREAKS)[number];
 
-export type RankingKind = 'apparatus' | 'allAround' | 'team';
+type RankingKind = 'apparatus' | 'allAround' | 'team';
 
 export interface TieValues {
   eScoreSum: Thousandths;

@@ -4,7 +4,7 @@ import type {ColumnField} from './types';
 /** `anyName` is a whole name, or the part that no other column holds. */
 export type TitleMeaning = ColumnField | 'anyName';
 
-export interface TitleMatch {
+interface TitleMatch {
   meaning: TitleMeaning;
   /** Of two columns with one meaning, the lower value is mapped. */
   priority: number;

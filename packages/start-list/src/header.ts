@@ -28,7 +28,7 @@ export function getHeaderScore(row: readonly string[]): number {
   return hasNameTitle && !isDataRow ? meanings.size : 0;
 }
 
-export interface KnownHeader {
+interface KnownHeader {
   rowNumber: number;
   score: number;
 }

@@ -36,7 +36,7 @@ const rowFieldSchema = rowSchema.keyof();
 export type RowValues = z.infer<typeof rowSchema>;
 export type RowTextValues = Omit<RowValues, 'startNo' | 'birthYear'>;
 
-export interface ParsedRow {
+interface ParsedRow {
   values: RowValues;
   /** `values` is valid only if this is empty. */
   errors: RowError[];

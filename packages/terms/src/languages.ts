@@ -1,4 +1,4 @@
-export const LANGUAGES = ['en', 'cs', 'de'] as const;
+import {LANGUAGES} from '@chalkmark/contract';
 
 export type Language = (typeof LANGUAGES)[number];
 
@@ -9,7 +9,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   de: 'Deutsch',
 };
 
-export function isLanguage(code: unknown): code is Language {
+function isLanguage(code: unknown): code is Language {
   return LANGUAGES.some(language => language === code);
 }
 

@@ -1,3 +1,4 @@
+import {LANGUAGES} from '@chalkmark/contract';
 import {parseDecimal} from '@chalkmark/scoring';
 import fc from 'fast-check';
 import {afterEach, expect, test, vi} from 'vitest';
@@ -6,7 +7,6 @@ import {
   formatDateRange,
   formatMark,
   formatScore,
-  LANGUAGES,
   resolveLanguage,
 } from '../src';
 

@@ -21,7 +21,7 @@ export interface MenuAction {
   isDisabled?: boolean;
 }
 
-export interface ActionMenuProps {
+interface ActionMenuProps {
   /** The subject of the actions, such as a gymnast's name. */
   title: string;
   actions: readonly MenuAction[];

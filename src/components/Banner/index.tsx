@@ -12,9 +12,7 @@ import {useStyles, useTheme} from 'theme';
 import {BANNER_APPEARANCES, type BannerTone} from './appearances';
 import {createStyles} from './styles';
 
-export type {BannerTone};
-
-export interface BannerProps {
+interface BannerProps {
   message: string;
   title?: string;
   tone?: BannerTone;

@@ -7,7 +7,7 @@ import type {IconComponent} from 'components/types';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconComponent;

@@ -13,7 +13,7 @@ import {createStyles} from './styles';
 const FEEDBACK_DURATION_MS = 3000;
 const MAX_LARGE_CODE_LENGTH = 8;
 
-export interface CodeDisplayProps {
+interface CodeDisplayProps {
   label: string;
   code: string;
   /** Writes `code` to the clipboard. The component reports success or failure itself. */

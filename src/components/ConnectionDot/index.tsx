@@ -14,7 +14,7 @@ const TONES = {
   offline: 'danger',
 } as const;
 
-export interface ConnectionDotProps {
+interface ConnectionDotProps {
   status: keyof typeof TONES;
   /** Defaults to true on a phone. */
   isLabelHidden?: boolean;

@@ -8,7 +8,7 @@ import {Touchable} from 'components/Touchable';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 
-export interface DisclosureProps {
+interface DisclosureProps {
   title: string;
   summary?: string;
   isInitiallyExpanded?: boolean;

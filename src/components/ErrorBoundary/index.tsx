@@ -13,7 +13,7 @@ export {createLazyComponent} from './createLazyComponent';
 
 const AUTOMATIC_RETRY_INTERVAL_MS = 5000;
 
-export interface ErrorBoundaryProps {
+interface ErrorBoundaryProps {
   children: ReactNode;
   /** Navigates away from the failed screen. */
   onBack?: () => void;

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {EmptyState, type EmptyStateProps} from 'components/EmptyState';
 import {useTranslation} from 'i18n';
 
-export interface ErrorStateProps extends Partial<
+interface ErrorStateProps extends Partial<
   Pick<EmptyStateProps, 'icon' | 'message' | 'secondaryAction' | 'title'>
 > {
   onRetry?: () => void;

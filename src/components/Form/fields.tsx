@@ -14,14 +14,12 @@ import {
 } from 'components/ChipGroup';
 import {DatePicker, type DatePickerProps} from 'components/DatePicker';
 import {NumberField, type NumberFieldProps} from 'components/NumberField';
-import {RadioGroup, type RadioGroupProps} from 'components/RadioGroup';
 import {
   SegmentedControl,
   type SegmentedControlProps,
 } from 'components/SegmentedControl';
 import {Select, type SelectProps} from 'components/Select';
 import {Stepper, type StepperProps} from 'components/Stepper';
-import {Switch} from 'components/Switch';
 import {TextField, type TextFieldProps} from 'components/TextField';
 import type {ToggleProps} from 'components/ToggleRow';
 import type {OptionValue} from 'components/types';
@@ -119,22 +117,6 @@ export function FormMultiChipGroup<Values extends FieldValues, Output>({
   );
 }
 
-export function FormRadioGroup<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<RadioGroupProps<OptionValue>, Values, Output>): ReactElement {
-  const {field, fieldState} = useController({control, name});
-  return (
-    <RadioGroup
-      {...props}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
 export function FormSegmentedControl<Values extends FieldValues, Output>({
   control,
   name,
@@ -163,22 +145,6 @@ export function FormCheckbox<Values extends FieldValues, Output>({
   const {field, fieldState} = useController({control, name});
   return (
     <Checkbox
-      {...props}
-      value={field.value ?? false}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormSwitch<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<ToggleProps, Values, Output>): ReactElement {
-  const {field, fieldState} = useController({control, name});
-  return (
-    <Switch
       {...props}
       value={field.value ?? false}
       onChange={field.onChange}

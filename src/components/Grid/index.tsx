@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useStyles, useTheme, type Spacing} from 'theme';
 import {createStyles} from './styles';
 
-export interface GridProps {
+interface GridProps {
   children: ReactNode;
   /** Scales with the system font size. */
   minColumnWidth: number;

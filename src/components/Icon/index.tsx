@@ -5,7 +5,7 @@ import {createToneStyles} from 'components/Text/styles';
 import type {IconComponent} from 'components/types';
 import {useStyles, useTheme} from 'theme';
 
-export interface IconProps {
+interface IconProps {
   icon: IconComponent;
   tone?: TextTone;
   size?: number;

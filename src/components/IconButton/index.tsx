@@ -6,10 +6,7 @@ import type {IconComponent} from 'components/types';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 
-export interface IconButtonProps extends Omit<
-  TouchableProps,
-  'children' | 'onPress'
-> {
+interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   icon: IconComponent;
   /** The accessible name. */
   label: string;

@@ -5,7 +5,7 @@ import type {IconComponent} from 'components/types';
 import {useStyles, useTheme, type StatusTone} from 'theme';
 import {createStyles} from './styles';
 
-export interface IconTileProps {
+interface IconTileProps {
   icon: IconComponent;
   /** Defaults to the crimson accent. */
   tone?: StatusTone;

@@ -28,7 +28,7 @@ export interface KeypadAction {
   isDisabled?: boolean;
 }
 
-export interface KeypadProps {
+interface KeypadProps {
   /** Keep its identity stable, so that a key press does not render the keys again. */
   onKeyPress: (key: KeypadKey) => void;
   /** The keys of the right column, from top to bottom. */

@@ -18,7 +18,7 @@ import {createStyles} from './styles';
 
 export type ListRef<Item> = FlashListRef<Item>;
 
-export interface ListProps<Item> extends FlashListProps<Item> {
+interface ListProps<Item> extends FlashListProps<Item> {
   data: readonly Item[];
   keyExtractor: (item: Item, index: number) => string;
   /** Null while the list is not rendered. */

@@ -1,7 +1,7 @@
 import {useEffect, type ReactElement} from 'react';
 import {AccessibilityInfo, Platform, View, type ViewProps} from 'react-native';
 
-export interface LiveRegionProps extends ViewProps {
+interface LiveRegionProps extends ViewProps {
   /** The text of `children`. iOS has no live regions, so it is announced explicitly there. */
   announcement: string | undefined;
 }

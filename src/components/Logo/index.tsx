@@ -11,7 +11,7 @@ const TICK_PATH =
 
 const WORDMARK_SCALE = 0.66;
 
-export interface LogoProps {
+interface LogoProps {
   /** The height of the tile. */
   size?: number;
   hasWordmark?: boolean;

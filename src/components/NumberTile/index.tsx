@@ -4,7 +4,7 @@ import {Text} from 'components/Text';
 import {useStyles, useTheme, type StatusTone} from 'theme';
 import {createStyles} from './styles';
 
-export interface NumberTileProps {
+interface NumberTileProps {
   /** A start number, a rank or a field name. */
   value: string | number;
   tone?: StatusTone;

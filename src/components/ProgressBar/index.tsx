@@ -7,7 +7,7 @@ import {Text} from 'components/Text';
 import {useStyles, useTheme, type StatusTone} from 'theme';
 import {createStyles} from './styles';
 
-export interface ProgressBarProps {
+interface ProgressBarProps {
   label: string;
   value: number;
   max: number;

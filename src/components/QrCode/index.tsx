@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 
-export interface QrCodeProps {
+interface QrCodeProps {
   value: string;
   /** The accessible name. */
   label: string;

@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import {useTranslation} from 'i18n';
 
-export interface ReasonDialogProps extends Pick<
+interface ReasonDialogProps extends Pick<
   DialogProps,
   'children' | 'error' | 'isDirty' | 'onClose' | 'subtitle' | 'title'
 > {

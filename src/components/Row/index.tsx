@@ -3,7 +3,7 @@ import {Stack, type StackProps} from 'components/Stack';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 
-export interface RowProps extends StackProps {
+interface RowProps extends StackProps {
   canWrap?: boolean;
 }
 

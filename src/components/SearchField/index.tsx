@@ -15,7 +15,7 @@ export function isSearchMatch(text: string, query: string): boolean {
     .every(word => normalizedText.includes(word));
 }
 
-export type SearchFieldProps = Omit<TextFieldProps, 'label'> & {label?: string};
+type SearchFieldProps = Omit<TextFieldProps, 'label'> & {label?: string};
 
 export function SearchField({
   label,

@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 
-export interface SectionProps {
+interface SectionProps {
   title: string;
   /** A small crimson label above the title. */
   overline?: string;

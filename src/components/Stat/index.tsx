@@ -4,7 +4,7 @@ import {Text, type TextTone, type TextVariant} from 'components/Text';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 
-export interface StatProps {
+interface StatProps {
   label: string;
   value: string | number;
   tone?: TextTone;

@@ -14,7 +14,7 @@ import {createStyles} from './styles';
 export {STATUS_APPEARANCES, type Status, type StatusAppearance};
 
 /** Either a standard `status`, whose word `label` may replace, or a custom tone, icon and label. */
-export type StatusPillProps =
+type StatusPillProps =
   {status: Status; label?: string} | (StatusAppearance & {label: string});
 
 export function StatusPill(props: StatusPillProps): ReactElement {

@@ -6,11 +6,7 @@ import {createStyles} from './styles';
 import {TabBar} from './TabBar';
 import type {Tab, TabListProps} from './types';
 
-export type {Tab};
-
-export interface TabLayoutProps<
-  Value extends string,
-> extends TabListProps<Value> {
+interface TabLayoutProps<Value extends string> extends TabListProps<Value> {
   /** The selected tab's content. It scrolls itself: use ScrollArea, List or Table. */
   children: ReactNode;
   /** Content above the sidebar. Narrow screens have no sidebar and do not render it. */

@@ -10,7 +10,7 @@ import {TableRow, type RowOptions} from './TableRow';
 
 export type {Column};
 
-export interface TableProps<Item> extends RowOptions<Item> {
+interface TableProps<Item> extends RowOptions<Item> {
   /** The accessible name. */
   label: string;
   data: readonly Item[];

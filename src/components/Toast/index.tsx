@@ -27,7 +27,7 @@ interface Toast {
   tone: BannerTone;
 }
 
-export interface ToastController {
+interface ToastController {
   /** Replaces the current toast. `tone` defaults to `success`. */
   showToast: (message: string, tone?: BannerTone) => void;
 }

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {AppErrorCode} from 'repositories/AppError';
 
 /** `offline` lasts from a drop until the refetch after the next subscription, so it also means that data is stale. */
-export type ConnectionStatus = 'connecting' | 'online' | 'offline';
+type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 interface SessionState {
   status: 'restoring' | 'signedIn' | 'signedOut';

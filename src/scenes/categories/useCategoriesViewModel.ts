@@ -16,7 +16,7 @@ export interface CategoryOverview {
   gymnastCount: number;
 }
 
-export interface CategoriesViewModel {
+interface CategoriesViewModel {
   overviews: CategoryOverview[];
   dialog: CategoriesDialog | null;
   setDialog(dialog: CategoriesDialog | null): void;

@@ -15,7 +15,7 @@ import {
 import {xor} from 'es-toolkit';
 import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
 
-export interface ApparatusProgress {
+interface ApparatusProgress {
   apparatus: Apparatus;
   progressList: RotationProgress[];
   skippedRoutines: StagedRoutine[];

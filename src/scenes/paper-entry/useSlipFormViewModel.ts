@@ -38,7 +38,7 @@ interface Confirmation {
   warnings: string[];
 }
 
-export interface SlipFormViewModel {
+interface SlipFormViewModel {
   /** The routine of the typed start number, or the suggested one while none is typed. */
   setup: RoutineSetup | null;
   attempt: number;

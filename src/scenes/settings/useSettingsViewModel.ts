@@ -11,7 +11,7 @@ import {useClient} from 'services/ClientProvider';
 
 type ExitAction = 'signOut' | 'switchUser';
 
-export interface SettingsViewModel {
+interface SettingsViewModel {
   identity: Identity;
   queuedMarkCount: number;
   canSwitchUser: boolean;

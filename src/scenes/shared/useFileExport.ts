@@ -19,7 +19,7 @@ export type FileRequest = (context: {
   exportId: string;
 }) => Promise<FileContent>;
 
-export interface FileExport {
+interface FileExport {
   shareFile(request: FileRequest, onSuccess?: () => void): void;
   isPending: boolean;
   /** Undefined until the server reports progress. */

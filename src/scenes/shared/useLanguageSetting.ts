@@ -1,6 +1,7 @@
+import {LANGUAGES} from '@chalkmark/contract';
 import type {Option} from 'components/types';
 import {setLanguage} from 'data/redux/preferencesSlice';
-import {LANGUAGE_NAMES, LANGUAGES, useTranslation, type Language} from 'i18n';
+import {LANGUAGE_NAMES, useTranslation, type Language} from 'i18n';
 import {useClient} from 'services/ClientProvider';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({

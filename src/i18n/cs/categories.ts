@@ -69,7 +69,7 @@ export const categories: Translation<typeof source> = {
     title: 'Sloučit s jinou',
     target: 'Sloučit do kategorie',
     message:
-      'Závodníci z kategorie %{name} se přesunou i se známkami a budou se řídit pravidly cílové kategorie. Přístupy a soutěže družstev se upraví a kategorie %{name} se smaže. Výsledky skryté do vyhlášení zůstanou skryté.',
+      'Závodníci se přesunou i se známkami, budou se řídit tamními pravidly a tato kategorie se smaže. Přenesou se i přístupy, soutěže družstev a skrytí výsledků.',
     confirm: 'Sloučit',
   },
   split: {

@@ -9,6 +9,7 @@ export const shared: Translation<typeof source> = {
     message: 'Odkaz není úplný, nebo byl závod smazán či patří jinému oddílu.',
     action: 'Zobrazit moje závody',
   },
+  scrollHint: 'Další sloupce zobrazíte posunutím do strany',
   ruleImpact: {
     title: 'Změnit pravidla?',
     confirm: 'Provést změnu',

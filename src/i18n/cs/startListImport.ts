@@ -104,7 +104,6 @@ export const startListImport: Translation<typeof source> = {
     title: 'Náhled',
     range: 'Prvních %{shownCount} z %{totalCount} řádků',
     row: 'Řádek',
-    scrollHint: 'Další sloupce zobrazíte posunutím do strany',
     invalid: 'Obsahuje chyby',
   },
   errors: {

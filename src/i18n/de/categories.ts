@@ -68,7 +68,7 @@ export const categories: Translation<typeof source> = {
     title: 'Zusammenlegen',
     target: 'Zusammenlegen mit',
     message:
-      'Die Turner/innen aus %{name} wechseln mit ihren Wertungen dorthin und folgen den dortigen Regeln. Zugänge und Mannschaftswertungen werden angepasst, und %{name} wird gelöscht. Zurückgehaltene Ergebnisse bleiben zurückgehalten.',
+      'Alle wechseln mit ihren Wertungen dorthin und folgen den dortigen Regeln; diese Klasse wird gelöscht. Zugänge und Mannschaftswertungen ziehen mit, Zurückgehaltenes bleibt verborgen.',
     confirm: 'Zusammenlegen',
   },
   split: {

@@ -11,6 +11,7 @@ export const shared: Translation<typeof source> = {
       'Der Link ist unvollständig, oder der Wettkampf wurde gelöscht oder gehört einem anderen Verein.',
     action: 'Meine Wettkämpfe anzeigen',
   },
+  scrollHint: 'Für weitere Spalten seitlich wischen',
   ruleImpact: {
     title: 'Regeln ändern?',
     confirm: 'Änderung übernehmen',

@@ -84,7 +84,6 @@ export const startListImport: Translation<typeof source> = {
     title: 'Vorschau',
     range: 'Die ersten %{shownCount} von %{totalCount} Zeilen',
     row: 'Zeile',
-    scrollHint: 'Für weitere Spalten seitlich wischen',
     invalid: 'Enthält Fehler',
   },
   errors: {

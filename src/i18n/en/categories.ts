@@ -64,7 +64,7 @@ export const categories = {
     title: 'Merge into another',
     target: 'Merge into',
     message:
-      'The gymnasts of %{name} move there with their marks and follow its rules. Passes and team rankings follow them, and %{name} is deleted. Results that are held back stay so.',
+      'The gymnasts move there with their marks and follow its rules, and this category is deleted. Passes, team rankings and a hold on the results move too.',
     confirm: 'Merge',
   },
   split: {

@@ -7,6 +7,7 @@ export const shared = {
       'The link is incomplete, or the competition was deleted or belongs to another club.',
     action: 'Show my competitions',
   },
+  scrollHint: 'Swipe sideways for more columns',
   ruleImpact: {
     title: 'Change the rules?',
     confirm: 'Apply change',

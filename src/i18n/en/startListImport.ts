@@ -75,7 +75,6 @@ export const startListImport = {
     title: 'Preview',
     range: 'The first %{shownCount} of %{totalCount} rows',
     row: 'Row',
-    scrollHint: 'Swipe sideways for more columns',
     invalid: 'Has errors',
   },
   errors: {

@@ -46,9 +46,7 @@ export function MergeDialog({
         value={targetCategoryId}
         onChange={setTargetCategoryId}
       />
-      <Text tone="secondary">
-        {t('categories.merge.message', {name: category.name})}
-      </Text>
+      <Text tone="secondary">{t('categories.merge.message')}</Text>
     </SetupDialog>
   );
 }

@@ -9,11 +9,13 @@ import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {useTheme} from 'theme';
 import {useJudgeReportViewModel} from './useJudgeReportViewModel';
 
 export function JudgeReportScene(): ReactElement {
   const {t} = useTranslation();
   const {query, columns, getSectionTitle} = useJudgeReportViewModel();
+  const {isWide} = useTheme();
   const rows = query.data;
   return (
     <Screen
@@ -53,6 +55,11 @@ export function JudgeReportScene(): ReactElement {
             }
             getSectionTitle={getSectionTitle}
           />
+          {!isWide && (
+            <Text variant="caption" tone="secondary" align="center">
+              {t('shared.scrollHint')}
+            </Text>
+          )}
         </>
       )}
     </Screen>

@@ -13,6 +13,7 @@ import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
+import {useTheme} from 'theme';
 import type {SquadOverview} from './useScheduleViewModel';
 
 function SlotCell({
@@ -51,6 +52,9 @@ function SlotCell({
   );
 }
 
+/** The number of rotations that a phone shows without scrolling. */
+const PHONE_ROTATION_COUNT = 2;
+
 interface RotationPlanProps {
   squads: readonly SquadOverview[];
   conflicts: readonly Rotation[][];
@@ -61,6 +65,7 @@ export function RotationPlan({
   conflicts,
 }: RotationPlanProps): ReactElement | null {
   const {t} = useTranslation();
+  const {isPhone} = useTheme();
   const activeSquads = squads.filter(({rotations}) => rotations.length > 0);
   if (activeSquads.length === 0) {
     return null;
@@ -93,7 +98,13 @@ export function RotationPlan({
     })),
   ];
   return (
-    <Section title={t('schedule.plan.title')}>
+    <Section
+      title={t('schedule.plan.title')}
+      description={
+        isPhone && rotationCount > PHONE_ROTATION_COUNT
+          ? t('shared.scrollHint')
+          : undefined
+      }>
       {conflicts.length > 0 && (
         <Banner
           tone="warning"

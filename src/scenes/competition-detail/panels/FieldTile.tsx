@@ -28,6 +28,9 @@ export function FieldTile({
   const isEditable = useIsEditable();
   const passLabels = passes
     .map(pass => removeApparatusPrefix(apparatusName, formatPassLabel(t, pass)))
+
+    // The tile already shows the field.
+    .map(label => (label === field ? t('terms.roles.judge') : label))
     .join(', ');
   const warning =
     isUnassigned &&

@@ -95,7 +95,7 @@ export function PreviewTable({
             shownCount: rows.length,
             totalCount,
           }),
-        isPhone && t('startListImport.preview.scrollHint'),
+        isPhone && t('shared.scrollHint'),
       )}>
       <Table
         layout="plain"

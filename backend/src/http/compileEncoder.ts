@@ -1,5 +1,6 @@
 import {mapValues} from 'es-toolkit';
 import * as z from 'zod';
+import {memoizeByIdentity} from '../database/memoizeByIdentity';
 
 const SYMMETRIC_TYPES = ['string', 'number', 'boolean', 'enum', 'literal'];
 
@@ -36,9 +37,7 @@ function invertSchema(schema: z.core.$ZodType): z.ZodType {
 }
 
 /** Returns an equivalent of `z.encode` for `schema` that is several times faster. Zod compiles only parsing, hence the inversion. */
-export function compileEncoder(
-  schema: z.core.$ZodType,
-): (value: unknown) => unknown {
+export const compileEncoder = memoizeByIdentity((schema: z.ZodType) => {
   const compiledSchema = z.compile(invertSchema(schema));
-  return value => compiledSchema.parse(value);
-}
+  return (value: unknown): unknown => compiledSchema.parse(value);
+});

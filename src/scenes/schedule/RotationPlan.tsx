@@ -13,7 +13,6 @@ import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
-import {useTheme} from 'theme';
 import type {SquadOverview} from './useScheduleViewModel';
 
 function SlotCell({

@@ -69,6 +69,9 @@ export function compareComponents(
 function computeTruncatedMean(
   items: readonly ScoreComponents[],
 ): ScoreComponents {
+  if (items[0] && items.length === 1) {
+    return items[0];
+  }
   const sums = sumComponents(items);
   return {
     total: Math.floor(sums.total / items.length),
@@ -101,14 +104,15 @@ function combineAttempts(
   const scoredAttempts = scores.flatMap(score =>
     score ? [toComponents(score)] : [],
   );
-  const unscored = {
+  const unscored: ApparatusResult = {
+    status: 'incomplete',
     isUnderReview: progress.includes('underReview'),
     components: null,
     countingAttempts: [],
     attemptTotals: scores.map(score => score?.total ?? null),
   };
   if (unscored.isUnderReview || progress.includes('pending')) {
-    return {...unscored, status: 'incomplete'};
+    return unscored;
   }
   if (scoredAttempts.length === 0) {
     return {...unscored, status: 'didNotStart'};
@@ -129,6 +133,27 @@ function combineAttempts(
     components: computeTruncatedMean(countingAttempts),
     countingAttempts,
   };
+}
+
+/** The server caches standings. These copies hold no marks, and share the id strings of the program. */
+function copyRoutineResults(
+  routines: readonly KeyedRoutineResult[],
+  gymnastId: string,
+  panels: readonly Panel[],
+): KeyedRoutineResult[] {
+  return routines.map(
+    ({apparatusId, attempt, status, outcome, isUnderReview, score}) => ({
+      gymnastId,
+      apparatusId:
+        panels.find(panel => panel.apparatusId === apparatusId)?.apparatusId ??
+        apparatusId,
+      attempt,
+      status,
+      outcome,
+      isUnderReview,
+      score,
+    }),
+  );
 }
 
 /** Computes the standing of `competitor` from her own `routines`. */
@@ -155,5 +180,10 @@ export function computeStanding(
         : result,
     );
   }
-  return {competitor, routines, apparatusResults, allAroundResults};
+  return {
+    competitor,
+    routines: copyRoutineResults(routines, competitor.id, panels),
+    apparatusResults,
+    allAroundResults,
+  };
 }

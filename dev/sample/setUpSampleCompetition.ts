@@ -4,7 +4,7 @@ import {range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {requireFound} from '../../backend/src/http/ApiError';
 import type {ApiClient} from '../apiClient';
-import {createGymnastDetails} from '../fixtures/names';
+import {createGymnastDetails, MENS_APPARATUS} from '../fixtures/names';
 
 export const SAMPLE_COMPETITION_NAME = 'Riverside Open';
 
@@ -106,14 +106,7 @@ export async function setUpSampleCompetition(
     params,
     body: {
       categoryIds: boysIds,
-      names: [
-        'Floor',
-        'Pommel horse',
-        'Rings',
-        'Vault',
-        'Parallel bars',
-        'High bar',
-      ],
+      names: MENS_APPARATUS,
     },
   });
   await api.updatePanels({

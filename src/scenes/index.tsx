@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import {
   DarkTheme,
   NavigationContainer,
@@ -12,7 +13,6 @@ import {useTheme} from 'theme';
 import {SCENE_PATHS, SCENES_BY_ROLE, type SceneParams} from './routes';
 import {SCENE_COMPONENTS} from './sceneComponents';
 import {renderSceneLayout} from './SceneLayout';
-import {joinDetails} from './shared/formatRoutine';
 import {SignInLinkProvider} from './sign-in/SignInLinkProvider';
 
 const Stack = createNativeStackNavigator<SceneParams>();

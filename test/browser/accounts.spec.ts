@@ -1,7 +1,8 @@
 import {signInAdminClient} from '../../dev/apiClient';
 import {insertClub} from '../../dev/fixtures/insertClub';
 import {expect, signInAdmin, test} from '../support/browserTest';
-import {getButton, openConsole} from '../support/judgeSteps';
+import {getButton} from '../support/buttonSteps';
+import {openConsole} from '../support/judgeSteps';
 import {
   createColleague,
   createEmail,

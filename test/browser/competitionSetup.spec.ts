@@ -3,8 +3,9 @@ import {range} from 'es-toolkit';
 import {signInAdminClient} from '../../dev/apiClient';
 import {insertClub} from '../../dev/fixtures/insertClub';
 import {expect, signInAdmin, test} from '../support/browserTest';
+import {clickButton} from '../support/buttonSteps';
 import {expectSelectedTab, submitDialog} from '../support/competitionSteps';
-import {chooseImportFile, clickButton} from '../support/startListPageSteps';
+import {chooseImportFile} from '../support/startListPageSteps';
 
 const START_LIST = [
   'Start number,First name,Last name,Club,Category',

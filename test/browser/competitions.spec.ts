@@ -4,6 +4,7 @@ import {competitions} from '../../backend/src/competitions/tables';
 import {signInAdminClient} from '../../dev/apiClient';
 import {insertClub} from '../../dev/fixtures/insertClub';
 import {expect, signInAdmin, test} from '../support/browserTest';
+import {clickButton} from '../support/buttonSteps';
 import {
   chooseCompetitionAction,
   dropNextPostResponse,
@@ -11,7 +12,6 @@ import {
   openCompetition,
   submitDialog,
 } from '../support/competitionSteps';
-import {clickButton} from '../support/startListPageSteps';
 import {createTestCompetition} from '../support/testCompetition';
 import {openTestSocket} from '../support/testSocket';
 

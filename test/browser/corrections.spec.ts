@@ -4,8 +4,8 @@ import {
   submitPassSignIn,
   test,
 } from '../support/browserTest';
+import {getButton} from '../support/buttonSteps';
 import {
-  getButton,
   getRoutineRow,
   openConsole,
   openRoutine,

@@ -39,7 +39,7 @@ async function relaunchApp(page, expectedIdentityPattern) {
 }
 
 /** Lists the text of each row or tile that leaves the window, and each text that leaves its row or tile. */
-function listClippedTexts(page) {
+function listOverflowingTexts(page) {
   return page
     .getByRole('row')
     .or(page.getByRole('group'))
@@ -146,7 +146,9 @@ test('no row, tile or long name is cut at any window size', async ({
       .poll(() => readRowsTopDown(page.getByRole('row')))
       .toContainEqual(expect.stringContaining(LONG_DETAILS.lastName));
     await expect
-      .poll(() => listClippedTexts(page), {message: JSON.stringify(viewport)})
+      .poll(() => listOverflowingTexts(page), {
+        message: JSON.stringify(viewport),
+      })
       .toEqual([]);
   }
 });

@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {expect, signInPass, test} from '../support/browserTest';
+import {getButton} from '../support/buttonSteps';
 import {
   chooseCompetitionAction,
   expectSelectedTab,
   openCompetition,
 } from '../support/competitionSteps';
 import {
-  getButton,
   getMarkDisplay,
   getMarkEntry,
   getRoutineRow,

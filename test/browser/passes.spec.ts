@@ -1,4 +1,5 @@
 import {expect, signInPass, test} from '../support/browserTest';
+import {clickButton} from '../support/buttonSteps';
 import {
   choosePassAction,
   dropNextPostResponse,
@@ -8,7 +9,6 @@ import {
   submitDialog,
 } from '../support/competitionSteps';
 import {getRoutineRow, openConsole, sendMarks} from '../support/judgeSteps';
-import {clickButton} from '../support/startListPageSteps';
 import {createTestCompetition} from '../support/testCompetition';
 
 async function issueAllPasses(server, openPage) {

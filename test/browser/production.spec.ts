@@ -6,6 +6,7 @@ import {openDatabase} from '../../backend/src/database/database';
 import {signInAdminClient} from '../../dev/apiClient';
 import {findDevTraces} from '../../dev/findDevTraces';
 import {expect, signInPass} from '../support/browserTest';
+import {clickButton} from '../support/buttonSteps';
 import {submitDialog} from '../support/competitionSteps';
 import {readPdfPages, readXlsxSheets} from '../support/exportFiles';
 import {downloadFile} from '../support/exportSteps';
@@ -18,7 +19,6 @@ import {
   setUpLiveCompetition,
 } from '../support/productionSteps';
 import {test} from '../support/productionTest';
-import {clickButton} from '../support/startListPageSteps';
 import {searchDatabase} from '../support/testAccounts';
 import {openTestSocket} from '../support/testSocket';
 

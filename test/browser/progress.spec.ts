@@ -1,6 +1,6 @@
 import {expect, signInAdmin, test} from '../support/browserTest';
+import {getButton} from '../support/buttonSteps';
 import {openCompetition} from '../support/competitionSteps';
-import {getButton} from '../support/judgeSteps';
 import {
   expectProgress,
   getAuditEntries,
@@ -15,7 +15,7 @@ import {
   createTestCompetition,
 } from '../support/testCompetition';
 
-async function chooseOption(page, currentText, optionName) {
+async function changeFilter(page, currentText, optionName) {
   await page.getByText(currentText).click();
   await page.getByRole('radio', {name: optionName}).click();
 }
@@ -23,7 +23,7 @@ async function chooseOption(page, currentText, optionName) {
 test('the status filter follows live scores', async ({server, openPage}) => {
   const competition = await createTestCompetition(server);
   const page = await openProgress(openPage, competition);
-  await chooseOption(page, 'All statuses', 'Partial');
+  await changeFilter(page, 'All statuses', 'Partial');
   await expect(page.getByText('No gymnast matches')).toBeVisible();
 
   await competition.enterMarks(competition.getRoutineKey(2), {D: 4000});
@@ -52,7 +52,7 @@ for (const [filterText, optionName, expectedStartNo] of [
     const cells = getProgressCell(page, '\\d+');
     await expect(cells).toHaveCount(3);
 
-    await chooseOption(page, filterText, optionName);
+    await changeFilter(page, filterText, optionName);
 
     await expect(cells).toHaveCount(1);
     await expect(getProgressCell(page, expectedStartNo)).toBeVisible();
@@ -131,7 +131,7 @@ test('the audit log is filtered by judge', async ({server, openPage}) => {
   await getButton(page, 'Audit log').click();
   await expect(getAuditEntries(page, 'Mark')).toHaveCount(6);
 
-  await chooseOption(page, 'All judges', 'Eva');
+  await changeFilter(page, 'All judges', 'Eva');
 
   await expect(getAuditEntries(page, 'Mark')).toHaveText([
     /Mark sent · E4.*1\.20.*Eva/,

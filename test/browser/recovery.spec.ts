@@ -4,7 +4,8 @@ import {
   test as browserTest,
   VIEWPORTS,
 } from '../support/browserTest';
-import {getButton, getRoutineRow, sendMarks} from '../support/judgeSteps';
+import {getButton} from '../support/buttonSteps';
+import {getRoutineRow, sendMarks} from '../support/judgeSteps';
 import {createTestCompetition} from '../support/testCompetition';
 
 const CRASH_TITLE = 'This screen stopped working';

@@ -1,7 +1,9 @@
 import {omit} from 'es-toolkit';
+import {WOMENS_APPARATUS} from '../../dev/fixtures/names';
 import {expect, signInAdmin, test} from '../support/browserTest';
+import {clickButton} from '../support/buttonSteps';
 import {getCard} from '../support/competitionSteps';
-import {createSetupCompetition, WOMENS_APPARATUS} from '../support/setupSteps';
+import {createSetupCompetition} from '../support/setupSteps';
 import {EXAMPLE_MARKS} from '../support/testCompetition';
 
 async function openScene(openPage, competition, path, size = 'desktop') {
@@ -14,12 +16,8 @@ async function openScene(openPage, competition, path, size = 'desktop') {
   return page;
 }
 
-async function pressButton(scope, name) {
-  await scope.getByRole('button', {name, exact: true}).click();
-}
-
 async function chooseAction(page, subject, name) {
-  await pressButton(page, `More actions: ${subject}`);
+  await clickButton(page, `More actions: ${subject}`);
   await page.getByRole('dialog').getByRole('button', {name}).click();
 }
 
@@ -33,10 +31,10 @@ test("one tap gives everyone the women's apparatus, and the boys then get the me
     categoryNames: ['Girls', 'Boys'],
   });
   const page = await openScene(openPage, competition, 'panels', 'phone');
-  await pressButton(page, /Women’s apparatus/);
-  await pressButton(page, 'Apparatus set');
+  await clickButton(page, /Women’s apparatus/);
+  await clickButton(page, 'Apparatus set');
   await page.getByRole('checkbox', {name: 'Boys'}).click();
-  await pressButton(page, 'Use this set');
+  await clickButton(page, 'Use this set');
   await expect(getCard(page, 'Rings')).toContainText('4 E judges (Boys)');
   await expect(getCard(page, 'Beam')).toContainText('4 E judges (Girls)');
   await expect(getCard(page, 'Floor')).toHaveCount(1);
@@ -49,9 +47,9 @@ test('a field with no judge is given to a pass of its apparatus', async ({
   const competition = await createSetupCompetition(server);
   await competition.createPass({label: 'Jana', fields: ['D']});
   const page = await openScene(openPage, competition, 'panels');
-  await pressButton(getCard(page, 'Beam'), 'NS, No judge');
+  await clickButton(getCard(page, 'Beam'), 'NS, No judge');
   await page.getByRole('switch', {name: 'Jana'}).click();
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
   await expect(page.getByRole('button', {name: 'NS, Jana'})).toBeVisible();
 });
 
@@ -67,7 +65,7 @@ test('a judge leaves, and the routine that waited for her mark is complete', asy
   const page = await openScene(openPage, competition, 'panels');
   await chooseAction(page, 'Beam', 'A judge leaves');
   await page.getByRole('radio', {name: 'E2'}).click();
-  await pressButton(page, 'Remove field');
+  await clickButton(page, 'Remove field');
   await expect(getCard(page, 'Beam')).toContainText('3 E judges');
   expect(
     (await competition.fetchRoutine(competition.getRoutineKey())).status,
@@ -88,12 +86,12 @@ test('new rules after marks show the scores that move and ask for a reason', asy
     D: 4000,
   });
   const page = await openScene(openPage, competition, 'categories');
-  await pressButton(page, 'Rules');
+  await clickButton(page, 'Rules');
   await page.getByRole('radio', {name: 'Club'}).click();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByText('13.000 → 12.500')).toBeVisible();
   await page.getByText('Jury decision').click();
-  await pressButton(page, 'Apply change');
+  await clickButton(page, 'Apply change');
   await expect(getCard(page, 'Under 12')).toContainText(
     'the mean of three marks',
   );
@@ -111,7 +109,7 @@ test('a split suggests names for the chosen birth year and keeps a typed one', a
   await chooseAction(page, 'Under 12', 'Split by birth year');
   await page.getByLabel('Older category').fill('Juniors');
   await page.getByRole('radio', {name: '2016'}).click();
-  await pressButton(page, 'Split');
+  await clickButton(page, 'Split');
   await expect(getCard(page, 'Juniors')).toContainText('3 gymnasts');
   await expect(getCard(page, 'Under 12 (2016)')).toContainText('1 gymnast');
 });
@@ -125,18 +123,18 @@ test('the rotation plan shows the rests of five squads, and flags two on one app
     gymnastsPerCategory: 20,
   });
   const page = await openScene(openPage, competition, 'rounds');
-  await pressButton(page, 'Add round');
+  await clickButton(page, 'Add round');
   await page.getByLabel('Start time').fill('930');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(getCard(page, 'Round 1')).toContainText('09:30');
-  await pressButton(page, 'Fill automatically');
-  await pressButton(page, 'Increase: Number of squads');
-  await pressButton(page, 'Fill squads');
+  await clickButton(page, 'Fill automatically');
+  await clickButton(page, 'Increase: Number of squads');
+  await clickButton(page, 'Fill squads');
   await expect(page.getByRole('cell', {name: 'Rest'})).toHaveCount(5);
 
   await chooseAction(page, 'Squad 2', 'Edit squad');
   await page.getByRole('radio', {name: 'Vault'}).click();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('cell', {name: 'Vault Clash'})).toHaveCount(2);
 });
 
@@ -149,18 +147,18 @@ test('teams are made from clubs, and a penalty can be undone', async ({
     await createSetupCompetition(server),
     'teams',
   );
-  await pressButton(page, 'Add team ranking');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Make teams from clubs');
-  await pressButton(page, 'Make teams');
+  await clickButton(page, 'Add team ranking');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Make teams from clubs');
+  await clickButton(page, 'Make teams');
   await chooseAction(page, 'Sokol Březinka', 'Team penalty');
   await page.getByLabel('Penalty', {exact: true}).fill('0,3');
   await page.getByText('Attire not uniform').click();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(getCard(page, 'Sokol Březinka')).toContainText('Penalty 0.300');
 
   await chooseAction(page, 'Sokol Březinka', 'Undo penalty');
-  await pressButton(page, 'Undo penalty');
+  await clickButton(page, 'Undo penalty');
   await expect(getCard(page, 'Sokol Březinka')).not.toContainText('Penalty');
 });
 
@@ -173,9 +171,9 @@ test('the E judges that are chosen before any category exists apply to the first
     categoryNames: [],
   });
   const page = await openScene(openPage, competition, 'panels');
-  await pressButton(page, 'Edit all panels');
+  await clickButton(page, 'Edit all panels');
   await page.getByRole('radio', {name: '3'}).click();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(getCard(page, 'Beam')).toContainText('3 E judges');
 
   const {categories} = await competition.callRoute('addCategory', {

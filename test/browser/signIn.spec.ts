@@ -7,7 +7,8 @@ import {
   test,
   waitUntilConnected,
 } from '../support/browserTest';
-import {getButton, openConsole, sendMarks} from '../support/judgeSteps';
+import {getButton} from '../support/buttonSteps';
+import {openConsole, sendMarks} from '../support/judgeSteps';
 import {createTestCompetition} from '../support/testCompetition';
 
 function getAccessPassword(page) {

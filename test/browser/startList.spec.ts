@@ -1,10 +1,7 @@
 import {RULE_PRESETS} from '@chalkmark/scoring';
 import {expect, test} from '../support/browserTest';
-import {
-  clickButton,
-  fetchGymnasts,
-  openStartList,
-} from '../support/startListPageSteps';
+import {clickButton} from '../support/buttonSteps';
+import {fetchGymnasts, openStartList} from '../support/startListPageSteps';
 
 const getFirstRow = page => page.getByRole('button', {name: /^1 /});
 

@@ -1,9 +1,9 @@
 import {MAX_FILE_BYTES} from '@chalkmark/contract';
 import writeXlsxFile from 'write-excel-file/node';
 import {expect, test} from '../support/browserTest';
+import {clickButton} from '../support/buttonSteps';
 import {
   chooseImportFile,
-  clickButton,
   fetchGymnasts,
   openStartList,
 } from '../support/startListPageSteps';

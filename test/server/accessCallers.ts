@@ -25,7 +25,7 @@ export async function signInCallers(server, {competition, judgeApi, ids}) {
   const headToken = await signInPass({role});
   const revokedApi = await createPassApi({role});
   return {
-    nobody: {token: '', unauthorizedCode: 'SESSION_ENDED'},
+    noAuth: {token: '', unauthorizedCode: 'SESSION_ENDED'},
     viewer: {token: await signInPass({role: 'viewer'})},
     judge: {token: judgeApi.token},
     otherJudge: {token: await signInPass({apparatusId})},

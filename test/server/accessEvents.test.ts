@@ -94,7 +94,7 @@ test.for(Object.entries(callers))(
 );
 
 test.for([
-  ['nobody', CLOSE_CODE_UNAUTHORIZED, 'SESSION_ENDED'],
+  ['noAuth', CLOSE_CODE_UNAUTHORIZED, 'SESSION_ENDED'],
   ['otherPass', CLOSE_CODE_FORBIDDEN, 'FORBIDDEN'],
   ['otherAdmin', CLOSE_CODE_FORBIDDEN, 'FORBIDDEN'],
   ['revoked', CLOSE_CODE_UNAUTHORIZED, 'PASS_REVOKED'],

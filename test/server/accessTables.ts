@@ -1,7 +1,7 @@
 import {zipObject} from 'es-toolkit';
 
 /*
- * nobody        sends no token
+ * noAuth        sends no token
  * judge, head   a judge and the panel head of the apparatus in the request
  * otherJudge    a judge of another apparatus; otherHead is its panel head
  * otherPass     a panel head in another competition of the same club
@@ -22,7 +22,7 @@ function parseTable(text) {
 
 /** The expected HTTP status of each route for each caller. A sign-in ignores the token, so only the caller's day matters. */
 export const ROUTE_TABLE = parseTable(`
-routeName               nobody viewer judge otherJudge head otherHead otherPass admin otherAdmin revoked dayEnded expiredPass expiredAdmin
+routeName               noAuth viewer judge otherJudge head otherHead otherPass admin otherAdmin revoked dayEnded expiredPass expiredAdmin
 checkHealth             200    200    200   200        200  200       200       200   200        200     200      200         200
 checkReadiness          200    200    200   200        200  200       200       200   200        200     200      200         200
 getApiDescription       200    200    200   200        200  200       200       200   200        200     200      200         200
@@ -130,7 +130,7 @@ exportPassSlips         401    403    403   403        403  403       403       
 
 /** Whether each caller receives each event. `revoked`, `dayEnded` and the expired callers lose access while their socket is open. */
 export const EVENT_TABLE = parseTable(`
-eventType               nobody viewer judge otherJudge head otherHead otherPass admin otherAdmin revoked dayEnded expiredPass expiredAdmin
+eventType               noAuth viewer judge otherJudge head otherHead otherPass admin otherAdmin revoked dayEnded expiredPass expiredAdmin
 subscribed              no     yes    yes   yes        yes  yes       no        yes   no         yes     yes      yes         yes
 heartbeat               no     yes    yes   yes        yes  yes       no        yes   no         no      no       no          no
 program.changed         no     yes    yes   yes        yes  yes       no        yes   no         no      no       no          no

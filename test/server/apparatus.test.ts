@@ -1,12 +1,8 @@
 import {MAX_APPARATUS_COUNT} from '@chalkmark/contract';
 import {range} from 'es-toolkit';
 import {afterAll, describe, expect, test} from 'vitest';
-import {
-  createSetupCompetition,
-  listNames,
-  MENS_APPARATUS,
-  WOMENS_APPARATUS,
-} from '../support/setupSteps';
+import {MENS_APPARATUS, WOMENS_APPARATUS} from '../../dev/fixtures/names';
+import {createSetupCompetition, listNames} from '../support/setupSteps';
 import {startTestServer} from '../support/testServer';
 import {openTestSocket} from '../support/testSocket';
 

@@ -1,9 +1,9 @@
 import {eq} from 'drizzle-orm';
 import {afterAll, expect, test} from 'vitest';
-import {auditEntries} from '../../backend/src/audit/tables';
 import {closeCompetition} from '../../backend/src/competitions/lifecycle';
 import {competitions} from '../../backend/src/competitions/tables';
 import {signInPassClient} from '../../dev/apiClient';
+import {loadAuditEntries} from '../support/databaseRows';
 import {
   createSubmission,
   createTestCompetition,
@@ -15,13 +15,6 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 const body = {reason: 'Closed too early'};
-
-function listAuditEntries(competitionId) {
-  return server.database
-    .select()
-    .from(auditEntries)
-    .where(eq(auditEntries.competitionId, competitionId));
-}
 
 test('a competition with no passes can go live, because it can run from paper', async () => {
   const {adminApi, params} = await createTestCompetition(server, {
@@ -79,7 +72,7 @@ test.each(['judge', 'viewer'])(
 test('the server can close a competition by itself', async () => {
   const {id} = await createTestCompetition(server);
   await closeCompetition(server.context, {principal: null, competitionId: id});
-  expect(await listAuditEntries(id)).toMatchObject([
+  expect(await loadAuditEntries(server, id)).toMatchObject([
     {action: 'competitionClosed', actorId: null},
   ]);
 });
@@ -100,7 +93,7 @@ test('reopening audits its reason', async () => {
     status: 'closed',
   });
   await adminApi.reopenCompetition({params, body});
-  expect(await listAuditEntries(id)).toMatchObject([
+  expect(await loadAuditEntries(server, id)).toMatchObject([
     {action: 'competitionReopened', ...body},
   ]);
 });

@@ -1,7 +1,8 @@
 import {RULE_PRESETS} from '@chalkmark/scoring';
 import {range} from 'es-toolkit';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
-import {importRows, loadAuditEntries} from '../support/startListSteps';
+import {loadAuditEntries} from '../support/databaseRows';
+import {importRows} from '../support/startListSteps';
 import {createTestCompetition} from '../support/testCompetition';
 import {startTestServer} from '../support/testServer';
 

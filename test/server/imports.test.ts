@@ -2,7 +2,8 @@ import {MAX_FILE_BYTES} from '@chalkmark/contract';
 import {omit, range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
-import {importRows, loadAuditEntries} from '../support/startListSteps';
+import {loadAuditEntries} from '../support/databaseRows';
+import {importRows} from '../support/startListSteps';
 import {createTestCompetition} from '../support/testCompetition';
 import {startTestServer} from '../support/testServer';
 

@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {afterAll, expect, test} from 'vitest';
-import {auditEntries} from '../../backend/src/audit/tables';
 import {marks} from '../../backend/src/marks/tables';
+import {loadAuditEntries} from '../support/databaseRows';
 import {
   createSubmission,
   createTestCompetition,
@@ -20,14 +20,6 @@ async function createJudgedCompetition(options) {
   const submitMark = (field, value, overrides) =>
     judge.submitMark({body: createSubmission(key, field, value, overrides)});
   return {competition, judge, key, submitMark};
-}
-
-function listAuditEntries(competition) {
-  return server.database
-    .select()
-    .from(auditEntries)
-    .where(eq(auditEntries.competitionId, competition.id))
-    .orderBy(auditEntries.id);
 }
 
 test('a routine is complete once all six fields are sent, also when they arrive together', async () => {
@@ -79,7 +71,7 @@ test('the same mark sent again succeeds and stores nothing new', async () => {
       eq(marks.competitionId, competition.id),
     ),
   ).toBe(1);
-  expect(await listAuditEntries(competition)).toHaveLength(1);
+  expect(await loadAuditEntries(server, competition.id)).toHaveLength(1);
 });
 
 test('the same mark sent again succeeds after its gymnast has left the pass', async () => {
@@ -113,7 +105,7 @@ test("a mark that was queued is audited with the device's time", async () => {
     wasQueued: true,
     clientCreatedAt: '2020-01-01T10:00:00.000Z',
   });
-  expect(await listAuditEntries(competition)).toMatchObject([
+  expect(await loadAuditEntries(server, competition.id)).toMatchObject([
     {action: 'markQueued', deviceTime: new Date('2020-01-01T10:00:00Z')},
     {action: 'markSent', valueAfter: '0.50'},
   ]);

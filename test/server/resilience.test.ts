@@ -61,7 +61,7 @@ describe('two servers on one database', () => {
 });
 
 describe('after its database connections are cut, a server', () => {
-  async function cutConnections() {
+  async function terminateConnections() {
     const {socket} = await connectViewer(server);
     await runStatement(
       database.url,
@@ -73,11 +73,11 @@ describe('after its database connections are cut, a server', () => {
   }
 
   test('closes its sockets, so that their clients refetch', async () => {
-    expect(await cutConnections()).toMatchObject({code: 1013});
+    expect(await terminateConnections()).toMatchObject({code: 1013});
   });
 
   test('delivers events again', async () => {
-    await cutConnections();
+    await terminateConnections();
     const {competition, socket} = await connectViewer(server);
     await competition.enterMarks(competition.getRoutineKey());
     await expect.poll(() => socket.listEvents('score.updated')).toHaveLength(1);

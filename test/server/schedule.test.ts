@@ -1,12 +1,11 @@
 import {addDays} from '@chalkmark/contract';
 import {buildRotations, listRotationConflicts} from '@chalkmark/scoring';
 import {afterAll, expect, test} from 'vitest';
+import {MENS_APPARATUS, WOMENS_APPARATUS} from '../../dev/fixtures/names';
 import {
   createSetupCompetition,
   listIds,
   listNames,
-  MENS_APPARATUS,
-  WOMENS_APPARATUS,
 } from '../support/setupSteps';
 import {startTestServer} from '../support/testServer';
 
@@ -66,7 +65,7 @@ test('filling four squads from four equal clubs gives each club a squad', async 
   expect(clubCounts).toEqual([1, 1, 1, 1]);
 });
 
-test('five squads on four apparatus start on one apparatus each and a rest, and never meet', async () => {
+test('five squads on four apparatus start on one apparatus each and a rest, and never share a slot', async () => {
   const {apparatusIds, fillRound} = await createRoundCompetition();
   const program = await fillRound(5);
   expect(program.rounds[0].squads.map(squad => squad.firstApparatusId)).toEqual(

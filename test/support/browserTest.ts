@@ -1,10 +1,11 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {VIEWPORTS} from '../../dev/screens/browserSteps';
+import {clickButton} from './buttonSteps';
 import {startTestServer} from './testServer';
 
 export {expect, VIEWPORTS};
 
-/** Chromium itself logs these for a refused request or a lost connection, which tests cause on purpose. */
+/** Chromium itself logs these for a rejected request or a lost connection, which tests cause on purpose. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection to/;
 
 export const test = baseTest.extend({
@@ -45,17 +46,13 @@ export const test = baseTest.extend({
   },
 });
 
-async function submitSignIn(page) {
-  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
-}
-
 /** Fills and submits the form without waiting for the result. */
 async function submitAdminSignIn(page, {email, password}) {
   await page.goto('/app/sign-in');
   await page.getByRole('tab', {name: 'Administrator'}).click();
   await page.getByLabel('E-mail', {exact: true}).fill(email);
   await page.getByLabel('Password', {exact: true}).fill(password);
-  await submitSignIn(page);
+  await clickButton(page, 'Sign in');
 }
 
 /** Fills and submits the form without waiting for the result. */
@@ -64,7 +61,7 @@ export async function submitPassSignIn(page, {code, password}) {
   await page.getByRole('tab', {name: 'Judge / viewer'}).click();
   await page.getByLabel('Competition code', {exact: true}).fill(code);
   await page.getByLabel('Access password', {exact: true}).fill(password);
-  await submitSignIn(page);
+  await clickButton(page, 'Sign in');
 }
 
 /** Signs in and opens `path`, which is relative to /app/. */

@@ -1,5 +1,5 @@
 import {expect, signInAdmin, waitUntilConnected} from './browserTest';
-import {clickButton} from './startListPageSteps';
+import {clickButton} from './buttonSteps';
 
 /** Opens a competition as its administrator, in a browser context of its own. */
 export async function openCompetition(

@@ -1,4 +1,6 @@
+import {asc, eq} from 'drizzle-orm';
 import {omit} from 'es-toolkit';
+import {auditEntries} from '../../backend/src/audit/tables';
 
 /** Reads every row of every table, and returns functions that compare the database with them and reset it to them. */
 export async function captureRows({$client: pool}) {
@@ -46,4 +48,12 @@ function omitAttemptCounters(rowsByTable) {
       omit(row, ['attempt_count']),
     ),
   };
+}
+
+export function loadAuditEntries(server, competitionId) {
+  return server.database
+    .select()
+    .from(auditEntries)
+    .where(eq(auditEntries.competitionId, competitionId))
+    .orderBy(asc(auditEntries.id));
 }

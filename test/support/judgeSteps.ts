@@ -1,4 +1,5 @@
 import {expect, signInPass} from './browserTest';
+import {getButton} from './buttonSteps';
 import {createTestCompetition} from './testCompetition';
 
 /** Creates a pass and opens its console in a browser context of its own. */
@@ -13,10 +14,6 @@ export async function openConsole(
   const page = await openPage(size, contextOptions);
   await signInPass(page, pass);
   return page;
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true});
 }
 
 export function getRoutineRow(page, startNo, attempt = 1) {

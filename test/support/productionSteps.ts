@@ -1,6 +1,7 @@
 import {expect} from './browserTest';
+import {clickButton} from './buttonSteps';
 import {readCredentials, submitDialog} from './competitionSteps';
-import {chooseImportFile, clickButton} from './startListPageSteps';
+import {chooseImportFile} from './startListPageSteps';
 
 /** Runs the operator's command, expects it to succeed and returns its output. */
 export async function runOperator(deployment, ...args) {

@@ -1,5 +1,5 @@
 import {expect, signInAdmin, waitUntilConnected} from './browserTest';
-import {getButton} from './judgeSteps';
+import {getButton} from './buttonSteps';
 
 /** Opens the Progress tab as the administrator, in a browser context of its own. */
 export async function openProgress(openPage, competition, size = 'desktop') {

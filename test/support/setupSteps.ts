@@ -1,15 +1,5 @@
 import {createTestCompetition} from './testCompetition';
 
-export const WOMENS_APPARATUS = ['Vault', 'Uneven bars', 'Beam', 'Floor'];
-export const MENS_APPARATUS = [
-  'Floor',
-  'Pommel horse',
-  'Rings',
-  'Vault',
-  'Parallel bars',
-  'High bar',
-];
-
 export function listIds(records) {
   return records.map(record => record.id);
 }

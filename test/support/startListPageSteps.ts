@@ -1,9 +1,6 @@
 import {signInAdmin} from './browserTest';
+import {clickButton} from './buttonSteps';
 import {createTestCompetition} from './testCompetition';
-
-export function clickButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
 
 /** Opens the Start list tab of a new competition, which by default is an empty draft. */
 export async function openStartList(

@@ -1,6 +1,4 @@
-import {asc, eq} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
-import {auditEntries} from '../../backend/src/audit/tables';
 
 function createImportRow(startNo, overrides = {}) {
   return {
@@ -30,12 +28,4 @@ export function importRows(
       defaultNames: {round: 'Round 1', squad: 'Squad 1', teamRanking: 'Teams'},
     },
   });
-}
-
-export function loadAuditEntries(server, competitionId) {
-  return server.database
-    .select()
-    .from(auditEntries)
-    .where(eq(auditEntries.competitionId, competitionId))
-    .orderBy(asc(auditEntries.id));
 }

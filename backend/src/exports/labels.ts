@@ -4,16 +4,10 @@ import {
   type RoutineResult,
   type RowStatus,
 } from '@chalkmark/scoring';
-import {formatDateRange} from '@chalkmark/terms';
+import {formatDateRange, joinDetails} from '@chalkmark/terms';
 import {compact} from 'es-toolkit';
 import type {ExportContext} from './exportJob';
 import type {Cell} from './tables/table';
-
-export function joinLabels(
-  ...labels: (string | false | null | undefined)[]
-): string {
-  return compact(labels).join(' · ');
-}
 
 export function getApparatusName(
   {program}: ExportContext,
@@ -35,7 +29,7 @@ export function formatVenueAndDates({
   language,
 }: ExportContext): string {
   const {venue, startDate, endDate} = program.competition;
-  return joinLabels(venue, formatDateRange(startDate, endDate, language));
+  return joinDetails(venue, formatDateRange(startDate, endDate, language));
 }
 
 export function formatFinality(

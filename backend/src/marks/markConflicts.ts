@@ -26,7 +26,7 @@ export function findRevisionConflict(
       );
 }
 
-/** Returns the reason why nobody may write `mark` to its field, or null. */
+/** Returns the reason why no caller may write `mark` to its field, or null. */
 export function findWriteConflict(
   locked: LockedRoutine,
   mark: FieldRevision,

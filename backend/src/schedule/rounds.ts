@@ -5,8 +5,8 @@ import {
   type Round,
   type RoundDetails,
 } from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {eq, max} from 'drizzle-orm';
-import {compact} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {getSingleRow} from '../database/database';
 import {ApiError, requireFound} from '../http/ApiError';
@@ -24,12 +24,7 @@ function formatRound({
   startTime,
   isStartOrderRotated,
 }: RoundDetails): string {
-  return compact([
-    name,
-    date,
-    startTime,
-    isStartOrderRotated && '123 → 231',
-  ]).join(' · ');
+  return joinDetails(name, date, startTime, isStartOrderRotated && '123 → 231');
 }
 
 function assertCompetitionDay(

@@ -77,7 +77,7 @@ function formatMovedStartNumbers(
     .join(', ');
 }
 
-/** Ignores a listed gymnast who has left the squad, so that a stale request moves nobody back. */
+/** Ignores a listed gymnast who has left the squad, so that a stale request moves no gymnast back. */
 export async function setStartOrder(
   transaction: CompetitionTransaction,
   {squadId, gymnastIds}: SquadMembers,

@@ -5,8 +5,8 @@ import {
   type Squad,
   type SquadDetails,
 } from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {eq, max} from 'drizzle-orm';
-import {compact} from 'es-toolkit';
 import {getSingleRow} from '../database/database';
 import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
@@ -44,10 +44,10 @@ function formatSquad(
   program: IndexedProgram,
   {name, firstApparatusId}: SquadDetails,
 ): string {
-  return compact([
+  return joinDetails(
     name,
     program.apparatusById.get(firstApparatusId ?? '')?.name,
-  ]).join(' · ');
+  );
 }
 
 export async function addSquad(

@@ -29,7 +29,7 @@ export function rotateLeft<T>(items: readonly T[], offset: number): T[] {
 }
 
 /**
- * Finds the cycle in which the empty squad at `squadIndex` holds a slot, so that a squad that empties moves nobody else.
+ * Finds the cycle in which the empty squad at `squadIndex` holds a slot, so that a squad that empties moves no other squad.
  * That is the nearest cycle, looking back first, in which its first apparatus is free.
  */
 function findEmptySquadCycle(
@@ -137,7 +137,7 @@ function assignGreedily(
 
 /**
  * Returns the slot sequence of each of a round's `squads`. Squads with no first apparatus take the free starting
- * points of their cycle that meet the fewest other squads, which matters where two cycles share floor and vault.
+ * points of their cycle that conflict with the fewest other squads, which matters where two cycles share floor and vault.
  */
 export function assignSlots(squads: readonly SquadStart[]): Slot[][] {
   const choices = listChoices(squads);

@@ -1,6 +1,7 @@
 export * from './audit';
 export * from './dates';
 export * from './decimals';
+export * from './joinDetails';
 export * from './languages';
 export * from './rules';
 export * from './terms';

@@ -17,7 +17,7 @@ interface ErrorBoundaryProps {
   children: ReactNode;
   /** Navigates away from the failed screen. */
   onBack?: () => void;
-  /** Retries automatically, for a screen that nobody operates. */
+  /** Retries automatically, for an unattended screen. */
   isUnattended?: boolean;
 }
 

@@ -11,7 +11,7 @@ import {
 } from './appearances';
 import {createStyles} from './styles';
 
-export {STATUS_APPEARANCES, type Status, type StatusAppearance};
+export {STATUS_APPEARANCES, type StatusAppearance};
 
 /** Either a standard `status`, whose word `label` may replace, or a custom tone, icon and label. */
 type StatusPillProps =

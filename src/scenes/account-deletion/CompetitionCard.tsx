@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
@@ -53,10 +54,10 @@ export function CompetitionCard({
         <Row gap="sm" canWrap>
           <StatusPill status={competition.status} />
           <Text variant="caption" tone="secondary">
-            {[
+            {joinDetails(
               formatDateRange(startDate, endDate),
               t('common.gymnastCount', {count: gymnastCount}),
-            ].join(' · ')}
+            )}
           </Text>
         </Row>
       </Stack>

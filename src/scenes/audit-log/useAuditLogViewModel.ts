@@ -1,4 +1,5 @@
 import type {AuditEntry, AuditFilter} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -6,7 +7,7 @@ import {
 import {useMemo, useState} from 'react';
 import {createAuditLogQuery} from 'data/queries/auditQueries';
 import {useTranslation} from 'i18n';
-import {formatRoutineApparatus, joinDetails} from 'scenes/shared/formatRoutine';
+import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 

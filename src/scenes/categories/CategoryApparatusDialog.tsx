@@ -5,9 +5,9 @@ import {MultiChipGroup} from 'components/ChipGroup';
 import {Field} from 'components/Field';
 import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
-import {toOptions} from 'scenes/shared/setup/options';
 import {ReorderList} from 'scenes/shared/setup/ReorderList';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
+import {toOptions} from 'scenes/shared/toOptions';
 import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 export function CategoryApparatusDialog({
@@ -26,7 +26,7 @@ export function CategoryApparatusDialog({
     id => apparatusById.get(id) ?? [],
   );
 
-  function submit(): void {
+  function saveApparatus(): void {
     mutation.submit(
       ({repositories, competitionId, reason}) =>
         repositories.apparatus.setCategoryApparatus({
@@ -44,7 +44,7 @@ export function CategoryApparatusDialog({
       mutation={mutation}
       isDirty={!isEqual(apparatusIds, initialIds)}
       canSubmit={apparatusIds.length > 0}
-      onSubmit={submit}
+      onSubmit={saveApparatus}
       onClose={onClose}>
       <MultiChipGroup
         label={t('categories.usedApparatus')}

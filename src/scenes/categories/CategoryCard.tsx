@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,7 +11,6 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {formatPanel} from 'scenes/shared/setup/panelSettings';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';

@@ -4,8 +4,8 @@ import {Select} from 'components/Select';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
-import {toOptions} from 'scenes/shared/setup/options';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
+import {toOptions} from 'scenes/shared/toOptions';
 import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 export function MergeDialog({
@@ -20,7 +20,7 @@ export function MergeDialog({
   const mutation = useProgramMutation();
   const [targetCategoryId, setTargetCategoryId] = useState('');
 
-  function submit(): void {
+  function mergeCategory(): void {
     mutation.submit(
       ({repositories, competitionId, reason}) =>
         repositories.categories.mergeCategory({
@@ -38,7 +38,7 @@ export function MergeDialog({
       submitLabel={t('categories.merge.confirm')}
       mutation={mutation}
       canSubmit={targetCategoryId !== ''}
-      onSubmit={submit}
+      onSubmit={mergeCategory}
       onClose={onClose}>
       <Select
         label={t('categories.merge.target')}

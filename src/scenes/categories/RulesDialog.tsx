@@ -33,7 +33,7 @@ export function RulesDialog({
   const [ruleSet, setRuleSet] = useState(category.ruleSet);
   const [isAppliedToAll, setIsAppliedToAll] = useState(false);
 
-  function submit(): void {
+  function saveRules(): void {
     mutation.submit(
       ({repositories, competitionId, reason}) =>
         repositories.categories.setRules({
@@ -63,7 +63,7 @@ export function RulesDialog({
           />
         )
       }
-      onSubmit={submit}
+      onSubmit={saveRules}
       onClose={onClose}>
       <RadioGroup
         isLabelHidden

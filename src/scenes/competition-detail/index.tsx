@@ -1,9 +1,9 @@
+import {joinDetails} from '@chalkmark/terms';
 import type {ComponentType, ReactElement} from 'react';
 import {Screen} from 'components/Screen';
 import {TabLayout} from 'components/TabLayout';
 import {useTranslation} from 'i18n';
 import {COMPETITION_TABS, type SceneProps} from 'scenes/routes';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {LiveHeader} from 'scenes/shared/LiveHeader';
 import {useTheme} from 'theme';
 import {AnonymiseDialog} from './AnonymiseDialog';

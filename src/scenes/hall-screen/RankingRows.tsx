@@ -1,8 +1,8 @@
 import type {RankingRow} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import {memo, useState, type ReactElement} from 'react';
 import {Animated, View} from 'react-native';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {
   findRowStatus,
   formatApparatusCount,

@@ -1,11 +1,11 @@
 import {isRankingFinal, type RoutineScore} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import {useQueries, useQuery} from '@tanstack/react-query';
 import {compact, maxBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {selectToday} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {
   getTableRows,

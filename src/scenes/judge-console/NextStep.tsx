@@ -1,10 +1,10 @@
+import {joinDetails} from '@chalkmark/terms';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {TapGuard} from 'components/TapGuard';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {
   formatAttempt,
   formatRotation,

@@ -1,9 +1,9 @@
+import {joinDetails} from '@chalkmark/terms';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useState, type ReactElement} from 'react';
 import {IconButton} from 'components/IconButton';
 import {SelectDialog} from 'components/Select';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatRotation} from 'scenes/shared/judging/formatJudging';
 import {findRotation} from 'scenes/shared/judging/judgeSchedule';
 import {useJudging} from 'scenes/shared/judging/JudgingProvider';

@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import Flag from 'lucide-react-native/icons/flag';
 import {memo, type ReactElement} from 'react';
 import {Icon} from 'components/Icon';
@@ -9,7 +10,6 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
 import {formatShortName} from 'scenes/shared/formatGymnast';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 import {describeStatus} from 'scenes/shared/judging/judgeStatus';

@@ -1,4 +1,5 @@
 import type {Field} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
@@ -6,7 +7,6 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {describeFieldState} from 'scenes/shared/judging/judgeStatus';
 import type {FieldView} from 'scenes/shared/judging/routineView';
 import {useStyles, useTheme} from 'theme';

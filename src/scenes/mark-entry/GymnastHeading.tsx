@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {memo, type ReactElement} from 'react';
 import {IconButton} from 'components/IconButton';
@@ -6,7 +7,6 @@ import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {formatGymnastName, formatShortName} from 'scenes/shared/formatGymnast';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 import {usePassIdentity} from 'scenes/shared/useIdentity';

@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {LiveRegion} from 'components/LiveRegion';
@@ -5,7 +6,6 @@ import {Row} from 'components/Row';
 import {StatusPill} from 'components/StatusPill';
 import {Text, type TextTone} from 'components/Text';
 import {useTranslation, type Translator} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {
   formatField,
   formatRejection,

@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
@@ -8,7 +9,7 @@ import {Row} from 'components/Row';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {isTranslationKey, useTranslation} from 'i18n';
-import {formatRoutineLabel, joinDetails} from 'scenes/shared/formatRoutine';
+import {formatRoutineLabel} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
 import {useStyles} from 'theme';

@@ -1,5 +1,6 @@
 import {getFieldEntry} from '@chalkmark/contract';
 import type {Field} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
@@ -11,9 +12,9 @@ import {SegmentedControl} from 'components/SegmentedControl';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {ReadOnlyBanner} from 'scenes/shared/corrections/ReadOnlyBanner';
+import {UncorrectableBanner} from 'scenes/shared/corrections/UncorrectableBanner';
 import {formatGymnastName} from 'scenes/shared/formatGymnast';
-import {formatRoutineLabel, joinDetails} from 'scenes/shared/formatRoutine';
+import {formatRoutineLabel} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {getRoutineStatus} from 'scenes/shared/routineStatus';
 import {useStyles, useTheme} from 'theme';
@@ -79,7 +80,7 @@ export function SlipForm(props: SlipFormProps): ReactElement {
           )}
         </Stack>
       </Row>
-      <ReadOnlyBanner gymnastId={setup?.gymnast.id ?? ''} />
+      <UncorrectableBanner gymnastId={setup?.gymnast.id ?? ''} />
       {setup && setup.panel.attemptCount > 1 && (
         <SegmentedControl
           label={t('terms.columns.attempt')}

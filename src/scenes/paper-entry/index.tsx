@@ -15,6 +15,7 @@ import type {SceneProps} from 'scenes/routes';
 import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {toOptions} from 'scenes/shared/toOptions';
 import {UnsavedInputGuard} from 'scenes/shared/UnsavedInputGuard';
 import {useStyles, useTheme} from 'theme';
 import {SlipCard} from './SlipCard';
@@ -40,7 +41,7 @@ function PaperEntry({
           label={t('terms.columns.apparatus')}
           isLabelHidden
           isScrollable={isPhone}
-          options={apparatus.map(({id, name}) => ({value: id, label: name}))}
+          options={toOptions(apparatus)}
           value={apparatusId}
           onChange={batch.selectApparatus}
         />

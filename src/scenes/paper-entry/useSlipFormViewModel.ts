@@ -9,7 +9,7 @@ import type {TextInput} from 'react-native';
 import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
 import {useTranslation, type TranslationKey} from 'i18n';
 import {formatMarkError} from 'scenes/shared/corrections/formatMarkError';
-import {isCorrectable} from 'scenes/shared/corrections/ReadOnlyBanner';
+import {isCorrectable} from 'scenes/shared/corrections/isCorrectable';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {
   listSlipMarks,

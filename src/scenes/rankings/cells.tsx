@@ -1,11 +1,11 @@
 import type {RankingRow} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Row} from 'components/Row';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {
   findRowStatus,

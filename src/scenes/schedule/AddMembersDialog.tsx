@@ -23,7 +23,7 @@ export function AddMembersDialog({
     [gymnast => (gymnast.squadId ? 1 : 0), 'startNo'],
   );
 
-  function submit(): void {
+  function addMembers(): void {
     mutation.submit(
       ({repositories, competitionId}) =>
         repositories.schedule.assignSquad({
@@ -43,7 +43,7 @@ export function AddMembersDialog({
       mutation={mutation}
       isDirty={gymnastIds.length > 0}
       canSubmit={gymnastIds.length > 0}
-      onSubmit={submit}
+      onSubmit={addMembers}
       onClose={onClose}>
       <GymnastPicker
         gymnasts={candidates}

@@ -56,7 +56,7 @@ export function FillRoundDialog({
     maxSquadCount,
   );
 
-  function submit(): void {
+  function fillRound(): void {
     mutation.submit(
       ({repositories, competitionId}) =>
         repositories.schedule.fillRound({
@@ -78,7 +78,7 @@ export function FillRoundDialog({
       submitLabel={t('schedule.fill.confirm')}
       mutation={mutation}
       canSubmit={candidates.length > 0}
-      onSubmit={submit}
+      onSubmit={fillRound}
       onClose={onClose}>
       {round.squads.length > 0 && (
         <Banner tone="warning" message={t('schedule.fill.replaces')} />

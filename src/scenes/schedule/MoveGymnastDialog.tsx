@@ -28,7 +28,7 @@ export function MoveGymnastDialog({
     })),
   );
 
-  function submit(): void {
+  function moveGymnast(): void {
     mutation.submit(
       ({repositories, competitionId}) =>
         repositories.schedule.assignSquad({
@@ -47,7 +47,7 @@ export function MoveGymnastDialog({
       width="narrow"
       mutation={mutation}
       canSubmit={squadId !== gymnast.squadId}
-      onSubmit={submit}
+      onSubmit={moveGymnast}
       onClose={onClose}>
       <RadioGroup
         isLabelHidden

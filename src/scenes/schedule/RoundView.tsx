@@ -1,4 +1,5 @@
 import type {Round} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {sumBy} from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,7 +11,6 @@ import {Section} from 'components/Section';
 import {Switch} from 'components/Switch';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';

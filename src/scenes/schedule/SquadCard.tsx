@@ -1,11 +1,11 @@
 import type {Round} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {SquadMembers} from './SquadMembers';

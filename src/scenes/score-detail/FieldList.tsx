@@ -1,4 +1,5 @@
 import type {RoutineKey} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {Card} from 'components/Card';
 import {Row} from 'components/Row';
@@ -6,7 +7,6 @@ import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {UnlockRequestButtons} from 'scenes/shared/corrections/UnlockRequestButtons';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useStyles} from 'theme';
 import {FieldActions} from './FieldActions';
 import {FieldSummary} from './FieldSummary';

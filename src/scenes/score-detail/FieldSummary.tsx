@@ -1,4 +1,4 @@
-import {formatActor, formatExactTime} from '@chalkmark/terms';
+import {formatActor, formatExactTime, joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {NumberTile} from 'components/NumberTile';
 import {Row} from 'components/Row';
@@ -6,7 +6,6 @@ import {Stack} from 'components/Stack';
 import {STATUS_APPEARANCES, StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 import type {FieldDetail} from './useScoreDetailViewModel';

@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
@@ -5,7 +6,6 @@ import {Card} from 'components/Card';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import type {ScoreDetailViewModel} from './useScoreDetailViewModel';
 
 /** Shows an open dispute and a zero or did-not-start outcome, each with the way to end it. */

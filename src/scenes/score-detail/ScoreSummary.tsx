@@ -1,5 +1,6 @@
 import type {Routine, RoutineSetup} from '@chalkmark/contract';
 import type {RoutineKey, Score} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {Card} from 'components/Card';
 import {NumberTile} from 'components/NumberTile';
@@ -10,7 +11,7 @@ import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {formatGymnastName} from 'scenes/shared/formatGymnast';
-import {formatRoutineApparatus, joinDetails} from 'scenes/shared/formatRoutine';
+import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {getRoutineStatus} from 'scenes/shared/routineStatus';
 import {useStyles, useTheme} from 'theme';

@@ -9,8 +9,8 @@ import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {CorrectionDialog} from 'scenes/shared/corrections/CorrectionDialog';
-import {ReadOnlyBanner} from 'scenes/shared/corrections/ReadOnlyBanner';
 import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
+import {UncorrectableBanner} from 'scenes/shared/corrections/UncorrectableBanner';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
 import {useStyles} from 'theme';
@@ -35,7 +35,7 @@ function ScoreDetail({routineKey, setup}: ScoreDetailProps): ReactElement {
   }
   return (
     <>
-      <ReadOnlyBanner gymnastId={routineKey.gymnastId} />
+      <UncorrectableBanner gymnastId={routineKey.gymnastId} />
       <ScoreSummary
         routineKey={routineKey}
         setup={setup}

@@ -17,7 +17,7 @@ import {useState} from 'react';
 import {createRoutineDetailQuery} from 'data/queries/dashboardQueries';
 import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
 import type {CorrectionDraft} from 'scenes/shared/corrections/corrections';
-import {isCorrectable} from 'scenes/shared/corrections/ReadOnlyBanner';
+import {isCorrectable} from 'scenes/shared/corrections/isCorrectable';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {useIdentity} from 'scenes/shared/useIdentity';
 import {useClient} from 'services/ClientProvider';

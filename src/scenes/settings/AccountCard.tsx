@@ -1,4 +1,5 @@
 import type {Identity} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -39,8 +40,9 @@ export function AccountCard({
             <Text variant="caption" tone="secondary">
               {identity.role === 'admin'
                 ? identity.email
-                : [t(`terms.roles.${identity.role}`), ...identity.fields].join(
-                    ' · ',
+                : joinDetails(
+                    t(`terms.roles.${identity.role}`),
+                    ...identity.fields,
                   )}
             </Text>
           </Stack>

@@ -1,15 +1,8 @@
 import {findRoutineSetup, type IndexedProgram} from '@chalkmark/contract';
 import type {RoutineKey} from '@chalkmark/scoring';
-import {compact} from 'es-toolkit';
+import {joinDetails} from '@chalkmark/terms';
 import type {Translate} from 'i18n';
 import {formatGymnastLabel} from './formatGymnast';
-
-/** Joins the non-empty `parts` into one line. */
-export function joinDetails(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return compact(parts).join(' · ');
-}
 
 /** Returns the apparatus name, followed by the attempt where there are two: "Vault 2". */
 export function formatRoutineApparatus(

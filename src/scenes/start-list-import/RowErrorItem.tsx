@@ -3,7 +3,7 @@ import {
   type RowError,
   type TableColumn,
 } from '@chalkmark/start-list';
-import {compact} from 'es-toolkit';
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {ListRow} from 'components/ListRow';
 import {useTranslation} from 'i18n';
@@ -25,16 +25,16 @@ export function RowErrorItem({
     cause,
     firstRowNumber = '',
   } = error;
-  const location = compact([
+  const location = joinDetails(
     t('startListImport.rowNumber', {rowNumber}),
     columnIndex !== null &&
       t('startListImport.columnLetter', {letter: getColumnLetter(columnIndex)}),
     columns.find(column => column.index === columnIndex)?.title,
-  ]);
+  );
   return (
     <ListRow
       tone="danger"
-      title={location.join(' · ')}
+      title={location}
       subtitle={t(`startListImport.causes.${cause}`, {
         value,
         firstRowNumber,

@@ -21,7 +21,7 @@ export function PenaltyDialog({
   const [penalty, setPenalty] = useState(team.penalty || null);
   const isValid = teamPenaltyValueSchema.safeParse(penalty).success;
 
-  function submit(reason: string): void {
+  function savePenalty(reason: string): void {
     mutation.submit(
       ({repositories, competitionId}) =>
         repositories.teams.setTeamPenalty({
@@ -45,7 +45,7 @@ export function PenaltyDialog({
       isDirty={(penalty ?? 0) !== team.penalty}
       error={mutation.errorMessage}
       isLoading={mutation.isPending}
-      onConfirm={submit}
+      onConfirm={savePenalty}
       onClose={onClose}>
       <NumberField
         format="score"

@@ -1,8 +1,8 @@
 import {range} from 'es-toolkit';
 import {expect, test} from '../../support/browserTest';
+import {clickButton} from '../../support/buttonSteps';
 import {
   chooseImportFile,
-  clickButton,
   fetchGymnasts,
   openStartList,
 } from '../../support/startListPageSteps';

@@ -1,6 +1,7 @@
 import {addDays} from '@chalkmark/contract';
 import {formatDay} from '@chalkmark/terms';
 import {expect, submitPassSignIn, test} from '../../support/browserTest';
+import {clickButton} from '../../support/buttonSteps';
 import {
   choosePassAction,
   getPassRow,
@@ -9,7 +10,6 @@ import {
   submitDialog,
 } from '../../support/competitionSteps';
 import {openConsole} from '../../support/judgeSteps';
-import {clickButton} from '../../support/startListPageSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 test('acceptance 3: a pass that is valid only tomorrow gets "Password not valid today"', async ({

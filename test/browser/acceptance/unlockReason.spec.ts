@@ -1,5 +1,5 @@
 import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/judgeSteps';
+import {getButton} from '../../support/buttonSteps';
 import {
   getAuditEntries,
   getProgressCell,

@@ -1,10 +1,10 @@
 import {setTextScale} from '../../../dev/screens/browserSteps';
 import {expect, test} from '../../support/browserTest';
+import {getButton} from '../../support/buttonSteps';
 import {
   expectSelectedTab,
   openCompetition,
 } from '../../support/competitionSteps';
-import {getButton} from '../../support/judgeSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 async function openSignIn(openPage) {

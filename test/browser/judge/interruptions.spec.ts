@@ -1,7 +1,7 @@
 import {EventEmitter, once} from 'node:events';
 import {expect, test} from '../../support/browserTest';
+import {getButton} from '../../support/buttonSteps';
 import {
-  getButton,
   getConfirmation,
   getFieldButton,
   getMarkDisplay,

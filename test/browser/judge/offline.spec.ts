@@ -1,6 +1,6 @@
 import {expect, signInPass, test} from '../../support/browserTest';
+import {getButton} from '../../support/buttonSteps';
 import {
-  getButton,
   getMarkEntry,
   getRoutineRow,
   openRoutine,

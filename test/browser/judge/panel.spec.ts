@@ -1,6 +1,6 @@
 import {expect, test} from '../../support/browserTest';
+import {getButton} from '../../support/buttonSteps';
 import {
-  getButton,
   getConfirmation,
   getRoutineRow,
   openConsole,

@@ -1,7 +1,7 @@
 import {buildRotations} from '@chalkmark/scoring';
 import {expect, test} from '../../support/browserTest';
+import {getButton} from '../../support/buttonSteps';
 import {
-  getButton,
   getMarkEntry,
   getRoutineRow,
   openConsole,

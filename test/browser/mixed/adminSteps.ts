@@ -1,5 +1,7 @@
 import {range, union} from 'es-toolkit';
+import {MENS_APPARATUS, WOMENS_APPARATUS} from '../../../dev/fixtures/names';
 import {expect} from '../../support/browserTest';
+import {clickButton} from '../../support/buttonSteps';
 import {
   chooseCompetitionAction,
   chooseOption,
@@ -8,8 +10,7 @@ import {
   readCredentials,
   submitDialog,
 } from '../../support/competitionSteps';
-import {MENS_APPARATUS, WOMENS_APPARATUS} from '../../support/setupSteps';
-import {chooseImportFile, clickButton} from '../../support/startListPageSteps';
+import {chooseImportFile} from '../../support/startListPageSteps';
 
 const APPARATUS_NAMES = union(WOMENS_APPARATUS, MENS_APPARATUS);
 export const TEAM_NAMES = ['Alder', 'Birch', 'Cedar', 'Elm', 'Hazel'];

@@ -2,6 +2,7 @@ import {buildRotations} from '@chalkmark/scoring';
 import {signInAdminClient} from '../../../dev/apiClient';
 import {insertClub} from '../../../dev/fixtures/insertClub';
 import {expect, signInAdmin, signInPass, test} from '../../support/browserTest';
+import {clickButton} from '../../support/buttonSteps';
 import {
   chooseOption,
   getCard,
@@ -10,7 +11,6 @@ import {
 } from '../../support/competitionSteps';
 import {getOpenItems} from '../../support/progressSteps';
 import {expectRowOrder, getRankingRows} from '../../support/rankingSteps';
-import {clickButton} from '../../support/startListPageSteps';
 import {
   countBestTotalPerTeam,
   createCompetition,

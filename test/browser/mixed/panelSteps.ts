@@ -1,11 +1,11 @@
 import {signInPassClient} from '../../../dev/apiClient';
 import {expect, signInPass} from '../../support/browserTest';
+import {clickButton} from '../../support/buttonSteps';
 import {
   getMarkEntry,
   pressKeys,
   sendAndConfirm,
 } from '../../support/judgeSteps';
-import {clickButton} from '../../support/startListPageSteps';
 import {createSubmission} from '../../support/testCompetition';
 
 const CONSOLE_APPARATUS_NAMES = ['Vault', 'Floor'];

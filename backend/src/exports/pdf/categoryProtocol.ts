@@ -1,14 +1,9 @@
 import type {Panel, RankingRow, RoutineResult} from '@chalkmark/scoring';
-import {formatScore} from '@chalkmark/terms';
+import {formatScore, joinDetails} from '@chalkmark/terms';
 import {chunk, range} from 'es-toolkit';
 import type {Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
-import {
-  formatRowNote,
-  getApparatusName,
-  getRoutineTotal,
-  joinLabels,
-} from '../labels';
+import {formatRowNote, getApparatusName, getRoutineTotal} from '../labels';
 import type {CategoryResults, GymnastResult} from '../results';
 import {
   createGymnastColumns,
@@ -180,7 +175,7 @@ export function listCategoryColumns(
       renderLines: ({gymnast, row}, text) => [
         {text, bold: true},
         {
-          text: joinLabels(
+          text: joinDetails(
             gymnast.clubName,
             formatRowNote(context, row, gymnast),
           ),

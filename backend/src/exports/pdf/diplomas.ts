@@ -1,10 +1,10 @@
 import {formatFullName} from '@chalkmark/contract';
 import type {RankingRow} from '@chalkmark/scoring';
-import {formatScore} from '@chalkmark/terms';
+import {formatScore, joinDetails} from '@chalkmark/terms';
 import {clamp} from 'es-toolkit';
 import type {Content, ContentText} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
-import {formatVenueAndDates, getEventName, joinLabels} from '../labels';
+import {formatVenueAndDates, getEventName} from '../labels';
 import type {Results} from '../results';
 import {createLogo, drawDiplomaBackground, WREATH_CENTER_Y} from './artwork';
 import {createBlankLine} from './pageLayout';
@@ -41,7 +41,7 @@ function listAwards(
     .map(({gymnast, category, row}) => ({
       name: formatFullName(gymnast),
       affiliation: gymnast.clubName,
-      event: joinLabels(category.name, getEventName(context)),
+      event: joinDetails(category.name, getEventName(context)),
       row,
     }));
   const teamAwards = results.teamRankings
@@ -50,7 +50,7 @@ function listAwards(
       members.map(member => ({
         name: formatFullName(member),
         affiliation: team.name,
-        event: joinLabels(teamRanking.name, context.texts.titles.teams),
+        event: joinDetails(teamRanking.name, context.texts.titles.teams),
         row,
       })),
     );

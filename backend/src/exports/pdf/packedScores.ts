@@ -16,7 +16,7 @@ export function packScores(texts: string[]): TableCell[] {
   if (!texts.every(text => PACKABLE_PATTERN.test(text))) {
     return [];
   }
-  return texts.map((_text, index) =>
+  return texts.map((_text, index): TableCell =>
     index === 0
       ? {
           text: texts.join(SCORE_GAP),

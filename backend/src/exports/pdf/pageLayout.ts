@@ -1,8 +1,8 @@
-import {formatDateTime} from '@chalkmark/terms';
+import {formatDateTime, joinDetails} from '@chalkmark/terms';
 import {chunk} from 'es-toolkit';
 import type {Content, ContentStack, PageOrientation} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
-import {formatFinality, formatVenueAndDates, joinLabels} from '../labels';
+import {formatFinality, formatVenueAndDates} from '../labels';
 import {createTimeFormatter} from '../tables/table';
 import {createLogo} from './artwork';
 import {PAGE_MARGIN, STYLES} from './theme';
@@ -30,7 +30,7 @@ export function createDocument(
     pageMargins: [PAGE_MARGIN, 62, PAGE_MARGIN, 50],
     header: () => ({
       columns: [
-        {text: joinLabels(name, title), bold: true, marginTop: 3},
+        {text: joinDetails(name, title), bold: true, marginTop: 3},
         {...createLogo(), width: 80},
       ],
       columnGap: 16,
@@ -40,7 +40,7 @@ export function createDocument(
       columns: [
         venueAndDates,
         {
-          text: joinLabels(
+          text: joinDetails(
             `${texts.snapshotTime} ${localTime}`,
             texts.formatPageNumber(page, pageCount),
           ),

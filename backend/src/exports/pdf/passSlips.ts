@@ -1,8 +1,8 @@
 import {buildSignInLink} from '@chalkmark/contract';
-import {formatDay} from '@chalkmark/terms';
+import {formatDay, joinDetails} from '@chalkmark/terms';
 import type {Column, Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
-import {getApparatusName, joinLabels} from '../labels';
+import {getApparatusName} from '../labels';
 import type {PrintedPass} from '../loadIssuedPasses';
 import {PRODUCT_NAME} from './artwork';
 import {createDocument} from './pageLayout';
@@ -43,9 +43,9 @@ function renderSlip(
       {
         width: SLIP_WIDTH - QR_SIZE - QR_GAP,
         stack: [
-          {text: joinLabels(PRODUCT_NAME, name), ...STYLES.caption},
+          {text: joinDetails(PRODUCT_NAME, name), ...STYLES.caption},
           {text: pass.label, ...STYLES.heading},
-          joinLabels(
+          joinDetails(
             terms.roles[pass.role],
             getApparatusName(context, pass.apparatusId),
             pass.fields.join(' '),

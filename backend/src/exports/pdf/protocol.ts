@@ -1,7 +1,7 @@
-import {describeRules} from '@chalkmark/terms';
+import {describeRules, joinDetails} from '@chalkmark/terms';
 import type {Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
-import {getEventName, joinLabels} from '../labels';
+import {getEventName} from '../labels';
 import type {Results} from '../results';
 import {listCategoryColumns} from './categoryProtocol';
 import {
@@ -51,7 +51,7 @@ export function buildProtocol(
   const {titles, protocol} = context.texts;
   const categorySections = results.categories.map(section =>
     renderSection(context, {
-      heading: joinLabels(section.category.name, getEventName(context)),
+      heading: joinDetails(section.category.name, getEventName(context)),
       isFinal: section.isFinal,
       columnsByTable: listCategoryColumns(context, section),
       items: section.entries,
@@ -65,7 +65,7 @@ export function buildProtocol(
   const teamSections = results.teamRankings.map(
     ({teamRanking, isFinal, entries}) =>
       renderSection(context, {
-        heading: joinLabels(teamRanking.name, titles.teams),
+        heading: joinDetails(teamRanking.name, titles.teams),
         isFinal,
         columnsByTable: listTeamColumns(context, entries),
         items: listTeamLines(entries),

@@ -11,11 +11,11 @@ import {
   type Field,
   type Panel,
 } from '@chalkmark/scoring';
-import {formatActor, formatScore} from '@chalkmark/terms';
+import {formatActor, formatScore, joinDetails} from '@chalkmark/terms';
 import {difference, groupBy, keyBy, range, sortBy, uniq} from 'es-toolkit';
 import type {Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
-import {getApparatusName, getRoutineTotal, joinLabels} from '../labels';
+import {getApparatusName, getRoutineTotal} from '../labels';
 import type {MarkRow} from '../loadExportData';
 import {createGymnastColumns} from '../tables/commonColumns';
 import {createColumn} from '../tables/table';
@@ -63,7 +63,7 @@ function listColumns(
       ? {
           ...name,
           renderLines: ({attempt}, text) => [
-            joinLabels(text, `${columns.attempt}\u00A0${attempt}`),
+            joinDetails(text, `${columns.attempt}\u00A0${attempt}`),
           ],
         }
       : name,
@@ -109,13 +109,13 @@ function listSigners(
   const hasPanelHead = judgeMarks.some(({actor}) => actor.role === 'panelHead');
   return [
     ...Object.values(marksByPassId).map(passMarks =>
-      joinLabels(
+      joinDetails(
         listFields(passMarks).join(' '),
         formatActor(passMarks[0]?.actor ?? null, language),
       ),
     ),
     ...difference(panel.fields, listFields(judgeMarks)).map(field =>
-      joinLabels(field, terms.roles.judge),
+      joinDetails(field, terms.roles.judge),
     ),
     ...(hasPanelHead ? [] : [terms.roles.panelHead]),
   ];
@@ -134,7 +134,7 @@ function renderSheet(
     field =>
       panel.fields.includes(field) || marks.some(mark => mark.field === field),
   );
-  const heading = joinLabels(
+  const heading = joinDetails(
     category.name,
     getApparatusName(context, apparatusId),
   );

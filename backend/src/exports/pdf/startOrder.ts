@@ -1,10 +1,10 @@
 import {listScopeCategories, type Gymnast} from '@chalkmark/contract';
 import {buildRotations, type Rotation} from '@chalkmark/scoring';
-import {formatDay} from '@chalkmark/terms';
+import {formatDay, joinDetails} from '@chalkmark/terms';
 import {groupBy, sortBy} from 'es-toolkit';
 import type {Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
-import {getApparatusName, joinLabels} from '../labels';
+import {getApparatusName} from '../labels';
 import {createGymnastColumns} from '../tables/commonColumns';
 import {createColumn} from '../tables/table';
 import {createDocument} from './pageLayout';
@@ -49,7 +49,7 @@ function renderHeading(context: ExportContext, rotation: Rotation): Content {
     (program.rounds.length > 0 && texts.noSquad);
   return [
     {
-      text: joinLabels(
+      text: joinDetails(
         `${terms.columns.rotation} ${rotation.number}`,
         getApparatusName(context, rotation.apparatusId) || texts.rest,
         squadName,
@@ -58,7 +58,7 @@ function renderHeading(context: ExportContext, rotation: Rotation): Content {
     },
     round
       ? {
-          text: joinLabels(
+          text: joinDetails(
             round.name,
             formatDay(round.date, language),
             round.startTime,

@@ -1,8 +1,8 @@
 import {formatFullName, type Gymnast} from '@chalkmark/contract';
-import {formatScore} from '@chalkmark/terms';
+import {formatScore, joinDetails} from '@chalkmark/terms';
 import {chunk} from 'es-toolkit';
 import type {ExportContext} from '../exportJob';
-import {formatRowNote, joinLabels} from '../labels';
+import {formatRowNote} from '../labels';
 import type {TeamResult} from '../results';
 import {createRankingColumns} from '../tables/commonColumns';
 import {createTeamScoreColumns} from '../tables/resultTables';
@@ -60,7 +60,7 @@ export function listTeamColumns(
   const name = createColumn<TeamResult>(
     context.terms.columns.team,
     'text',
-    ({team, row}) => joinLabels(team.name, formatRowNote(context, row)),
+    ({team, row}) => joinDetails(team.name, formatRowNote(context, row)),
   );
   return chunk(
     createTeamScoreColumns(context, entries),

@@ -1,5 +1,6 @@
 import type {FileContent} from '@chalkmark/contract';
 import path from 'node:path';
+import {joinDetails} from '@chalkmark/terms';
 import type {
   Content,
   ContentSection,
@@ -7,7 +8,6 @@ import type {
 } from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
 import {buildFileName, type FileLabel} from '../fileName';
-import {joinLabels} from '../labels';
 import {PRODUCT_NAME} from './artwork';
 
 /** Starts on a new page. */
@@ -62,7 +62,7 @@ export async function writePdf(
     pageSize: 'A4',
     language: context.language,
     info: {
-      title: joinLabels(context.program.competition.name, label.title),
+      title: joinDetails(context.program.competition.name, label.title),
       creator: PRODUCT_NAME,
       creationDate: context.createdAt,
     },

@@ -3,6 +3,7 @@ import {MultiChipGroup} from 'components/ChipGroup';
 import {Disclosure} from 'components/Disclosure';
 import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
+import {toOptions} from 'scenes/shared/toOptions';
 
 interface CategoryRestrictionProps {
   /** Null means every category. */
@@ -36,7 +37,7 @@ export function CategoryRestriction({
         isLabelHidden
         error={error}
         hint={t('passes.form.categoriesHint')}
-        options={categories.map(({id, name}) => ({value: id, label: name}))}
+        options={toOptions(categories)}
         value={value ?? []}
         onChange={ids => onChange(ids.length > 0 ? ids : null)}
       />

@@ -1,4 +1,5 @@
 import {listDates, type Pass} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {isEqual} from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -14,7 +15,6 @@ import {ListRow} from 'components/ListRow';
 import {StatusPill, type StatusAppearance} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatPassLabel} from 'scenes/shared/formatPassLabel';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {formatPassRights, formatValidDays} from './formatPass';

@@ -3,8 +3,8 @@ import {
   type IndexedProgram,
   type PassRights,
 } from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import type {Translate, Translator} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 
 /** Returns the role, the fields and any restriction to categories, such as "Judge · E1 · Under 12". */
 export function formatPassRights(

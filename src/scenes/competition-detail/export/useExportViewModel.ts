@@ -5,6 +5,7 @@ import type {Option} from 'components/types';
 import {useTranslation} from 'i18n';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {listRankingScopes} from 'scenes/shared/rankings/rankingScopes';
+import {toOptions} from 'scenes/shared/toOptions';
 import {useFileExport} from 'scenes/shared/useFileExport';
 import {createFileRequest, type ExportSelection} from './exportItems';
 
@@ -88,7 +89,7 @@ export function useExportViewModel(): ExportViewModel {
     apparatusSelect: {
       options: [
         {value: null, label: t('exports.allApparatus')},
-        ...apparatus.map(({id, name}) => ({value: id, label: name})),
+        ...toOptions(apparatus),
       ],
       value: apparatusId ?? null,
       onChange: id => {

@@ -37,7 +37,7 @@ export function ApparatusSetDialog({
   );
   const hasCategories = categories.length > 0;
 
-  function submit(): void {
+  function applyApparatusSet(): void {
     mutation.submit(
       ({repositories, competitionId, reason}) =>
         repositories.apparatus.applyApparatusSet({
@@ -58,7 +58,7 @@ export function ApparatusSetDialog({
       submitLabel={t('panels.sets.apply')}
       mutation={mutation}
       canSubmit={!hasCategories || categoryIds.length > 0}
-      onSubmit={submit}
+      onSubmit={applyApparatusSet}
       onClose={onClose}>
       <RadioGroup
         isLabelHidden

@@ -5,9 +5,9 @@ import {MultiChipGroup} from 'components/ChipGroup';
 import {RadioGroup} from 'components/RadioGroup';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {toOptions} from 'scenes/shared/setup/options';
 import {listPanels} from 'scenes/shared/setup/panelSettings';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
+import {toOptions} from 'scenes/shared/toOptions';
 import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import type {ApparatusOverview} from './usePanelsViewModel';
 
@@ -36,7 +36,7 @@ export function RemoveFieldDialog({
         .join(', '),
     }));
 
-  function submit(): void {
+  function removeField(): void {
     if (field) {
       mutation.submit(
         ({repositories, competitionId}) =>
@@ -56,7 +56,7 @@ export function RemoveFieldDialog({
       submitLabel={t('panels.removeField.confirm')}
       mutation={mutation}
       canSubmit={field !== null && categoryIds.length > 0}
-      onSubmit={submit}
+      onSubmit={removeField}
       onClose={onClose}>
       <Text tone="secondary">{t('panels.removeField.message')}</Text>
       <RadioGroup

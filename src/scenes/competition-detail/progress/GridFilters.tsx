@@ -8,6 +8,7 @@ import type {Option} from 'components/types';
 import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import type {RoutineStatus} from 'scenes/shared/routineStatus';
+import {toOptions} from 'scenes/shared/toOptions';
 import {useStyles, useTheme} from 'theme';
 import type {GridFilter} from './gridItems';
 import {createStyles} from './styles';
@@ -30,10 +31,7 @@ function listOptions(
   allLabel: string,
   items: readonly {id: string; name: string}[],
 ): Option<string | null>[] {
-  return [
-    {value: null, label: allLabel},
-    ...items.map(({id, name}) => ({value: id, label: name})),
-  ];
+  return [{value: null, label: allLabel}, ...toOptions(items)];
 }
 
 export function GridFilters({

@@ -4,6 +4,7 @@ import {
   type RoutineScore,
 } from '@chalkmark/contract';
 import {isSameRoutine, type RoutineKey} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import {memo, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
@@ -14,7 +15,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
 import {formatGymnastName} from 'scenes/shared/formatGymnast';
-import {formatRoutineLabel, joinDetails} from 'scenes/shared/formatRoutine';
+import {formatRoutineLabel} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {getRoutineStatus} from 'scenes/shared/routineStatus';
 import {useStyles, useTheme} from 'theme';

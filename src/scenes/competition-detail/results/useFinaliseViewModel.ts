@@ -26,7 +26,7 @@ export interface FinaliseViewModel {
 }
 
 /** A pass that never connected cannot hold queued marks. */
-function canHoldQueuedMarks(pass: Pass, category: Category): boolean {
+function canHoldMarksForCategory(pass: Pass, category: Category): boolean {
   return (
     !pass.isOnline &&
     !pass.revoked &&
@@ -52,7 +52,8 @@ export function useFinaliseViewModel(
   return {
     pendingQuery: [passes, dashboard].find(query => !query.data),
     offlinePasses:
-      passes.data?.filter(pass => canHoldQueuedMarks(pass, category)) ?? [],
+      passes.data?.filter(pass => canHoldMarksForCategory(pass, category)) ??
+      [],
     unlockRequests:
       dashboard.data?.unlockRequests.filter(
         ({gymnastId}) =>

@@ -1,4 +1,5 @@
 import type {Gymnast} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {compact} from 'es-toolkit';
 import Eraser from 'lucide-react-native/icons/eraser';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -61,12 +62,12 @@ export function GymnastRow({
     <ListRow
       leading={<NumberTile value={gymnast.startNo} />}
       title={formatGymnastName(t, gymnast)}
-      subtitle={compact([
+      subtitle={joinDetails(
         gymnast.clubName,
         gymnast.birthYear,
         squadLabel,
         team?.name !== gymnast.clubName && team?.name,
-      ]).join(' · ')}
+      )}
       isMuted={isWithdrawn}
       onPress={canEdit ? () => onAction('edit', gymnast) : undefined}
       trailing={

@@ -1,5 +1,5 @@
+import {joinDetails} from '@chalkmark/terms';
 import {useQuery} from '@tanstack/react-query';
-import {compact} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {Dialog} from 'components/Dialog';
 import {RadioGroup} from 'components/RadioGroup';
@@ -47,10 +47,10 @@ export function ImportUndoDialog({
         options={imports.map(({id, gymnastCount, createdAt, canUndo}) => ({
           value: id,
           label: t('common.gymnastCount', {count: gymnastCount}),
-          hint: compact([
+          hint: joinDetails(
             formatDateTime(createdAt),
             !canUndo && t('startList.imports.hasMarks'),
-          ]).join(' · '),
+          ),
           isDisabled: !canUndo,
         }))}
       />

@@ -1,6 +1,6 @@
 import type {Round} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import type {Translate} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 
 /** Start lists often name a round or squad only "1" or "B", which needs its `term` to be understood. */
 function qualifyName(term: string, name: string): string {

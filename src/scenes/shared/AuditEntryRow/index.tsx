@@ -4,13 +4,13 @@ import {
   formatAuditAction,
   formatAuditValues,
   formatExactTime,
+  joinDetails,
 } from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 

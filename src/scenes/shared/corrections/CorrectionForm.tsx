@@ -7,7 +7,8 @@ import {formatRoutineLabel} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useErrorMessage} from 'scenes/shared/useErrorMessage';
 import type {Correction, CorrectionDraft} from './corrections';
-import {isCorrectable, ReadOnlyBanner} from './ReadOnlyBanner';
+import {isCorrectable} from './isCorrectable';
+import {UncorrectableBanner} from './UncorrectableBanner';
 import {useCorrectionMutation} from './useCorrectionMutation';
 
 const COMMON_REASONS = {
@@ -76,7 +77,7 @@ export function CorrectionForm({
       error={isFieldTaken ? t('errors.REVISION_OUTDATED') : errorMessage}
       onConfirm={submitCorrection}
       onClose={onClose}>
-      <ReadOnlyBanner gymnastId={routineKey.gymnastId} />
+      <UncorrectableBanner gymnastId={routineKey.gymnastId} />
       {children}
     </ReasonDialog>
   );

@@ -1,17 +1,18 @@
 import {listGymnastRoutineKeys} from '@chalkmark/contract';
 import {formatRoutineKey, isSameRoutine} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState, type ReactElement} from 'react';
 import {Select} from 'components/Select';
 import {findRoutine} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
 import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
-import {formatRoutineApparatus, joinDetails} from 'scenes/shared/formatRoutine';
+import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {getRoutineStatus} from 'scenes/shared/routineStatus';
 import {CorrectionForm, type CorrectionDialogProps} from './CorrectionForm';
 import type {TransferDraft} from './corrections';
-import {ReadOnlyBanner} from './ReadOnlyBanner';
+import {UncorrectableBanner} from './UncorrectableBanner';
 
 export function TransferDialog(
   props: CorrectionDialogProps<TransferDraft>,
@@ -58,7 +59,7 @@ export function TransferDialog(
         value={selectedValue}
         onChange={setSelectedValue}
       />
-      {target && <ReadOnlyBanner gymnastId={target.gymnastId} />}
+      {target && <UncorrectableBanner gymnastId={target.gymnastId} />}
     </CorrectionForm>
   );
 }

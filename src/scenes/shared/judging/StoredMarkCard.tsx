@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement, ReactNode} from 'react';
 import {Card} from 'components/Card';
 import {Row} from 'components/Row';
@@ -6,7 +7,6 @@ import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import type {QueuedMark} from 'data/redux/storedProfile';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {formatRejection} from './formatJudging';
 import {describeStatus} from './judgeStatus';
 

@@ -1,8 +1,8 @@
 import {isEField, type Field} from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import type {QueuedMark} from 'data/redux/storedProfile';
 import {isTranslationKey, type Translate} from 'i18n';
 import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import type {JudgeRotation, RoutineSlot} from './judgeSchedule';
 
 /** Returns undefined on an apparatus with one attempt. */

@@ -1,4 +1,5 @@
 import type {Gymnast} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {union, without} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
@@ -8,7 +9,6 @@ import {SearchField} from 'components/SearchField';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from '../formatRoutine';
 import {formatGymnastLabel} from '../formatGymnast';
 import {useProgram} from '../ProgramProvider';
 import {searchGymnasts} from '../searchGymnasts';

@@ -1,4 +1,5 @@
 import type {Gymnast} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Button} from 'components/Button';
 import {NumberTile} from 'components/NumberTile';
@@ -6,7 +7,6 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from '../formatRoutine';
 import {formatGymnastName} from '../formatGymnast';
 import {useProgram} from '../ProgramProvider';
 

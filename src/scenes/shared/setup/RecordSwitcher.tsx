@@ -5,8 +5,8 @@ import {ChipGroup} from 'components/ChipGroup';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
+import {toOptions} from 'scenes/shared/toOptions';
 import {useTheme} from 'theme';
-import {toOptions} from './options';
 import {useIsEditable} from './useIsEditable';
 
 interface RecordSwitcherProps {

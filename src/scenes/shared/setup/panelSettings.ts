@@ -6,9 +6,9 @@ import {
   type Field,
   type Panel,
 } from '@chalkmark/scoring';
+import {joinDetails} from '@chalkmark/terms';
 import {union} from 'es-toolkit';
 import type {Translate} from 'i18n';
-import {joinDetails} from '../formatRoutine';
 
 export function listPanels(
   categories: readonly Category[],

@@ -7,7 +7,8 @@ import {
   type ColumnMapping,
   type GroupField,
 } from '@chalkmark/start-list';
-import {compact, partition} from 'es-toolkit';
+import {joinDetails} from '@chalkmark/terms';
+import {partition} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Card} from 'components/Card';
 import {Disclosure} from 'components/Disclosure';
@@ -128,7 +129,7 @@ function RowSelects({
     .map((cells, index) => ({
       value: index + 1,
       label: t('startListImport.rowNumber', {rowNumber: index + 1}),
-      hint: compact(cells).join(' · '),
+      hint: joinDetails(...cells),
     }))
     .filter(option => option.hint);
   return (

@@ -1,5 +1,6 @@
 import {DEFAULT_COUNTING_SCORE_COUNT} from '@chalkmark/contract';
 import type {NamedRecord} from '@chalkmark/start-list';
+import {joinDetails} from '@chalkmark/terms';
 import {compact, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Disclosure} from 'components/Disclosure';
@@ -12,9 +13,12 @@ import type {ImportPreview} from './buildPreview';
 const MAX_LISTED_NAME_COUNT = 40;
 const RECORD_KINDS = ['categories', 'rounds', 'squads', 'teams'] as const;
 
-function formatNames(t: Translate, records: readonly NamedRecord[]): string {
+function formatTruncatedNames(
+  t: Translate,
+  records: readonly NamedRecord[],
+): string {
   const names = uniq(records.map(record => record.name));
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(' · ');
+  const listedNames = joinDetails(...names.slice(0, MAX_LISTED_NAME_COUNT));
   const count = names.length - MAX_LISTED_NAME_COUNT;
   return count > 0
     ? t('startListImport.created.more', {names: listedNames, count})
@@ -63,7 +67,7 @@ export function PreviewSummary({
           label={t(`startListImport.created.${kind}`, {
             count: plan[kind].length,
           })}
-          text={formatNames(t, plan[kind])}
+          text={formatTruncatedNames(t, plan[kind])}
         />
       ))}
       {plan.teamRanking && (

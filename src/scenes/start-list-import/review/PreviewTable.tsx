@@ -1,4 +1,5 @@
 import type {PreviewRow} from '@chalkmark/start-list';
+import {joinDetails} from '@chalkmark/terms';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -8,7 +9,6 @@ import {Section} from 'components/Section';
 import {Table, type Column} from 'components/Table';
 import {Text} from 'components/Text';
 import {useTranslation, type Translate} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useTheme} from 'theme';
 import {getFieldLabel} from '../labels';
 import type {ImportPreview} from './buildPreview';

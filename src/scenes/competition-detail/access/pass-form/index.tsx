@@ -4,6 +4,7 @@ import {
   type Pass,
   type PassDetails,
 } from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {ChipGroup} from 'components/ChipGroup';
@@ -15,8 +16,8 @@ import {
   FormTextField,
 } from 'components/Form';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
+import {toOptions} from 'scenes/shared/toOptions';
 import {CategoryRestriction} from '../CategoryRestriction';
 import {usePassFormViewModel} from './usePassFormViewModel';
 
@@ -83,7 +84,7 @@ export function PassFormDialog({
           name="apparatusId"
           label={t('terms.columns.apparatus')}
           hint={apparatus.length === 0 ? t('passes.empty.noPanels') : undefined}
-          options={apparatus.map(({id, name}) => ({value: id, label: name}))}
+          options={toOptions(apparatus)}
         />
       )}
       {role !== 'viewer' && (

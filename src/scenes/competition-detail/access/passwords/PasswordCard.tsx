@@ -1,4 +1,5 @@
 import {buildSignInLink, type IssuedPass} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
@@ -8,7 +9,6 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useDevice} from 'platform/DeviceContext';
 import {formatPassLabel} from 'scenes/shared/formatPassLabel';
 import {useProgram} from 'scenes/shared/ProgramProvider';

@@ -1,3 +1,4 @@
+import {joinDetails} from '@chalkmark/terms';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {memo, useState, type ReactElement} from 'react';
@@ -7,7 +8,6 @@ import {ProgressBar} from 'components/ProgressBar';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useStyles} from 'theme';
 import {JudgesDialog} from './JudgesDialog';

@@ -1,4 +1,5 @@
 import type {Pass} from '@chalkmark/contract';
+import {joinDetails} from '@chalkmark/terms';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
@@ -9,7 +10,6 @@ import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {formatPassLabel} from 'scenes/shared/formatPassLabel';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 
 interface JudgesDialogProps {
   apparatusName: string;

@@ -5,9 +5,8 @@ import type {
   RejectedMark,
 } from '@chalkmark/contract';
 import {formatRoutineKey, type StagedRoutine} from '@chalkmark/scoring';
-import {formatActor} from '@chalkmark/terms';
+import {formatActor, joinDetails} from '@chalkmark/terms';
 import type {TranslationKey, Translator} from 'i18n';
-import {joinDetails} from 'scenes/shared/formatRoutine';
 
 export type OpenItem =
   | ({type: 'unlockRequest'} & OpenUnlockRequest)

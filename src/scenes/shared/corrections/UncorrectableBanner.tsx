@@ -1,4 +1,4 @@
-import type {Category, IndexedProgram} from '@chalkmark/contract';
+import type {Category} from '@chalkmark/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import {useState, type ReactElement} from 'react';
 import {Banner} from 'components/Banner';
@@ -6,24 +6,7 @@ import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
 import {ReopenCategoryDialog} from 'scenes/shared/ReopenCategoryDialog';
 import {useIdentity} from 'scenes/shared/useIdentity';
-
-function findCategory(
-  program: IndexedProgram,
-  gymnastId: string,
-): Category | undefined {
-  const gymnast = program.gymnastsById.get(gymnastId);
-  return gymnast && program.categoriesById.get(gymnast.categoryId);
-}
-
-export function isCorrectable(
-  program: IndexedProgram,
-  gymnastId: string,
-): boolean {
-  return (
-    program.competition.status === 'live' &&
-    !findCategory(program, gymnastId)?.isFinal
-  );
-}
+import {findGymnastCategory} from './isCorrectable';
 
 function FinalBanner({category}: {category: Category}): ReactElement {
   const {t} = useTranslation();
@@ -55,14 +38,14 @@ function FinalBanner({category}: {category: Category}): ReactElement {
 }
 
 /** Says why the gymnast's routines cannot be corrected. Renders nothing if they can. */
-export function ReadOnlyBanner({
+export function UncorrectableBanner({
   gymnastId,
 }: {
   gymnastId: string;
 }): ReactElement | null {
   const {t} = useTranslation();
   const program = useProgram();
-  const category = findCategory(program, gymnastId);
+  const category = findGymnastCategory(program, gymnastId);
   switch (program.competition.status) {
     case 'draft':
       return <Banner message={t('errors.COMPETITION_NOT_STARTED')} />;

@@ -114,6 +114,14 @@ const COLOUR_LITERALS = [
   ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/(color|fill|stroke)$/i]) > Literal[value=/^(black|white)$/]',
 ].map(selector => ({selector, message: 'Colours belong in src/theme.'}));
 
+const BARE_STRINGS = [
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer > :matches(Literal[value=type(string)], TemplateLiteral)',
+].map(child => ({
+  selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > ${child}`,
+  message: 'A string outside <Text> is an error on a phone.',
+}));
+
 function restrictImports(...patterns) {
   return {'no-restricted-imports': ['error', {patterns}]};
 }
@@ -175,7 +183,9 @@ export default [
   {
     files: APP_FILES,
     ignores: ['src/theme/**'],
-    rules: {'no-restricted-syntax': ['error', ...COLOUR_LITERALS]},
+    rules: {
+      'no-restricted-syntax': ['error', ...COLOUR_LITERALS, ...BARE_STRINGS],
+    },
   },
   {
     files: [...APP_FILES, 'web/**/*.{ts,tsx}'],

@@ -35,17 +35,18 @@ export function Header({
   actions,
 }: HeaderProps): ReactElement {
   const {t} = useTranslation();
-  const {isPhone, isWide} = useTheme();
+  const {isPhone, isShort, isWide} = useTheme();
   const styles = useStyles(createStyles);
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
   const navigation = useContext(NavigationContext);
   // A browser shows it in the tab and the history, and its screen reader speaks it.
   useEffect(() => navigation?.setOptions({title}), [navigation, title]);
-  // Sides of equal width centre the title. A phone needs that space for the title itself.
-  const sideStyle = isPhone
-    ? styles.compactSide
-    : {minWidth: Math.max(leadingWidth, actionsWidth)};
+  // Sides of equal width centre the title. A phone, also in landscape, needs that space for the title itself.
+  const sideStyle =
+    isPhone || (isShort && !isWide)
+      ? styles.compactSide
+      : {minWidth: Math.max(leadingWidth, actionsWidth)};
   return (
     <View style={styles.bar}>
       <Row style={sideStyle}>

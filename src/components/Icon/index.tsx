@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {TextTone} from 'components/Text';
 import {createToneStyles} from 'components/Text/styles';
@@ -11,8 +11,7 @@ interface IconProps {
   size?: number;
 }
 
-/** A decorative icon in a text tone. Screen readers skip it. */
-export function Icon({
+function IconView({
   icon: Glyph,
   tone = 'default',
   size,
@@ -29,3 +28,6 @@ export function Icon({
     </View>
   );
 }
+
+/** A decorative icon in a text tone. Screen readers skip it. */
+export const Icon = memo(IconView);

@@ -28,7 +28,11 @@ export function Section({
   return (
     <Stack>
       <Row canWrap>
-        <View style={styles.titles}>
+        <View
+          style={[
+            styles.titles,
+            Boolean(description) && styles.withDescription,
+          ]}>
           {overline ? (
             <Text variant="overline" tone="accent">
               {overline}

@@ -3,5 +3,6 @@ import type {Theme} from 'theme';
 
 export const createStyles = ({fontScale}: Theme) =>
   StyleSheet.create({
-    titles: {flexGrow: 1, flexShrink: 1, flexBasis: 160 * fontScale},
+    titles: {flexGrow: 1, flexShrink: 1},
+    withDescription: {flexBasis: 160 * fontScale},
   });

@@ -18,7 +18,7 @@ export function TabBar<Value extends string>({
   value,
   onChange,
 }: TabListProps<Value>): ReactElement {
-  const {sizes} = useTheme();
+  const {isPhone, sizes} = useTheme();
   const styles = useStyles(createStyles);
   const scrollRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
@@ -64,11 +64,13 @@ export function TabBar<Value extends string>({
                   recordCenter(tab.value, event.nativeEvent.layout)
                 }
                 style={styles.barTab}>
-                <Icon
-                  icon={tab.icon}
-                  tone={isSelected ? 'accent' : 'secondary'}
-                  size={sizes.iconSmall}
-                />
+                {!isPhone && (
+                  <Icon
+                    icon={tab.icon}
+                    tone={isSelected ? 'accent' : 'secondary'}
+                    size={sizes.iconSmall}
+                  />
+                )}
                 <Text
                   variant="label"
                   tone={isSelected ? 'default' : 'secondary'}>

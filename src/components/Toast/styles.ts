@@ -17,7 +17,9 @@ export const createStyles = ({
       position: 'absolute',
       top: insets.top + (isPhone || isShort ? spacing.md : spacing.xl),
       right: insets.right + gutter,
-      left: insets.left + gutter,
+      // On a phone the toast would otherwise hide the header's back button.
+      left:
+        insets.left + gutter + (isPhone ? sizes.touchTarget + spacing.xl : 0),
       alignItems: 'center',
       pointerEvents: 'none',
     },

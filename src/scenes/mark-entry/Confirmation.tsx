@@ -40,7 +40,6 @@ export function Confirmation({
     : styles.shortListNumerals;
   const notes = (
     <>
-      {' '}
       {previewScore && <ScorePreview score={previewScore} />}
       {blankFields.length > 0 && (
         <Banner

@@ -29,7 +29,6 @@ function ResultsAction({model}: {model: ExportViewModel}): ReactElement {
     selection?.kind === 'results' && selection.format === 'csv';
   return (
     <>
-      {' '}
       <Button
         variant="primary"
         icon={Share}

@@ -27,7 +27,6 @@ export function IssuedPasswords({
     <>
       <Row justify="space-between" align="flex-start">
         <View style={styles.printButton}>
-          {' '}
           <PassSlipsButton
             isCompact
             variant="primary"

@@ -1,6 +1,6 @@
 import {ConfigError} from './config';
-import {describeError} from './describeError';
 import {ApiError} from './http/ApiError';
+import {describeError} from './utilities/describeError';
 
 /** Runs `main` and ends the process. An expected failure prints one sentence instead of a stack. */
 export async function runEntry(main: () => Promise<unknown>): Promise<never> {

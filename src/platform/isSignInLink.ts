@@ -1,4 +1,4 @@
-// React Native's `URL` does not parse custom schemes. Some messaging apps add a query to a link.
+// Matches the same links as `parseSignInLink`. The browser entry runs this before it may load the contract's schemas.
 const SIGN_IN_LINK_PATTERN =
   /^(chalkmark:\/\/|https?:\/\/[^/?#]+\/app\/)sign-in\/?(\?[^#]*)?#./;
 

@@ -5,9 +5,9 @@ import {generateAccountCode} from '../auth/secrets';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
 import {runTransaction} from '../database/transaction';
-import {describeError} from '../describeError';
 import {ApiError} from '../http/ApiError';
 import {deliverMail, requireMailer} from '../mail/deliverMail';
+import {describeError} from '../utilities/describeError';
 import {
   attemptAccountCode,
   storeAccountCode,

@@ -7,20 +7,20 @@ import {and, eq, inArray, ne} from 'drizzle-orm';
 import {intersection, isEqual, union} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {formatNames} from '../audit/formatNames';
-import {requireCategory} from '../categories/categories';
 import type {Database} from '../database/database';
 import {getIdPosition} from '../database/getIdPosition';
-import {ApiError, requireFound} from '../http/ApiError';
+import {ApiError} from '../http/ApiError';
 import {marks} from '../marks/tables';
 import {revokePass} from '../passes/passChanges';
 import {accessPasses} from '../passes/tables';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
 import {
-  assertNameAvailable,
-  assertWithinLimit,
   requireAllFound,
+  requireApparatus,
   requireCategories,
-} from '../program/setupChecks';
+  requireCategory,
+} from '../program/requireRecords';
+import {assertNameAvailable, assertWithinLimit} from '../program/setupChecks';
 import {routines, scores} from '../routines/tables';
 import {listCategoryApparatus, storeCategoryApparatus} from './panels';
 import {apparatus} from './tables';
@@ -85,7 +85,7 @@ export async function renameApparatus(
   name: string,
 ): Promise<void> {
   const {database, program} = transaction;
-  const before = requireFound(program.apparatusById.get(id), 'apparatusId');
+  const before = requireApparatus(program, id);
   assertNameAvailable(program.apparatus, {id, name});
   await database.update(apparatus).set({name}).where(eq(apparatus.id, id));
   transaction.recordAudit({
@@ -192,7 +192,7 @@ export async function deleteApparatus(
   reason: string | undefined,
 ): Promise<void> {
   const {database, program} = transaction;
-  const {name} = requireFound(program.apparatusById.get(id), 'apparatusId');
+  const {name} = requireApparatus(program, id);
   if (await hasRecordedResults(transaction, id)) {
     throw new ApiError('APPARATUS_HAS_MARKS', `apparatus ${id} has marks`, {
       details: {name},

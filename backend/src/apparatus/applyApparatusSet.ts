@@ -7,7 +7,8 @@ import {
 } from '@chalkmark/contract';
 import {difference, union, uniqBy} from 'es-toolkit';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {assertWithinLimit, requireCategories} from '../program/setupChecks';
+import {requireCategories} from '../program/requireRecords';
+import {assertWithinLimit} from '../program/setupChecks';
 import {
   deleteApparatus,
   hasRecordedResults,

@@ -12,9 +12,13 @@ import {isEqual, omit, without} from 'es-toolkit';
 import {formatNames} from '../audit/formatNames';
 import {panels} from '../categories/tables';
 import {insertRows} from '../database/insertRows';
-import {ApiError, requireFound} from '../http/ApiError';
+import {ApiError} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {requireAllFound, requireCategories} from '../program/setupChecks';
+import {
+  requireAllFound,
+  requireApparatus,
+  requireCategories,
+} from '../program/requireRecords';
 import {apparatus} from './tables';
 
 function createPanel(
@@ -179,7 +183,7 @@ export async function removePanelField(
   {field, categoryIds, reason}: FieldRemoval,
 ): Promise<void> {
   const {program} = transaction;
-  requireFound(program.apparatusById.get(apparatusId), 'apparatusId');
+  requireApparatus(program, apparatusId);
   for (const category of requireCategories(program, categoryIds)) {
     const before = findPanel(category, apparatusId);
     if (!before) {

@@ -1,26 +1,19 @@
-import type {Category, IndexedProgram} from '@chalkmark/contract';
 import type {RuleSet} from '@chalkmark/scoring';
 import {eq, inArray} from 'drizzle-orm';
 import {isEqual, union} from 'es-toolkit';
 import {formatNames} from '../audit/formatNames';
 import type {Database} from '../database/database';
 import {getIdPosition} from '../database/getIdPosition';
-import {ApiError, requireFound} from '../http/ApiError';
+import {ApiError} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {assertNameAvailable, requireCategories} from '../program/setupChecks';
+import {requireCategories, requireCategory} from '../program/requireRecords';
+import {assertNameAvailable} from '../program/setupChecks';
 import {
   deleteDependentTeamRankings,
   removeCategoryFromPasses,
 } from './categoryReferences';
 import {insertCategories} from './insertCategories';
 import {categories} from './tables';
-
-export function requireCategory(
-  program: IndexedProgram,
-  categoryId: string,
-): Category {
-  return requireFound(program.categoriesById.get(categoryId), 'categoryId');
-}
 
 export async function addCategory(
   transaction: CompetitionTransaction,

@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import {gymnasts} from '../gymnasts/tables';
 import {ApiError, requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {requireCategory} from './categories';
+import {requireCategory} from '../program/requireRecords';
 import {
   copyCategoryReferences,
   removeCategoryFromPasses,

@@ -1,6 +1,6 @@
-import {createBatcher} from './createBatcher';
+import {createBatcher} from '../utilities/createBatcher';
+import {memoizeByIdentity} from '../utilities/memoizeByIdentity';
 import type {PooledDatabase} from './database';
-import {memoizeByIdentity} from './memoizeByIdentity';
 
 type Read<Result> = (pool: PooledDatabase, key: string) => Promise<Result>;
 

@@ -1,5 +1,5 @@
+import {memoizeByIdentity} from '../utilities/memoizeByIdentity';
 import type {Database} from './database';
-import {memoizeByIdentity} from './memoizeByIdentity';
 
 /** Builds a hot query once per connection. `build` ends with Drizzle's `prepare(name)`. */
 export function definePreparedQuery<Query>(

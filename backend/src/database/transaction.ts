@@ -1,8 +1,8 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pLimit from 'p-limit';
 import type pg from 'pg';
+import {memoizeByIdentity} from '../utilities/memoizeByIdentity';
 import {DRIZZLE_CONFIG, type Database, type PooledDatabase} from './database';
-import {memoizeByIdentity} from './memoizeByIdentity';
 
 const MAX_RUNNING_SNAPSHOT_COUNT = 3;
 

@@ -7,8 +7,8 @@ import {getLocalDate} from '../clock';
 import {closeCompetition} from '../competitions/lifecycle';
 import {competitions} from '../competitions/tables';
 import type {ServerContext} from '../context';
-import {describeError} from '../describeError';
 import {ignoreApiErrors} from '../http/ApiError';
+import {describeError} from '../utilities/describeError';
 import {finishAdminDeletion} from './finishAdminDeletion';
 
 const CLEANUP_INTERVAL_MS = 5 * 60_000;

@@ -8,12 +8,12 @@ import {compact, escapeRegExp, uniq} from 'es-toolkit';
 import {auditEntries} from '../audit/tables';
 import type {ServerContext} from '../context';
 import {gymnasts} from '../gymnasts/tables';
-import {requireFound} from '../http/ApiError';
 import {changeProgram} from '../program/changeProgram';
 import type {
   CompetitionScope,
   CompetitionTransaction,
 } from '../program/competitionTransaction';
+import {requireGymnast} from '../program/requireRecords';
 import {
   eraseAuditValues,
   ERASED_GYMNAST_COLUMNS,
@@ -83,10 +83,7 @@ export function eraseGymnast(
     {...scope, isAllowedWhenClosed: true},
     async transaction => {
       const {database, program} = transaction;
-      const gymnast = requireFound(
-        program.gymnastsById.get(gymnastId),
-        'gymnastId',
-      );
+      const gymnast = requireGymnast(program, gymnastId);
       await database
         .update(gymnasts)
         .set(ERASED_GYMNAST_COLUMNS)

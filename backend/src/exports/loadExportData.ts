@@ -12,6 +12,7 @@ import {collectRows} from '../database/forEachRow';
 import {selectGymnastIds} from '../gymnasts/selectGymnastIds';
 import {ApiError, requireFound} from '../http/ApiError';
 import {marks} from '../marks/tables';
+import {requireApparatus} from '../program/requireRecords';
 import {loadCategoryScores} from '../routines/scoreRows';
 import type {ExportContent, ExportContext} from './exportJob';
 
@@ -42,7 +43,7 @@ function assertValidScope({
   scope: {rankingId, apparatusId},
 }: ExportContext): void {
   if (apparatusId) {
-    requireFound(program.apparatusById.get(apparatusId), 'apparatusId');
+    requireApparatus(program, apparatusId);
   }
   if (!rankingId || program.categoriesById.has(rankingId)) {
     return;

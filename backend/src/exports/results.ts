@@ -11,6 +11,7 @@ import {
 import type {RankingRow, Standing} from '@chalkmark/scoring';
 import {groupBy, keyBy, mapValues} from 'es-toolkit';
 import {requireFound} from '../http/ApiError';
+import {requireGymnast} from '../program/requireRecords';
 import {buildRankingState} from '../rankings/rankingState';
 import type {ExportContext} from './exportJob';
 
@@ -64,7 +65,7 @@ function buildCategoryResults(
     category,
     isFinal: isRankingFinal(program, ranking, apparatusId ?? null),
     entries: (tables[apparatusId ?? '']?.rows ?? []).map(row => ({
-      gymnast: requireFound(program.gymnastsById.get(row.id), 'gymnastId'),
+      gymnast: requireGymnast(program, row.id),
       category,
       row,
       rowsByApparatusId: mapValues(rowIndexes, rowsById => rowsById[row.id]),

@@ -1,9 +1,9 @@
 import type {FileContent} from '@chalkmark/contract';
 import {throttle} from 'es-toolkit';
 import type {ServerContext} from '../context';
-import {describeError} from '../describeError';
 import {ApiError} from '../http/ApiError';
 import {notifyEvents} from '../live/notifications';
+import {describeError} from '../utilities/describeError';
 import type {ProgressListener} from '../workers/tasks';
 import type {ExportRequest} from './exportJob';
 import {MAX_QUEUED_EXPORT_COUNT} from './exportLimits';

@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {eraseGymnastHistory} from '../deletion/eraseGymnast';
-import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
+import {requireGymnast} from '../program/requireRecords';
 import {loadMarkedGymnastIds} from './gymnastQueries';
 import {gymnasts} from './tables';
 import {updateGymnast} from './updateGymnast';
@@ -12,10 +12,7 @@ export async function deleteGymnast(
   gymnastId: string,
 ): Promise<void> {
   const {database, program} = transaction;
-  const gymnast = requireFound(
-    program.gymnastsById.get(gymnastId),
-    'gymnastId',
-  );
+  const gymnast = requireGymnast(program, gymnastId);
   const markedIds = await loadMarkedGymnastIds(
     database,
     program.competition.id,

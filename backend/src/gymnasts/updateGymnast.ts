@@ -1,7 +1,7 @@
 import type {GymnastChanges} from '@chalkmark/contract';
 import {eq} from 'drizzle-orm';
-import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
+import {requireGymnast} from '../program/requireRecords';
 import {listGymnastChanges} from './gymnastAudit';
 import {loadNextStartOrder} from './gymnastQueries';
 import {
@@ -19,7 +19,7 @@ export async function updateGymnast(
   {category: categoryReference, reason, ...changes}: GymnastChanges,
 ): Promise<void> {
   const {database, program} = transaction;
-  const before = requireFound(program.gymnastsById.get(gymnastId), 'gymnastId');
+  const before = requireGymnast(program, gymnastId);
   const category = await resolveCategory(
     transaction,
     categoryReference ?? {id: before.categoryId},

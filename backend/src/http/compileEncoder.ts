@@ -1,6 +1,6 @@
 import {mapValues} from 'es-toolkit';
 import * as z from 'zod';
-import {memoizeByIdentity} from '../database/memoizeByIdentity';
+import {memoizeByIdentity} from '../utilities/memoizeByIdentity';
 
 const SYMMETRIC_TYPES = ['string', 'number', 'boolean', 'enum', 'literal'];
 

@@ -2,7 +2,7 @@ import {errorBodySchema} from '@chalkmark/contract';
 import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import * as z from 'zod';
-import {describeError} from '../describeError';
+import {describeError} from '../utilities/describeError';
 import {ApiError} from './ApiError';
 import {REQUEST_ID_HEADER} from './requestLogger';
 

@@ -7,7 +7,7 @@ import {
 import type {Response} from 'express';
 import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
-import {memoizeByIdentity} from '../database/memoizeByIdentity';
+import {memoizeByIdentity} from '../utilities/memoizeByIdentity';
 import {createSerializer} from './createSerializer';
 
 const MIN_COMPRESSED_BYTES = 4096;

@@ -2,7 +2,7 @@ import {EventEmitter} from 'node:events';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import {createConnectionConfig} from '../database/database';
-import {describeError} from '../describeError';
+import {describeError} from '../utilities/describeError';
 import {NOTIFICATION_CHANNEL, type Notification} from './notifications';
 
 const RECONNECT_DELAY_MS = 250;

@@ -3,7 +3,7 @@ import {sql} from 'drizzle-orm';
 import {throttle} from 'es-toolkit';
 import pLimit from 'p-limit';
 import type {ServerContext} from '../context';
-import {describeError} from '../describeError';
+import {describeError} from '../utilities/describeError';
 import {notifyEvents} from './notifications';
 import {passPresence} from './tables';
 

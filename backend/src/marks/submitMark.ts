@@ -9,8 +9,6 @@ import {formatRoutineKey} from '@chalkmark/scoring';
 import {loadSessions, toPrincipal} from '../auth/authenticate';
 import {requirePassIdentity, type Principal} from '../auth/principal';
 import type {ServerContext} from '../context';
-import {createBatcher} from '../database/createBatcher';
-import {memoizeByIdentity} from '../database/memoizeByIdentity';
 import {ApiError, catchApiError} from '../http/ApiError';
 import {
   runCompetitionTransaction,
@@ -20,6 +18,8 @@ import {saveRoutines} from '../routines/changeRoutines';
 import {redactRoutine} from '../routines/redactRoutine';
 import {assertOwnField, requireRoutineSetup} from '../routines/routineAccess';
 import {lockRoutineRows, toRoutine} from '../routines/routineRows';
+import {createBatcher} from '../utilities/createBatcher';
+import {memoizeByIdentity} from '../utilities/memoizeByIdentity';
 import {MarkBatch} from './MarkBatch';
 import {loadMarks, toMark} from './markRows';
 

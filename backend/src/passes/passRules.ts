@@ -4,6 +4,7 @@ import {
   type PassDetails,
 } from '@chalkmark/contract';
 import {ApiError, requireFound} from '../http/ApiError';
+import {requireApparatus} from '../program/requireRecords';
 
 /** Checks that the rights in `details` fit its role and refer to `program`. */
 export function assertPassDetails(
@@ -20,7 +21,7 @@ export function assertPassDetails(
     );
   }
   if (details.apparatusId) {
-    requireFound(program.apparatusById.get(details.apparatusId), 'apparatusId');
+    requireApparatus(program, details.apparatusId);
   }
   for (const categoryId of details.categoryIds ?? []) {
     requireFound(program.categoriesById.get(categoryId), 'categoryIds');

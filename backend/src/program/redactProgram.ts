@@ -1,6 +1,6 @@
 import type {Gymnast, Program, Role} from '@chalkmark/contract';
 import {partition, sortBy} from 'es-toolkit';
-import {memoizeByIdentity} from '../database/memoizeByIdentity';
+import {memoizeByIdentity} from '../utilities/memoizeByIdentity';
 
 function maskGymnast(gymnast: Gymnast): Gymnast {
   return {

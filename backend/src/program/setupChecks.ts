@@ -1,10 +1,5 @@
-import {
-  toNameKey,
-  type Category,
-  type IndexedProgram,
-} from '@chalkmark/contract';
-import {uniq} from 'es-toolkit';
-import {ApiError, requireFound} from '../http/ApiError';
+import {toNameKey} from '@chalkmark/contract';
+import {ApiError} from '../http/ApiError';
 
 interface NamedRecord {
   id: string;
@@ -42,23 +37,4 @@ export function assertWithinLimit(
       {details: {limit}},
     );
   }
-}
-
-/** Returns the record of each distinct id, or throws NOT_FOUND for the input named `field`. */
-export function requireAllFound<Value>(
-  recordsById: ReadonlyMap<string, Value>,
-  ids: readonly string[],
-  field: string,
-): Value[] {
-  return uniq(ids).map(id => requireFound(recordsById.get(id), field));
-}
-
-/** Returns every category if `categoryIds` is undefined. */
-export function requireCategories(
-  program: IndexedProgram,
-  categoryIds: readonly string[] | undefined,
-): Category[] {
-  return categoryIds
-    ? requireAllFound(program.categoriesById, categoryIds, 'categoryIds')
-    : program.categories;
 }

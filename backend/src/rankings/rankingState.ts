@@ -16,6 +16,7 @@ import {
 } from '@chalkmark/scoring';
 import {groupBy, uniq} from 'es-toolkit';
 import {requireFound} from '../http/ApiError';
+import {requireCategory, requireGymnast} from '../program/requireRecords';
 
 /** A ranking with the standings that it was computed from, keyed by gymnast id. It is never mutated. */
 export interface RankingState {
@@ -132,14 +133,8 @@ export function advanceRankingState(
   const {ranking} = state;
   const standings = new Map(state.standings);
   for (const result of results) {
-    const gymnast = requireFound(
-      program.gymnastsById.get(result.gymnastId),
-      'gymnastId',
-    );
-    const category = requireFound(
-      program.categoriesById.get(gymnast.categoryId),
-      'categoryId',
-    );
+    const gymnast = requireGymnast(program, result.gymnastId);
+    const category = requireCategory(program, gymnast.categoryId);
     const otherRoutines =
       standings
         .get(gymnast.id)

@@ -4,8 +4,8 @@ import {sql} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {selectJsonRows} from '../database/rowWriter';
-import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
+import {requireGymnast} from '../program/requireRecords';
 import {hasHiddenMembers} from './hiddenMembers';
 import type {RankingCache} from './rankingCache';
 import {
@@ -38,10 +38,7 @@ function listRowResults(
   program: IndexedProgram,
   result: KeyedRoutineResult,
 ): RowResult[] {
-  const {id, categoryId, teamId} = requireFound(
-    program.gymnastsById.get(result.gymnastId),
-    'gymnastId',
-  );
+  const {id, categoryId, teamId} = requireGymnast(program, result.gymnastId);
   const rowResults = [{rankingId: categoryId, rowId: id, result}];
   const teamRanking = program.teamRankings.find(
     ranking =>

@@ -10,12 +10,13 @@ import {categories} from '../categories/tables';
 import type {ServerContext} from '../context';
 import {lockCorrectableRoutine} from '../corrections/correctRoutine';
 import {setOutcome} from '../corrections/routineCorrections';
-import {ApiError, requireFound} from '../http/ApiError';
+import {ApiError} from '../http/ApiError';
 import {changeProgram} from '../program/changeProgram';
 import {
   getCompetitionScope,
   type CompetitionTransaction,
 } from '../program/competitionTransaction';
+import {requireCategory} from '../program/requireRecords';
 import {toRoutine, upsertRoutines} from '../routines/routineRows';
 import {loadCategoryScores, upsertScores} from '../routines/scoreRows';
 
@@ -35,10 +36,7 @@ export function changeCategoryResult(
   return changeProgram(context, getCompetitionScope(request), transaction =>
     change(
       transaction,
-      requireFound(
-        transaction.program.categoriesById.get(request.params.categoryId),
-        'categoryId',
-      ),
+      requireCategory(transaction.program, request.params.categoryId),
     ),
   );
 }

@@ -8,10 +8,11 @@ import {
 import {and, desc, eq, getTableColumns, gte, isNotNull} from 'drizzle-orm';
 import {categories, panels} from '../categories/tables';
 import {gymnasts} from '../gymnasts/tables';
-import {ApiError, requireFound} from '../http/ApiError';
+import {ApiError} from '../http/ApiError';
 import type {Database} from '../database/database';
 import {collectRows} from '../database/forEachRow';
 import type {CompetitionSnapshot} from '../program/readCompetition';
+import {requireApparatus} from '../program/requireRecords';
 import {redactRoutine} from './redactRoutine';
 import {toRoutine} from './routineRows';
 import {toRoutineScore} from './scoreRows';
@@ -27,7 +28,7 @@ export async function listApparatusRoutines(
       field: 'apparatusId',
     });
   }
-  requireFound(program.apparatusById.get(apparatusId), 'apparatusId');
+  requireApparatus(program, apparatusId);
   const query = database
     .select()
     .from(routines)

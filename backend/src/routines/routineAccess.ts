@@ -8,6 +8,7 @@ import {
 import type {Field, RoutineKey} from '@chalkmark/scoring';
 import {requirePassIdentity} from '../auth/principal';
 import {ApiError, requireFound} from '../http/ApiError';
+import {requireGymnast} from '../program/requireRecords';
 
 /** Returns the set-up of the routine `key`. Throws if it does not exist or lies outside the pass of `identity`. */
 export function requireRoutineSetup(
@@ -15,10 +16,7 @@ export function requireRoutineSetup(
   identity: Identity | null,
   key: RoutineKey,
 ): RoutineSetup {
-  const gymnast = requireFound(
-    program.gymnastsById.get(key.gymnastId),
-    'gymnastId',
-  );
+  const gymnast = requireGymnast(program, key.gymnastId);
   if (
     identity &&
     identity.role !== 'admin' &&

@@ -11,8 +11,7 @@ import {randomUUID} from 'node:crypto';
 import {formatNames} from '../audit/formatNames';
 import {ApiError} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {requireCategories} from '../program/setupChecks';
-import {requireRound} from './rounds';
+import {requireCategories, requireRound} from '../program/requireRecords';
 import {appendToSquad} from './squadMembers';
 import {squads} from './tables';
 

@@ -1,22 +1,17 @@
 import {
   MAX_ROUND_COUNT,
   type Competition,
-  type IndexedProgram,
-  type Round,
   type RoundDetails,
 } from '@chalkmark/contract';
 import {joinDetails} from '@chalkmark/terms';
 import {eq, max} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 import {getSingleRow} from '../database/database';
-import {ApiError, requireFound} from '../http/ApiError';
+import {ApiError} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
+import {requireRound} from '../program/requireRecords';
 import {assertNameAvailable, assertWithinLimit} from '../program/setupChecks';
 import {rounds} from './tables';
-
-export function requireRound(program: IndexedProgram, roundId: string): Round {
-  return requireFound(program.roundsById.get(roundId), 'roundId');
-}
 
 function formatRound({
   name,

@@ -11,7 +11,7 @@ import {loadNextStartOrder} from '../gymnasts/gymnastQueries';
 import {gymnasts} from '../gymnasts/tables';
 import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {requireAllFound} from '../program/setupChecks';
+import {requireAllFound} from '../program/requireRecords';
 
 function requireOptionalSquad(
   program: IndexedProgram,

@@ -10,8 +10,8 @@ import {eq, max} from 'drizzle-orm';
 import {getSingleRow} from '../database/database';
 import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
+import {requireRound} from '../program/requireRecords';
 import {assertNameAvailable, assertWithinLimit} from '../program/setupChecks';
-import {requireRound} from './rounds';
 import {squads} from './tables';
 
 function requireSquad(

@@ -1,32 +1,17 @@
 import {
   MAX_TEAM_RANKING_COUNT,
   type IndexedProgram,
-  type TeamRanking,
   type TeamRankingDetails,
 } from '@chalkmark/contract';
 import {eq} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 import {formatNames} from '../audit/formatNames';
 import {insertRows} from '../database/insertRows';
-import {requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {
-  assertNameAvailable,
-  assertWithinLimit,
-  requireCategories,
-} from '../program/setupChecks';
+import {requireCategories, requireTeamRanking} from '../program/requireRecords';
+import {assertNameAvailable, assertWithinLimit} from '../program/setupChecks';
 import {assignTeam} from './assignTeam';
 import {teamRankingCategories, teamRankings} from './tables';
-
-export function requireTeamRanking(
-  program: IndexedProgram,
-  teamRankingId: string,
-): TeamRanking {
-  return requireFound(
-    program.teamRankingsById.get(teamRankingId),
-    'teamRankingId',
-  );
-}
 
 function formatTeamRanking(
   program: IndexedProgram,
@@ -66,14 +51,12 @@ export async function addTeamRanking(
     'team rankings',
   );
   const id = randomUUID();
-  await database
-    .insert(teamRankings)
-    .values({
-      id,
-      competitionId: program.competition.id,
-      name,
-      countingScoreCount,
-    });
+  await database.insert(teamRankings).values({
+    id,
+    competitionId: program.competition.id,
+    name,
+    countingScoreCount,
+  });
   await storeCategories(transaction, id, categoryIds);
   transaction.recordAudit({
     action: 'teamsChanged',

@@ -15,14 +15,10 @@ import {difference} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {ApiError, requireFound} from '../http/ApiError';
 import type {CompetitionTransaction} from '../program/competitionTransaction';
-import {
-  assertNameAvailable,
-  assertWithinLimit,
-  requireAllFound,
-} from '../program/setupChecks';
+import {requireAllFound, requireTeamRanking} from '../program/requireRecords';
+import {assertNameAvailable, assertWithinLimit} from '../program/setupChecks';
 import {assignTeam} from './assignTeam';
 import {teams} from './tables';
-import {requireTeamRanking} from './teamRankings';
 
 function requireTeam(
   program: IndexedProgram,

@@ -3,9 +3,9 @@ import {MessageChannel} from 'node:worker_threads';
 import pLimit from 'p-limit';
 import type {Logger} from 'pino';
 import {Piscina} from 'piscina';
-import {describeError} from '../describeError';
 import {MAX_RUNNING_EXPORT_COUNT} from '../exports/exportLimits';
 import {ApiError} from '../http/ApiError';
+import {describeError} from '../utilities/describeError';
 import type {ProgressListener, TaskInput, TaskName, TaskOutput} from './tasks';
 import type {TaskMessage, TaskOutcome} from './worker';
 

@@ -5,7 +5,13 @@ import {
   ruleChangeSchema,
   scopedRuleChangeSchema,
 } from './categories';
-import {competitionParamsSchema, idSchema, nameSchema} from './primitives';
+import {
+  apparatusParamsSchema,
+  categoryParamsSchema,
+  competitionParamsSchema,
+  idSchema,
+  nameSchema,
+} from './primitives';
 import {panelSchema, programSchema} from './program';
 import type {RouteTable} from './route';
 
@@ -16,9 +22,6 @@ export const apparatusErrors = {
   LAST_E_FIELD: 409,
 } as const;
 
-const apparatusParamsSchema = competitionParamsSchema.extend({
-  apparatusId: idSchema,
-});
 const apparatusIdListSchema = z.array(idSchema).min(1).max(MAX_APPARATUS_COUNT);
 
 const apparatusSetSchema = scopedRuleChangeSchema.extend({
@@ -96,7 +99,7 @@ export const apparatusRoutes = {
     path: '/competitions/:competitionId/categories/:categoryId/apparatus',
     summary: "Set a category's apparatus and their order",
     roles: ['admin'],
-    params: competitionParamsSchema.extend({categoryId: idSchema}),
+    params: categoryParamsSchema,
     body: ruleChangeSchema.extend({apparatusIds: apparatusIdListSchema}),
     response: programSchema,
   },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  categoryParamsSchema,
   competitionParamsSchema,
   idSchema,
   nameSchema,
@@ -38,10 +39,6 @@ export const categorySplitSchema = z.object({
 });
 
 export type CategorySplit = z.output<typeof categorySplitSchema>;
-
-const categoryParamsSchema = competitionParamsSchema.extend({
-  categoryId: idSchema,
-});
 
 export const categoryRoutes = {
   addCategory: {

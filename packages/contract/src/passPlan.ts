@@ -1,4 +1,5 @@
 import {E_FIELDS, FIELDS, type Field} from '@chalkmark/scoring';
+import {range} from 'es-toolkit';
 import {isInPassScope} from './auth';
 import type {Pass, PassDetails} from './passes';
 import type {Category, Program} from './program';
@@ -67,7 +68,7 @@ function planPanelPasses(
     unassignedFields.length,
   );
 
-  return Array.from({length: passCount}, (_, index) => {
+  return range(passCount).map(index => {
     const isLast = index === passCount - 1;
     const fields = unassignedFields.slice(
       index,

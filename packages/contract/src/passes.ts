@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import * as z from 'zod';
 import {MAX_COMPETITION_DAY_COUNT} from './competitions';
 import {
@@ -27,14 +28,14 @@ const passUpdateSchema = z.object({
     .array(idSchema)
     .min(1)
     .max(MAX_PASS_CATEGORY_COUNT)
-    .overwrite(ids => [...new Set(ids)])
+    .overwrite(ids => uniq(ids))
     .nullable(),
   /** Local dates in the competition's time zone. */
   validDays: z
     .array(dateSchema)
     .min(1)
     .max(MAX_VALID_DAY_COUNT)
-    .overwrite(days => [...new Set(days)].sort()),
+    .overwrite(days => uniq(days).sort()),
 });
 
 export const passDetailsSchema = passUpdateSchema

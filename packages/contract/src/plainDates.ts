@@ -1,3 +1,5 @@
+import {range} from 'es-toolkit';
+
 // A date-only string parses as midnight UTC, where every day has the same length.
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -19,8 +21,7 @@ export function addDays(date: string, dayCount: number): string {
 
 /** Includes both ends. */
 export function listDates({startDate, endDate}: DateRange): string[] {
-  return Array.from(
-    {length: countDaysBetween(startDate, endDate) + 1},
-    (_, index) => addDays(startDate, index),
+  return range(countDaysBetween(startDate, endDate) + 1).map(dayCount =>
+    addDays(startDate, dayCount),
   );
 }

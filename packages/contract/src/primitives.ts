@@ -77,6 +77,12 @@ export const versionSchema = z.int32().min(0);
 export const fieldSchema = z.enum(FIELDS);
 export const emptyResponseSchema = z.object({isOk: z.literal(true)});
 export const competitionParamsSchema = z.object({competitionId: idSchema});
+export const apparatusParamsSchema = competitionParamsSchema.extend({
+  apparatusId: idSchema,
+});
+export const categoryParamsSchema = competitionParamsSchema.extend({
+  categoryId: idSchema,
+});
 
 export const EMPTY_RESPONSE = {isOk: true} as const;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {competitionParamsSchema, idSchema, reasonSchema} from './primitives';
+import {categoryParamsSchema, reasonSchema} from './primitives';
 import {programSchema} from './program';
 import type {RouteTable} from './route';
 
@@ -9,7 +9,7 @@ export const resultErrors = {CATEGORY_UNFINISHED: 409} as const;
 
 const categoryAction = {
   roles: ['admin'],
-  params: competitionParamsSchema.extend({categoryId: idSchema}),
+  params: categoryParamsSchema,
   response: programSchema,
 } as const;
 

@@ -6,6 +6,7 @@ import {
 } from '@chalkmark/scoring';
 import * as z from 'zod';
 import {
+  apparatusParamsSchema,
   competitionParamsSchema,
   fieldSchema,
   idSchema,
@@ -90,7 +91,7 @@ export const routineRoutes = {
     path: '/competitions/:competitionId/apparatus/:apparatusId/routines',
     summary: 'List the routines on one apparatus with the state of each field',
     roles: ['admin', 'judge', 'panelHead'],
-    params: competitionParamsSchema.extend({apparatusId: idSchema}),
+    params: apparatusParamsSchema,
     response: z.array(routineSchema),
   },
   listScores: {

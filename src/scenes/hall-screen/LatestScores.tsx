@@ -22,7 +22,7 @@ import {useAnimatedTarget} from './useAnimatedTarget';
 import {usePublicLabels} from './usePublicLabels';
 
 const FLASH_DURATION_MS = 4000;
-const MAX_NAME_LENGTH = 26;
+const MAX_FULL_NAME_LENGTH = 26;
 const MAX_SINGLE_COLUMN_TILE_COUNT = 4;
 
 interface RoutineProps {
@@ -70,7 +70,7 @@ function RoutineResult({
   tileStyles: {styles, fontSizes, isWide},
 }: RoutineProps): ReactElement {
   const translator = useTranslation();
-  const {name} = usePublicLabels(routine.gymnastId, MAX_NAME_LENGTH);
+  const {name} = usePublicLabels(routine.gymnastId, MAX_FULL_NAME_LENGTH);
   return (
     <>
       <HallText fontSize={fontSizes.name}>{name}</HallText>

@@ -18,7 +18,7 @@ import {usePublicLabels} from './usePublicLabels';
 
 const MOVE_DURATION_MS = 900;
 const FADE_DURATION_MS = 350;
-const MAX_NAME_LENGTH = 35;
+const MAX_FULL_NAME_LENGTH = 35;
 
 interface HallRowProps {
   row: RankingRow;
@@ -41,7 +41,10 @@ const HallRow = memo(
     const translator = useTranslation();
     const {t} = translator;
     const {styles, fontSizes} = useHallStyles();
-    const {name, startNo, clubName} = usePublicLabels(row.id, MAX_NAME_LENGTH);
+    const {name, startNo, clubName} = usePublicLabels(
+      row.id,
+      MAX_FULL_NAME_LENGTH,
+    );
     const translateY = useAnimatedTarget(
       initialOffset,
       offset,

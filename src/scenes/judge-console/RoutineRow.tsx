@@ -22,7 +22,7 @@ import {useProgram} from 'scenes/shared/ProgramProvider';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 
-const MAX_NAME_LENGTH = 40;
+const MAX_FULL_NAME_LENGTH = 40;
 
 /** The panel head's line: the spread flag, and the missing fields or the total. */
 function PanelSummary({view}: {view: RoutineView}): ReactElement {
@@ -87,7 +87,7 @@ export const RoutineRow = memo(function RoutineRowButton({
       <Stack gap="none" isFlexible>
         <Row align="flex-end">
           <Text variant="strong" style={styles.flexible}>
-            {formatShortName(t, slot.gymnast, MAX_NAME_LENGTH)}
+            {formatShortName(t, slot.gymnast, MAX_FULL_NAME_LENGTH)}
           </Text>
           {ownFields.length === 1 && (
             <Text

@@ -4,7 +4,7 @@ import {
   groupByCircuit,
   suggestSquadCount,
 } from '@chalkmark/scoring';
-import {clamp} from 'es-toolkit';
+import {clamp, uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Stepper} from 'components/Stepper';
@@ -32,7 +32,7 @@ export function FillRoundDialog({
       members.length > 0
         ? members
         : gymnasts.filter(gymnast => !gymnast.squadId);
-    return [...new Set(initialGymnasts.map(gymnast => gymnast.categoryId))];
+    return uniq(initialGymnasts.map(gymnast => gymnast.categoryId));
   });
   const [chosenSquadCount, setChosenSquadCount] = useState(
     round.squads.length || null,

@@ -19,7 +19,7 @@ interface Config {
   logLevel: string;
 }
 
-/** Its message is one sentence for the operator that names the setting. */
+/** Its message is one sentence for the operator that names the environment variable. */
 export class ConfigError extends Error {}
 
 const fileSchema = z.string().transform((filePath, context) => {

@@ -95,7 +95,7 @@ export class FaultInjector {
       () =>
         createApiClient(this.random.drawItem(servers).url, adminToken)
           .unlockField(request)
-          // An outdated revision means that an earlier try committed and its response was lost.
+          // An outdated revision means that an earlier attempt committed and its response was lost.
           .catch((error: unknown) =>
             getErrorCode(error) === 'REVISION_OUTDATED'
               ? null

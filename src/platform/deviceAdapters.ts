@@ -30,11 +30,11 @@ export interface DeviceAdapters {
   getTimeZone(): string;
   /** Keeps the screen on until the returned function is called. Calls may overlap. */
   keepScreenAwake(): Unsubscribe;
-  /** Makes a browser ask before it reloads or closes the page, until the returned function is called. */
+  /** Makes a browser prompt before it reloads or closes the page, until the returned function is called. */
   guardAgainstUnload(): Unsubscribe;
   /** Calls `listener` with the `key` of each key press outside inputs and dialogs. Only a browser reports them. */
   subscribeToKeyPresses?(listener: (key: string) => void): Unsubscribe;
-  /** Reloads a browser's page, if the server answers. */
+  /** Reloads a browser's page, if the server responds. */
   reloadApp?(): Promise<void>;
   /** Has a screen reader speak `message`. */
   announceMessage(message: string): void;

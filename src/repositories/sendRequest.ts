@@ -82,7 +82,7 @@ function readError(response: AxiosResponse, isBinary: boolean): AppError {
   );
 }
 
-/** Sends one request. Only a response that matches the contract counts, because a captive portal also answers 200. */
+/** Sends one request. Only a response that matches the contract counts, because a captive portal also returns 200. */
 export async function sendRequest(
   transport: Transport,
   route: RouteDefinition,

@@ -64,7 +64,7 @@ export async function clearOfflineCaches(
 
 /**
  * Wraps `storage` for queued marks, whose keys end with their profile key. If a write fails, it removes
- * the offline caches of the other profiles, which may have filled the quota, and tries once more.
+ * the offline caches of the other profiles, which may have filled the quota, and retries once.
  */
 export function createQueueStorage(storage: KeyValueStorage): KeyValueStorage {
   function isOtherProfileCache(key: string, queueKey: string): boolean {

@@ -48,12 +48,12 @@ function listOverflowingTexts(page) {
         const inner = element.getBoundingClientRect();
         const outer = container.getBoundingClientRect();
         // A line box is taller than its glyphs.
-        const slack = element.children.length === 0 ? inner.height / 5 : 0;
+        const tolerance = element.children.length === 0 ? inner.height / 5 : 0;
         return (
           inner.left >= outer.left &&
           inner.right <= outer.right &&
-          inner.top + slack >= outer.top &&
-          inner.bottom - slack <= outer.bottom
+          inner.top + tolerance >= outer.top &&
+          inner.bottom - tolerance <= outer.bottom
         );
       };
       return containers

@@ -144,7 +144,7 @@ test('an unknown path leads home', async ({server, openPage}) => {
   }
 });
 
-test('a link to an unknown or malformed competition says so and leads back', async ({
+test('a link to an unknown or malformed competition shows an error and leads back', async ({
   server,
   openPage,
 }) => {
@@ -193,7 +193,7 @@ test('a reload in Mark entry returns to the same routine', async ({
   await expect(getMarkEntry(page, 1)).toBeVisible();
 });
 
-test('the browser’s back asks before it discards a typed mark', async ({
+test('the browser’s back prompts before it discards a typed mark', async ({
   server,
   openPage,
 }) => {
@@ -208,7 +208,7 @@ test('the browser’s back asks before it discards a typed mark', async ({
   await expect(page).toHaveURL(entryUrl);
 });
 
-test('Back asks before it discards a half-typed paper slip', async ({
+test('Back prompts before it discards a half-typed paper slip', async ({
   server,
   openPage,
 }) => {

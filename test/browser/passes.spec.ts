@@ -39,7 +39,7 @@ test('issued passwords survive leaving the competition and go only when the admi
   await expect(passwordText).toBeHidden();
 });
 
-test('the browser asks before it closes a page that holds passwords', async ({
+test('the browser prompts before it closes a page that holds passwords', async ({
   server,
   openPage,
 }) => {
@@ -50,18 +50,18 @@ test('the browser asks before it closes a page that holds passwords', async ({
   await expect(passwordText).toBeVisible();
 });
 
-test("a dead phone is replaced with a new password, and the judge's marks stay", async ({
+test("a failed phone is replaced with a new password, and the judge's marks stay", async ({
   server,
   openPage,
 }) => {
   const competition = await createTestCompetition(server);
-  const deadPhone = await openConsole(openPage, competition, {
+  const previousPhone = await openConsole(openPage, competition, {
     label: 'Alex Moor',
     fields: ['E1'],
   });
-  await sendMarks(deadPhone, 1, {E1: '0.5'});
-  await expect(getRoutineRow(deadPhone, 1)).toContainText('Sent');
-  await deadPhone.close();
+  await sendMarks(previousPhone, 1, {E1: '0.5'});
+  await expect(getRoutineRow(previousPhone, 1)).toContainText('Sent');
+  await previousPhone.close();
 
   const adminPage = await openCompetition(openPage, competition, 'access');
   await expect(getPassRow(adminPage, 'Alex Moor')).toContainText(

@@ -20,7 +20,7 @@ async function openJudgeSettings(page) {
   await page.getByRole('dialog').getByText('Settings').click();
 }
 
-test('sign-in says that it needs a connection', async ({openPage}) => {
+test('an offline sign-in shows a connection error', async ({openPage}) => {
   const page = await openPage('phone');
   await page.goto('/app/');
   await page.getByLabel('Competition code').fill('ACDEFH');
@@ -73,7 +73,7 @@ test('a QR link fills the form once and leaves the address bar', async ({
   await expect(getAccessPassword(page)).toHaveValue('');
 });
 
-test('a QR link asks before it replaces a sign-in', async ({
+test('a QR link prompts before it replaces a sign-in', async ({
   server,
   openPage,
 }) => {

@@ -95,7 +95,7 @@ test('the search finds a name that is typed without its accents', async ({
   ]);
 });
 
-test('a search with no match says what to try', async ({server, openPage}) => {
+test('a search with no match shows a hint', async ({server, openPage}) => {
   const page = await openPage();
   await openStartList(server, page, {});
   await page.getByLabel('Search gymnasts').fill('999');

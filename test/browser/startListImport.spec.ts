@@ -125,7 +125,7 @@ test('another sheet of a workbook can be chosen', async ({
   ]);
 });
 
-test('a retry after a lost response imports nobody twice', async ({
+test('a retry after a lost response imports no gymnast twice', async ({
   server,
   openPage,
 }) => {

@@ -193,7 +193,7 @@ test('the order in which marks arrive never changes the live ranking', async () 
     }
     await expect.poll(() => getRanking()?.version).toBe(6);
     const liveTables = getRanking().tables;
-    // A change to the set-up makes the server compute the ranking from nothing.
+    // A change to the set-up makes the server compute the ranking from an empty cache.
     await competition.adminApi.addCategory({
       params: competition.params,
       body: {name: 'Open'},

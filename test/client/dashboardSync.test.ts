@@ -10,7 +10,7 @@ import {startTestServer} from '../support/testServer';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-/** Sends three `dashboard.changed` events while no request is answered. */
+/** Sends three `dashboard.changed` events while all responses are pending. */
 async function changeDashboardOnSlowLink() {
   const competition = await createTestCompetition(server);
   const socket = new FakeSocket();

@@ -78,7 +78,7 @@ describe('paging', () => {
     );
   });
 
-  test('a page is never empty, whatever became of its ranking', () => {
+  test('a page is never empty after its ranking changes', () => {
     fc.assert(
       fc.property(
         rankingLists,

@@ -113,7 +113,7 @@ test('a slow handshake does not count towards the silence timeout', () => {
   expect(sockets[1].isClosed).toBe(false);
 });
 
-test('the client tries again if the socket constructor throws', () => {
+test('the client retries if the socket constructor throws', () => {
   const openSocket = vi.fn(() => {
     throw new Error('The socket is blocked');
   });

@@ -211,7 +211,7 @@ describe('a revoked pass', () => {
   });
 });
 
-test('a 401 for an older token signs nobody out', async () => {
+test('a 401 for an older token does not end the current session', async () => {
   const {device, pass, getSession} = await startJudge();
   const {session} = device.client;
   const olderToken = session.getEndpoint().token;

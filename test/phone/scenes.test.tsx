@@ -30,7 +30,7 @@ let server;
 let sampleIds;
 
 beforeAll(async () => {
-  // A real server answers at any time, so its updates cannot be wrapped in act().
+  // A real server responds at any time, so its updates cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = await startServerProcess();
   sampleIds = await server.runCommand('seedSample');

@@ -4,7 +4,7 @@ import {fetchSampleIds} from '../../dev/screens/sampleIds';
 import {createTestCompetition} from '../support/testCompetition';
 import {startTestServer} from '../support/testServer';
 
-// The child process of startServerProcess.ts. It answers each command with one message.
+// The child process of startServerProcess.ts. It responds to each command with one message.
 const server = await startTestServer();
 let competition;
 

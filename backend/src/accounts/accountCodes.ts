@@ -76,7 +76,7 @@ export async function deleteAccountCodes(
   await database.delete(accountCodes).where(eq(accountCodes.email, email));
 }
 
-/** Leaves the invitations of other clubs, whose disappearance would tell them that the address is in use. */
+/** Leaves the invitations of other clubs, whose disappearance would reveal that the address is in use. */
 export async function deleteClubAccountCode(
   database: Database,
   {clubId, email}: Pick<AccountCode, 'clubId' | 'email'>,

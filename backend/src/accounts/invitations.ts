@@ -71,7 +71,7 @@ async function assertBelowAdminLimit(
 
 /**
  * Mails an invitation code. An address that belongs to another club is mailed an explanation instead of the code.
- * It takes the same steps and is listed as invited too, so that the caller cannot tell the difference.
+ * It takes the same steps and is listed as invited too, so that the caller cannot distinguish the two cases.
  */
 export async function inviteAdmin(
   context: InvitationContext,

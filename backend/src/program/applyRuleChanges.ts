@@ -71,7 +71,7 @@ function findGymnastRuleChanges(
     if (kind !== 'none') {
       changes.set(gymnast.id, kind);
     } else if (gymnastBefore?.isWithdrawn && !gymnast.isWithdrawn) {
-      // Her unfinished routines did not follow a panel that shrank while her category was final.
+      // The gymnast's unfinished routines did not follow a panel that shrank while her category was final.
       changes.set(gymnast.id, 'panelShrink');
     }
   }

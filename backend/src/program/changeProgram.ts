@@ -26,7 +26,7 @@ export function assertNotClosed({competition}: IndexedProgram): void {
 
 /**
  * The one way to change a competition's set-up. `work` writes its rows and audit entries. This function then
- * protects final results, rescores routines, requires a reason where one is due, and tells every client to refetch.
+ * protects final results, rescores routines, requires a reason where one is due, and notifies every client to refetch.
  */
 export function changeProgram(
   context: ServerContext,

@@ -76,7 +76,7 @@ function computeTable(
   });
 }
 
-/** Computes a ranking from nothing. `scores` may include other categories' routines. */
+/** Computes a ranking from an empty cache. `scores` may include other categories' routines. */
 export function buildRankingState(
   program: IndexedProgram,
   rankingId: string,

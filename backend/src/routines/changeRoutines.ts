@@ -98,7 +98,7 @@ function deriveChange(
   };
 }
 
-/** Any change to a field answers its open unlock request. */
+/** Any change to a field resolves its open unlock request. */
 async function resolveUnlockRequests(
   transaction: CompetitionTransaction,
   {locked, row}: DerivedChange,

@@ -32,7 +32,7 @@ const enteredMarksSchema = z.object({
       fieldRevisionSchema
         .extend({
           value: markValueSchema,
-          /** A judge's mark does not raise the revision, so replacing a sent mark must be asked for. */
+          /** A judge's mark does not raise the revision, so replacing a sent mark must be requested explicitly. */
           shouldReplace: z.boolean().optional(),
         })
         .superRefine(checkMarkValue),

@@ -14,7 +14,7 @@ export interface FileContent {
   bytes: Uint8Array;
 }
 
-/** The response schema of a route that answers with a file instead of JSON. */
+/** The response schema of a route that responds with a file instead of JSON. */
 export const fileResponseSchema = z.custom<FileContent>();
 /** Carries the URL-encoded name of a file response. */
 export const FILE_NAME_HEADER = 'x-file-name';

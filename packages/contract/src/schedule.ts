@@ -36,7 +36,7 @@ export const roundFillSchema = z.object({
 });
 
 const squadMembersSchema = z.object({
-  /** Null stands for the gymnasts who have no squad. */
+  /** Null means the gymnasts who have no squad. */
   squadId: idSchema.nullable(),
   gymnastIds: z.array(idSchema).min(1).max(MAX_GYMNAST_COUNT),
 });

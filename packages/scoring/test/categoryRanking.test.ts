@@ -17,7 +17,7 @@ describe('ties', () => {
     bea: {beam: createScored(12_000, 8500)},
   };
 
-  test('are broken by the E score, and both rows say so', () => {
+  test('are broken by the E score, and both rows record the tie-break', () => {
     expect(rankGymnasts('beam', equalTotals)).toMatchObject([
       {id: 'bea', rank: 1, tieBreak: 'eScore'},
       {id: 'ada', rank: 2, tieBreak: 'eScore'},

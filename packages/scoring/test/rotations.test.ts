@@ -80,7 +80,7 @@ test('the start order stays fixed when its rotation is off', () => {
   expect(rotations[2].gymnastIds).toEqual(['0.0', '0.1', '0.2']);
 });
 
-test('with no rounds everyone is one squad, and each apparatus lists only its own gymnasts', () => {
+test('with no rounds all gymnasts form one squad, and each apparatus lists only its own gymnasts', () => {
   const gymnasts = [
     {id: 'girl', categoryId: 'girls', squadId: null},
     {id: 'boy', categoryId: 'boys', squadId: null},
@@ -205,7 +205,7 @@ test('every gymnast is listed exactly once on each of her apparatus', () => {
   );
 });
 
-test('a late entry changes no slot and nobody else’s order', () => {
+test('a late entry changes no slot and no other gymnast’s order', () => {
   const schedule = createSchedule(FIVE_SQUADS);
   const gymnasts = [
     ...schedule.gymnasts,

@@ -13,7 +13,7 @@ import {
 import {UnlockRequestCard} from 'scenes/shared/judging/UnlockRequestCard';
 import {useAdoptableQueues} from 'scenes/shared/judging/useAdoptableQueues';
 
-/** The most urgent thing that the judge must know. It is below the list, where it moves no row. */
+/** The notice with the highest priority. It is below the list, where it moves no row. */
 export function ConsoleNotice({
   onOpenSlot,
 }: {

@@ -27,7 +27,7 @@ interface DiscardGuardProps {
   ref?: Ref<DiscardGuardHandle>;
 }
 
-/** Asks before typed marks are lost to the back button, a reload or another routine. */
+/** Prompts before typed marks are lost to the back button, a reload or another routine. */
 export function DiscardGuard({
   isDirty,
   slot,

@@ -20,7 +20,7 @@ export function isMarkTextIncomplete(field: Field, text: string): boolean {
 }
 
 /**
- * Returns the decimal that the typed `text` stands for. A point is implied only after a leading zero ("08" is 0.8)
+ * Returns the decimal that the typed `text` represents. A point is implied only after a leading zero ("08" is 0.8)
  * and before the hundredths of a deduction ("125" is 1.25). Any other number stays whole.
  */
 export function insertDecimalPoint(field: Field, text: string): string {

@@ -7,7 +7,7 @@ import {ConfirmDialog} from 'components/ConfirmDialog';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
 
-/** While `isDirty`, asks before a back button or gesture leaves the scene. */
+/** While `isDirty`, prompts before a back button or gesture leaves the scene. */
 export function UnsavedInputGuard({
   isDirty,
 }: {

@@ -8,7 +8,7 @@ import {useClient} from 'services/ClientProvider';
 import {useProgram} from './ProgramProvider';
 import {useErrorMessage} from './useErrorMessage';
 
-/** Sends one change to the set-up. It is called again, with `reason`, if the server asks for one. */
+/** Sends one change to the set-up. It is called again, with `reason`, if the server requires one. */
 export type ProgramRequest = (context: {
   repositories: Repositories;
   competitionId: string;

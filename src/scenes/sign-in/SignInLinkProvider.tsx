@@ -57,7 +57,7 @@ function LinkDialog({
   );
 }
 
-/** Receives the links in passes' QR codes, and asks before one changes the server or replaces a sign-in. */
+/** Receives the links in passes' QR codes, and prompts before one changes the server or replaces a sign-in. */
 export function SignInLinkProvider({
   children,
 }: PropsWithChildren): ReactElement {

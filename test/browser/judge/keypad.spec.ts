@@ -86,7 +86,7 @@ test('a hardware keyboard alone marks one gymnast after another', async ({
   }
 });
 
-test('a value off the step or out of range cannot be sent, and the keypad says why', async ({
+test('a value off the step or out of range cannot be sent, and the keypad shows the cause', async ({
   server,
   openPage,
 }) => {
@@ -156,7 +156,7 @@ test('"No penalty" sends an NS of 0.00 with one key and the confirmation', async
   await expect.poll(fetchFields).toMatchObject({NS: {state: 'sent', value: 0}});
 });
 
-test('going back asks before a typed value is lost', async ({
+test('going back prompts before a typed value is lost', async ({
   server,
   openPage,
 }) => {
@@ -172,7 +172,7 @@ test('going back asks before a typed value is lost', async ({
   await expect(getRoutineRow(page, 1)).toContainText('Not started');
 });
 
-test('a reload asks before a typed value is lost', async ({
+test('a reload prompts before a typed value is lost', async ({
   server,
   openPage,
 }) => {
@@ -233,7 +233,7 @@ test('on a phone in landscape, the confirmation shows every value without scroll
   }
 });
 
-test('on a tablet, choosing another gymnast asks before a typed value is lost', async ({
+test('on a tablet, choosing another gymnast prompts before a typed value is lost', async ({
   server,
   openPage,
 }) => {

@@ -185,7 +185,7 @@ test('a queued mark can be edited only until its first attempt', async ({
   await expect(getRoutineRow(page, 2)).toHaveText(/0\.90.*Sent/);
 });
 
-test('a screen reader hears that a mark is queued and then sent', async ({
+test('a mark is announced to screen readers as queued and then as sent', async ({
   server,
   openPage,
 }) => {

@@ -110,7 +110,7 @@ test('a granted unlock request reopens the keypad', async ({
     .toMatchObject({E2: {state: 'sent', value: 900}});
 });
 
-test('a denied unlock request leaves the field locked and tells the judge', async ({
+test('a denied unlock request leaves the field locked and notifies the judge', async ({
   server,
   openPage,
 }) => {

@@ -94,7 +94,7 @@ export function createBlankLine(
   };
 }
 
-/** Repeats `heading`, so that the signatures say what they confirm even if they land on a page of their own. */
+/** Repeats `heading`, so that the signatures keep their context after a page break. */
 export function createSignatureBlock(
   heading: string,
   notes: string[],

@@ -43,7 +43,7 @@ export const EXPORT_ITEMS: Record<
 export interface ExportSelection {
   kind: ExportKind;
   format: ExportFormat;
-  /** For diplomas. Absent means everyone. */
+  /** For diplomas. Absent means all gymnasts. */
   maxRank?: number;
 }
 

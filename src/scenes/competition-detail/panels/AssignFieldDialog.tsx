@@ -18,7 +18,7 @@ import {usePassMutation} from '../access/usePassMutation';
 interface AssignFieldDialogProps {
   apparatus: Apparatus;
   field: Field;
-  /** Null stands for every category. */
+  /** Null means every category. */
   categoryId: string | null;
   onClose: () => void;
 }

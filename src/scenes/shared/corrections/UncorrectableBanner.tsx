@@ -37,7 +37,7 @@ function FinalBanner({category}: {category: Category}): ReactElement {
   );
 }
 
-/** Says why the gymnast's routines cannot be corrected. Renders nothing if they can. */
+/** Explains why the gymnast's routines cannot be corrected. Renders nothing if they can. */
 export function UncorrectableBanner({
   gymnastId,
 }: {

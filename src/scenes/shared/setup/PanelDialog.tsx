@@ -27,7 +27,7 @@ const E_JUDGE_OPTIONS = E_FIELDS.map((_, index) => ({
 interface PanelDialogProps {
   /** Null edits the judges on every apparatus and leaves the attempts alone. */
   apparatus: Apparatus | null;
-  /** Null stands for every category. */
+  /** Null means every category. */
   initialCategoryId: string | null;
   onClose: () => void;
 }

@@ -10,7 +10,7 @@ import {createStartNumberAllocator} from '@chalkmark/start-list';
 import {omit} from 'es-toolkit';
 import * as z from 'zod';
 
-/** Option values that stand beside ids in a Select. */
+/** Sentinel values for a Select whose other values are ids. */
 export const NEW_CATEGORY = 'new';
 export const AUTOMATIC_SQUAD = 'automatic';
 

@@ -55,14 +55,17 @@ async function addIncidents(
   });
 }
 
-/** Scores the first two rotations and the start of the third. */
+/** Scores the first round, and the second up to the start of its third rotation. */
 export async function scoreSampleCompetition(
   api: ApiClient,
   judges: JudgeClients,
   program: IndexedProgram,
 ): Promise<void> {
   const random = new SeededRandom(1);
-  const sendMarks = (key: RoutineKey, fields: Field[]): Promise<void> =>
+  const sendMarks = (
+    key: RoutineKey,
+    fields: Field[] = findRoutineSetup(program, key)?.panel.fields ?? [],
+  ): Promise<void> =>
     judges.sendMarks(
       key,
       Object.fromEntries(
@@ -70,9 +73,20 @@ export async function scoreSampleCompetition(
       ),
     );
 
+  const [finishedRound, runningRound] = program.rounds;
+  const rotations = buildRotations(program);
+  for (const rotation of rotations.filter(
+    ({roundId}) => roundId === finishedRound?.id,
+  )) {
+    await Promise.all(
+      listRotationKeys(program, rotation).map(key => sendMarks(key)),
+    );
+  }
+
   const completeKeys: RoutineKey[] = [];
-  for (const rotation of buildRotations(program).filter(
-    ({number}) => number <= RUNNING_ROTATION_NUMBER,
+  for (const rotation of rotations.filter(
+    ({number, roundId}) =>
+      roundId === runningRound?.id && number <= RUNNING_ROTATION_NUMBER,
   )) {
     const keys = listRotationKeys(program, rotation);
     const finishedCount =
@@ -80,7 +94,7 @@ export async function scoreSampleCompetition(
         ? FINISHED_COUNT_IN_RUNNING_ROTATION
         : keys.length;
     for (const key of keys.slice(0, finishedCount)) {
-      await sendMarks(key, findRoutineSetup(program, key)?.panel.fields ?? []);
+      await sendMarks(key);
       completeKeys.push(key);
     }
     const runningKey = keys[finishedCount];

@@ -26,6 +26,7 @@ const BOYS_FIRST_NAMES = [
 const ENTRIES = [
   {category: 'Girls U11', age: 10, count: 16},
   {category: 'Girls U13', age: 12, count: 14},
+  {category: 'Girls U15', age: 14, count: 16},
   {category: BOYS_CATEGORY, age: 12, count: BOYS_FIRST_NAMES.length},
 ];
 
@@ -130,22 +131,30 @@ export async function setUpSampleCompetition(
     body: {categoryIds: boysIds, ruleSet: RULE_PRESETS.club},
   });
 
-  const {rounds} = await api.addRound({
-    params,
-    body: {
-      name: 'Morning',
-      date,
-      startTime: '09:30',
-      isStartOrderRotated: true,
+  const roundPlans = [
+    {name: 'Morning', startTime: '09:30', categoryIds: boysIds, squadCount: 2},
+    {
+      name: 'Midday',
+      startTime: '12:30',
+      categoryIds: girlsIds.slice(0, 2),
+      squadCount: 5,
     },
-  });
-  await api.fillRound({
-    params: {...params, roundId: findIdByName(rounds, 'Morning')},
-    body: {
-      categoryIds: [...girlsIds, ...boysIds],
-      squadCount: 7,
-      squadNamePrefix: 'Squad',
+    {
+      name: 'Afternoon',
+      startTime: '16:00',
+      categoryIds: girlsIds.slice(2),
+      squadCount: 2,
     },
-  });
+  ];
+  for (const {name, startTime, categoryIds, squadCount} of roundPlans) {
+    const {rounds} = await api.addRound({
+      params,
+      body: {name, date, startTime, isStartOrderRotated: true},
+    });
+    await api.fillRound({
+      params: {...params, roundId: findIdByName(rounds, name)},
+      body: {categoryIds, squadCount, squadNamePrefix: 'Squad'},
+    });
+  }
   return api.startCompetition({params});
 }

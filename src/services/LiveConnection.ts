@@ -1,6 +1,7 @@
 import {
   CLOSE_CODE_UNAUTHORIZED,
   errorCodeSchema,
+  HEARTBEAT_INTERVAL_MS,
   liveMessageSchema,
   SOCKET_PATH,
   type ErrorCode,
@@ -28,6 +29,7 @@ export class LiveConnection {
   private socket: Socket | null = null;
   private isSubscribed = false;
   private failureCount = 0;
+  private lastMessageAtMs = 0;
   /** The silence timeout while there is a socket, otherwise the reconnect delay. */
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -35,10 +37,13 @@ export class LiveConnection {
     this.options = options;
   }
 
-  /** Opens a socket at once, unless one is subscribed. */
+  /** Opens a socket at once, unless one is subscribed and has missed no heartbeat, as it does while a phone sleeps. */
   connect(): void {
     if (this.isSubscribed) {
-      return;
+      if (Date.now() - this.lastMessageAtMs <= HEARTBEAT_INTERVAL_MS) {
+        return;
+      }
+      this.options.onDisconnect();
     }
     this.disconnect();
     const {serverUrl} = this.options;
@@ -106,6 +111,7 @@ export class LiveConnection {
       return;
     }
     this.restartSilenceTimer();
+    this.lastMessageAtMs = Date.now();
     for (const event of events) {
       if (event.type === 'subscribed') {
         this.isSubscribed = true;

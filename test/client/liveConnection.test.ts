@@ -121,3 +121,16 @@ test('the client retries if the socket constructor throws', () => {
   vi.advanceTimersToNextTimer();
   expect(openSocket).toHaveBeenCalledTimes(2);
 });
+
+test('a resume keeps a socket that is alive', () => {
+  const {connection, sockets} = openConnection();
+  connection.connect();
+  expect(sockets).toHaveLength(1);
+});
+
+test('a resume replaces a socket that missed a heartbeat', () => {
+  const {connection, sockets} = openConnection();
+  vi.advanceTimersByTime(4000);
+  connection.connect();
+  expect(sockets).toHaveLength(2);
+});

@@ -21,7 +21,6 @@ export class FakeDevice {
   writeDelayMs = 0;
   /** The total length of the values that the storage can hold. */
   storageQuota = Infinity;
-  private readonly resumeListeners = new Set<() => void>();
   private process: {client: Client; kill(): void} | null = null;
 
   constructor(
@@ -60,11 +59,6 @@ export class FakeDevice {
 
   killApp(): void {
     this.process?.kill();
-  }
-
-  /** Reports that the network or the app has come back. */
-  emitResume(): void {
-    this.resumeListeners.forEach(listener => listener());
   }
 
   private createStorage(killSignal: AbortSignal): KeyValueStorage {
@@ -106,10 +100,7 @@ export class FakeDevice {
       },
       lifecycle: {
         isInForeground: () => true,
-        subscribeToResume: listener => {
-          this.resumeListeners.add(listener);
-          return () => this.resumeListeners.delete(listener);
-        },
+        subscribeToResume: () => noop,
       },
       http: this.http,
       openSocket: this.options.openSocket ?? (url => new WebSocket(url)),

@@ -65,7 +65,6 @@ export const colors = {
   bronze: '#DDA276',
   text: '#FFFFFF',
   textSecondary: '#9B9B9B',
-  textInverse: '#000000',
   qrForeground: '#000000',
   qrBackground: '#FFFFFF',
   status,
@@ -94,7 +93,6 @@ export const fontSizes = {
   hallName: 48,
   hallFigure: 64,
   hallScore: 112,
-  hallScoreLarge: 160,
 } as const;
 
 export const spacing = {

@@ -3,5 +3,6 @@ export * from './dates';
 export * from './decimals';
 export * from './joinDetails';
 export * from './languages';
+export * from './logo';
 export * from './rules';
 export * from './terms';

@@ -17,7 +17,6 @@ interface CalendarProps {
   value: string | null;
   today: string;
   minDate?: string;
-  maxDate?: string;
   onChange: (date: string) => void;
 }
 
@@ -25,7 +24,6 @@ export function Calendar({
   value,
   today,
   minDate,
-  maxDate,
   onChange,
 }: CalendarProps): ReactElement {
   const {t, language, formatDate} = useTranslation();
@@ -39,7 +37,7 @@ export function Calendar({
     if (!month.isSame(date, 'month')) {
       return <View key={date} style={styles.day} />;
     }
-    const isOutOfRange = date < (minDate || date) || date > (maxDate || date);
+    const isBeforeMinDate = date < (minDate || date);
     return (
       <Touchable
         key={date}
@@ -47,7 +45,7 @@ export function Calendar({
         aria-label={formatDate(date)}
         aria-checked={date === value}
         aria-current={date === today ? 'date' : undefined}
-        isDisabled={isOutOfRange}
+        isDisabled={isBeforeMinDate}
         onPress={() => onChange(date)}
         style={[
           styles.day,

@@ -13,15 +13,12 @@ export interface DatePickerProps extends FieldProps {
   value: string | null;
   onChange: (date: string) => void;
   minDate?: string;
-  maxDate?: string;
-  isDisabled?: boolean;
 }
 
 export function DatePicker({
   value,
   onChange,
   minDate,
-  maxDate,
   ...fieldProps
 }: DatePickerProps): ReactElement {
   const {t, formatDate} = useTranslation();
@@ -48,7 +45,6 @@ export function DatePicker({
             value={value}
             today={dayjs().format(PLAIN_DATE_FORMAT)}
             minDate={minDate}
-            maxDate={maxDate}
             onChange={selectDate}
           />
         </Dialog>

@@ -27,7 +27,6 @@ export interface ListRowProps {
   variant?: 'card' | 'plain';
   /** Tints the border and the icon. */
   tone?: StatusTone;
-  isSelected?: boolean;
   isMuted?: boolean;
   isDisabled?: boolean;
   /** Replaces the accessible name of a pressable row, which defaults to its text. */
@@ -47,7 +46,6 @@ export function ListRow({
   onPress,
   variant = 'card',
   tone,
-  isSelected = false,
   isMuted = false,
   isDisabled,
   'aria-label': accessibleName,
@@ -91,13 +89,11 @@ export function ListRow({
         styles.row,
         variant === 'card' && styles.card,
         tone && {borderColor: colors.status[tone].border},
-        isSelected && styles.selected,
         style,
       ]}>
       {onPress ? (
         <Touchable
           aria-label={accessibleName}
-          aria-current={isSelected}
           isDisabled={isDisabled}
           onPress={() => onPress()}
           style={styles.content}>

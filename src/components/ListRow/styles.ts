@@ -15,7 +15,6 @@ export const createStyles = ({
       borderColor: colors.divider,
       backgroundColor: colors.surface,
     },
-    selected: {borderColor: colors.accent, backgroundColor: colors.accentSoft},
     content: {
       flex: 1,
       flexDirection: 'row',

@@ -1,13 +1,10 @@
+import {LOGO_TICK_PATH} from '@chalkmark/terms';
 import {useId, type ReactElement} from 'react';
 import {Defs, LinearGradient, Path, Rect, Stop, Svg} from 'react-native-svg';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {useTheme} from 'theme';
-
-/** The same outline as in assets/logo.svg. */
-const TICK_PATH =
-  'M11.5 34.5 17 28.8 26.2 37.4C32.5 28 40.5 19.8 50.5 13.5L46.8 18.2 53 14.8 48.4 20.8 52.5 18.8C42.5 28.2 34.6 38.4 28.2 50L25 50.4C21.2 44.6 16.7 39.3 11.5 34.5Z';
 
 const WORDMARK_SCALE = 0.66;
 
@@ -35,7 +32,7 @@ export function Logo({size = 48, hasWordmark = true}: LogoProps): ReactElement {
           </LinearGradient>
         </Defs>
         <Rect width={64} height={64} rx={16} fill={`url(#${gradientId})`} />
-        <Path d={TICK_PATH} fill={colors.text} />
+        <Path d={LOGO_TICK_PATH} fill={colors.text} />
       </Svg>
       {hasWordmark && (
         <Text

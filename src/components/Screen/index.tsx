@@ -4,8 +4,6 @@ import {
   useWindowDimensions,
   View,
   type LayoutChangeEvent,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
 import {ScrollArea} from 'components/ScrollArea';
 import {useStyles} from 'theme';
@@ -28,7 +26,6 @@ export interface ScreenProps {
   layout?: 'scroll' | 'fill';
   /** Centres the content vertically. */
   isCentered?: boolean;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
 export function Screen({
@@ -38,18 +35,12 @@ export function Screen({
   width = 'content',
   layout = 'scroll',
   isCentered = false,
-  contentStyle,
 }: ScreenProps): ReactElement {
   const styles = useStyles(createStyles);
   const {height: windowHeight} = useWindowDimensions();
   const [isCramped, setIsCramped] = useState(false);
   const columnStyle = [styles.column, styles[width]];
-  const bodyStyle = [
-    columnStyle,
-    styles.body,
-    isCentered && styles.centered,
-    contentStyle,
-  ];
+  const bodyStyle = [columnStyle, styles.body, isCentered && styles.centered];
 
   function updateIsCramped({nativeEvent: {layout}}: LayoutChangeEvent): void {
     // In a browser, a covered screen has no height.

@@ -8,8 +8,6 @@ import {createStyles} from './styles';
 
 interface SectionProps {
   title: string;
-  /** A small crimson label above the title. */
-  overline?: string;
   description?: string;
   /** Compact buttons. They wrap below the title when they do not fit beside it. */
   actions?: ReactNode;
@@ -18,7 +16,6 @@ interface SectionProps {
 
 export function Section({
   title,
-  overline,
   description,
   actions,
   children,
@@ -33,11 +30,6 @@ export function Section({
             styles.titles,
             Boolean(description) && styles.withDescription,
           ]}>
-          {overline ? (
-            <Text variant="overline" tone="accent">
-              {overline}
-            </Text>
-          ) : null}
           <Text variant={isPhone ? 'subtitle' : 'title'} headingLevel={2}>
             {title}
           </Text>

@@ -15,9 +15,6 @@ export interface StepperProps extends FieldProps {
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
-  formatValue?: (value: number) => string;
-  isDisabled?: boolean;
 }
 
 export function Stepper({
@@ -25,15 +22,12 @@ export function Stepper({
   onChange,
   min,
   max,
-  step = 1,
-  formatValue = String,
-  isDisabled = false,
   ...fieldProps
 }: StepperProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const {label} = fieldProps;
-  const valueText = formatValue(value);
+  const valueText = String(value);
   return (
     <Field {...fieldProps}>
       <Row role="group" aria-label={label} style={styles.track}>
@@ -41,8 +35,8 @@ export function Stepper({
           icon={Minus}
           variant="secondary"
           label={t('common.stepper.decrease', {label})}
-          isDisabled={isDisabled || value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          isDisabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - 1))}
         />
         <LiveRegion announcement={valueText} style={styles.value}>
           <Text variant="subtitle" align="center" isNumeric>
@@ -53,8 +47,8 @@ export function Stepper({
           icon={Plus}
           variant="secondary"
           label={t('common.stepper.increase', {label})}
-          isDisabled={isDisabled || value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          isDisabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + 1))}
         />
       </Row>
     </Field>

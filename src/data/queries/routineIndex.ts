@@ -15,6 +15,12 @@ export function findRoutine<Item extends RoutineScore>(
   return index?.get(key.gymnastId)?.find(item => isSameRoutine(item, key));
 }
 
+export function listRoutines<Item extends RoutineScore>(
+  index: RoutineIndex<Item> | undefined,
+): Item[] {
+  return [...(index?.values() ?? [])].flat();
+}
+
 /** Adds each of `items` that is newer than its entry in `index`. */
 export function mergeRoutines<Item extends RoutineScore>(
   index: RoutineIndex<Item> | undefined,
@@ -43,9 +49,9 @@ export function replaceRoutines<Item extends RoutineScore>(
   items: readonly Item[],
   indexBefore: RoutineIndex<Item> | undefined,
 ): RoutineIndex<Item> {
-  const patchedItems = [...(index?.values() ?? [])]
-    .flat()
-    .filter(item => item !== findRoutine(indexBefore, item));
+  const patchedItems = listRoutines(index).filter(
+    item => item !== findRoutine(indexBefore, item),
+  );
   const replaced = mergeRoutines(undefined, [...items, ...patchedItems]);
   return new Map(
     [...replaced].map(([gymnastId, routines]) => {

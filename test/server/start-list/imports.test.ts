@@ -3,6 +3,7 @@ import {omit, range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {loadAuditEntries} from '../../support/databaseRows';
+import {listNames} from '../../support/setupSteps';
 import {importRows} from '../../support/startListSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 import {startTestServer} from '../../support/testServer';
@@ -15,7 +16,6 @@ afterAll(() => server.close());
 
 const createEmptyCompetition = () =>
   createTestCompetition(server, {categoryNames: []});
-const listNames = records => records.map(record => record.name);
 const fetchProgram = ({adminApi, params}) => adminApi.getProgram({params});
 const undoImport = ({adminApi, params}, importId) =>
   adminApi.undoImport({params: {...params, importId}});

@@ -1,3 +1,4 @@
+import {LOGO_TICK_PATH} from '@chalkmark/terms';
 import {memoize, range} from 'es-toolkit';
 import type {CanvasElement, ContentColumns} from 'pdfmake/interfaces';
 import {COLORS, PAGE_HEIGHT, PAGE_WIDTH, STYLES} from './theme';
@@ -5,9 +6,6 @@ import {COLORS, PAGE_HEIGHT, PAGE_WIDTH, STYLES} from './theme';
 export const PRODUCT_NAME = 'Chalkmark';
 export const WREATH_CENTER_Y = 318;
 
-/** The same outline as in the app's assets/logo.svg, in a square of `TICK_SIZE`. */
-const TICK_PATH =
-  'M11.5 34.5 17 28.8 26.2 37.4C32.5 28 40.5 19.8 50.5 13.5L46.8 18.2 53 14.8 48.4 20.8 52.5 18.8C42.5 28.2 34.6 38.4 28.2 50L25 50.4C21.2 44.6 16.7 39.3 11.5 34.5Z';
 const TICK_SIZE = 64;
 const LOGO_SIZE = 18;
 
@@ -53,7 +51,7 @@ export function createLogo(): ContentColumns {
             r: LOGO_SIZE / 4,
             color: COLORS.accent,
           },
-          fillPath(TICK_PATH, COLORS.paper, 0, 0, LOGO_SIZE / TICK_SIZE),
+          fillPath(LOGO_TICK_PATH, COLORS.paper, 0, 0, LOGO_SIZE / TICK_SIZE),
         ],
         width: LOGO_SIZE,
       },
@@ -135,7 +133,15 @@ export function drawDiplomaBackground(
     ),
     fillPath(WREATH_PATH, color, centerX, WREATH_CENTER_Y),
     ...(hasTick
-      ? [fillPath(TICK_PATH, color, centerX - 48, WREATH_CENTER_Y - 62, 1.5)]
+      ? [
+          fillPath(
+            LOGO_TICK_PATH,
+            color,
+            centerX - 48,
+            WREATH_CENTER_Y - 62,
+            1.5,
+          ),
+        ]
       : []),
   ];
 }

@@ -7,7 +7,7 @@ import {
 import {useQuery} from '@tanstack/react-query';
 import {countBy} from 'es-toolkit';
 import {useToast} from 'components/Toast';
-import type {RoutineIndex} from 'data/queries/routineIndex';
+import {listRoutines, type RoutineIndex} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
 import {formatPassLabel} from 'scenes/shared/formatPassLabel';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
@@ -43,10 +43,7 @@ export function useCloseViewModel({
   const mutation = useProgramMutation();
 
   function describeRoutines(scores: RoutineIndex<RoutineScore>): Issue {
-    const routines = listUnfinishedRoutines(
-      program,
-      [...scores.values()].flat(),
-    );
+    const routines = listUnfinishedRoutines(program, listRoutines(scores));
     if (routines.length === 0) {
       return {
         tone: 'success',

@@ -2,6 +2,7 @@ import {isScopeFinal} from '@chalkmark/contract';
 import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import type {Option} from 'components/types';
+import {listRoutines} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {listRankingScopes} from 'scenes/shared/rankings/rankingScopes';
@@ -57,7 +58,7 @@ export function useExportViewModel(): ExportViewModel {
     if (!scores) {
       return undefined;
     }
-    return isScopeFinal(program, scope, [...scores.values()].flat())
+    return isScopeFinal(program, scope, listRoutines(scores))
       ? 'final'
       : 'underReview';
   }, [program, rankingId, apparatusId, scores]);

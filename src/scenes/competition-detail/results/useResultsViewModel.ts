@@ -2,6 +2,7 @@ import type {CompetitionStatus, TeamRanking} from '@chalkmark/contract';
 import type {RoutineKey} from '@chalkmark/scoring';
 import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
+import {listRoutines} from 'data/queries/routineIndex';
 import {useSceneNavigation} from 'scenes/routes';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import type {QueryProgress} from 'scenes/shared/QueryFallback';
@@ -39,9 +40,7 @@ export function useResultsViewModel(): ResultsViewModel {
     categoryId: string;
   } | null>(null);
   const progressList = useMemo(
-    () =>
-      query.data &&
-      listCategoryProgress(program, [...query.data.values()].flat()),
+    () => query.data && listCategoryProgress(program, listRoutines(query.data)),
     [program, query.data],
   );
   const progress = progressList?.find(

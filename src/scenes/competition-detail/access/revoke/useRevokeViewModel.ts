@@ -9,6 +9,7 @@ import type {Field} from '@chalkmark/scoring';
 import {useQuery} from '@tanstack/react-query';
 import {intersection} from 'es-toolkit';
 import {useToast} from 'components/Toast';
+import {listRoutines} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
 import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
 import {usePasses} from 'scenes/shared/usePasses';
@@ -63,9 +64,8 @@ export function useRevokeViewModel(
   const exclusiveFields = listExclusiveFields(program, passes, pass);
   const unfinishedRoutines =
     isLive && scores
-      ? listUnfinishedRoutines(program, [...scores.values()].flat()).filter(
-          routine =>
-            isInPassScope(pass, routine.apparatusId, routine.categoryId),
+      ? listUnfinishedRoutines(program, listRoutines(scores)).filter(routine =>
+          isInPassScope(pass, routine.apparatusId, routine.categoryId),
         )
       : [];
 

@@ -21,9 +21,10 @@ export async function fetchSampleIds(
 
   function findGymnastId(routineStatus: 'complete' | undefined): string {
     const gymnast = program.gymnasts.find(
-      ({id}) =>
-        routines.find(routine => routine.gymnastId === id)?.status ===
-        routineStatus,
+      candidate =>
+        candidate.categoryId === categoryId &&
+        routines.find(routine => routine.gymnastId === candidate.id)?.status ===
+          routineStatus,
     );
     return requireFound(gymnast, 'gymnastId').id;
   }

@@ -42,11 +42,12 @@ export function Screen({
   const columnStyle = [styles.column, styles[width]];
   const bodyStyle = [columnStyle, styles.body, isCentered && styles.centered];
 
-  function updateIsCramped({nativeEvent: {layout}}: LayoutChangeEvent): void {
+  function updateIsCramped(event: LayoutChangeEvent): void {
+    const {height} = event.nativeEvent.layout;
     // In a browser, a covered screen has no height.
     const isKeyboardOpen =
-      layout.height > 0 && windowHeight - layout.height > MIN_KEYBOARD_HEIGHT;
-    setIsCramped(isKeyboardOpen && layout.height < MIN_HEIGHT_FOR_HEADER);
+      height > 0 && windowHeight - height > MIN_KEYBOARD_HEIGHT;
+    setIsCramped(isKeyboardOpen && height < MIN_HEIGHT_FOR_HEADER);
   }
 
   return (

@@ -32,7 +32,7 @@ export function TabBar<Value extends string>({
   const targetOffset = Math.max(0, (centersByValue[value] ?? 0) - barWidth / 2);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({x: targetOffset});
+    scrollRef.current?.scrollTo({x: targetOffset, animated: false});
   }, [targetOffset, contentWidth]);
 
   function recordCenter(tabValue: Value, {x, width}: LayoutRectangle): void {

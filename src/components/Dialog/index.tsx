@@ -7,8 +7,8 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import {Banner} from 'components/Banner';
 import {Button, type ButtonProps} from 'components/Button';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {FormScrollView} from 'components/FormScrollView';
 import {IconButton} from 'components/IconButton';
 import {SlideIn} from 'components/SlideIn';
@@ -137,7 +137,7 @@ export function Dialog({
       )}
       {!isConfirmingDiscard && hasFooter && (
         <View style={styles.footer}>
-          {error ? <Banner tone="error" message={error} /> : null}
+          <ErrorBanner message={error} />
           {footer}
           {hasButtons && (
             <View style={styles.buttons}>

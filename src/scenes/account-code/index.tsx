@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Button, type ButtonProps} from 'components/Button';
 import {Card} from 'components/Card';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {FormTextField} from 'components/Form';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
@@ -29,7 +30,7 @@ function SubmitButton({
 }: StepProps & ButtonProps): ReactElement {
   return (
     <>
-      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button variant="primary" isLoading={isPending} {...buttonProps} />
     </>
   );

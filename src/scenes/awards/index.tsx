@@ -22,14 +22,14 @@ import {createStyles} from './styles';
 import {useAwardsViewModel, type AwardsViewModel} from './useAwardsViewModel';
 
 interface AwardsProps {
-  model: AwardsViewModel;
+  viewModel: AwardsViewModel;
 }
 
-function StepControls({model}: AwardsProps): ReactElement {
+function StepControls({viewModel}: AwardsProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const goBack = useGoBack();
-  const {nextStep, previousStep} = model;
+  const {nextStep, previousStep} = viewModel;
   return (
     <Row gap="md">
       <IconButton
@@ -37,7 +37,7 @@ function StepControls({model}: AwardsProps): ReactElement {
         variant="secondary"
         label={t('awards.previousRank')}
         isDisabled={!previousStep}
-        onPress={model.showPreviousStep}
+        onPress={viewModel.showPreviousStep}
       />
       <Button
         variant={nextStep ? 'primary' : 'secondary'}
@@ -46,21 +46,21 @@ function StepControls({model}: AwardsProps): ReactElement {
             ? t('awards.nextRank', {rank: nextStep.rank})
             : t('common.done')
         }
-        onPress={() => (nextStep ? model.showNextStep() : goBack?.())}
+        onPress={() => (nextStep ? viewModel.showNextStep() : goBack?.())}
         style={styles.nextButton}
       />
     </Row>
   );
 }
 
-function AwardsContent({model}: AwardsProps): ReactElement {
+function AwardsContent({viewModel}: AwardsProps): ReactElement {
   const {t} = useTranslation();
   const {isWide} = useTheme();
-  const isFirstStep = !model.previousStep;
-  if (model.scope && !model.query.data) {
-    return <QueryFallback query={model.query} />;
+  const isFirstStep = !viewModel.previousStep;
+  if (viewModel.scope && !viewModel.query.data) {
+    return <QueryFallback query={viewModel.query} />;
   }
-  if (!model.step) {
+  if (!viewModel.step) {
     return (
       <EmptyState
         icon={Medal}
@@ -75,30 +75,30 @@ function AwardsContent({model}: AwardsProps): ReactElement {
         <Select
           label={t('awards.startFrom')}
           isLabelHidden
-          options={model.ranks.map(rank => ({
+          options={viewModel.ranks.map(rank => ({
             value: rank,
             label: t('awards.startRank', {rank}),
           }))}
-          value={model.startRank}
-          onChange={model.selectStartRank}
+          value={viewModel.startRank}
+          onChange={viewModel.selectStartRank}
         />
       )}
-      {isFirstStep && !model.isFinal && (
+      {isFirstStep && !viewModel.isFinal && (
         <Banner tone="warning" message={t('awards.provisional')} />
       )}
-      <AwardCard step={model.step} />
-      {!model.nextStep && model.scope?.category?.isHeldBack && (
+      <AwardCard step={viewModel.step} />
+      {!viewModel.nextStep && viewModel.scope?.category?.isHeldBack && (
         <Banner
           icon={EyeOff}
           message={t('rankings.withheld.adminNotice')}
           action={{
             label: t('results.holdBack.release'),
-            isLoading: model.isReleasing,
-            onPress: model.releaseResults,
+            isLoading: viewModel.isReleasing,
+            onPress: viewModel.releaseResults,
           }}
         />
       )}
-      {isWide && model.hasKeyShortcuts && (
+      {isWide && viewModel.hasKeyShortcuts && (
         <Text variant="caption" tone="secondary" align="center">
           {t('awards.keyboardHint')}
         </Text>
@@ -109,21 +109,24 @@ function AwardsContent({model}: AwardsProps): ReactElement {
 
 export function AwardsScene(props: SceneProps<'Awards'>): ReactElement {
   const {t} = useTranslation();
-  const model = useAwardsViewModel(props);
+  const viewModel = useAwardsViewModel(props);
   return (
     <Screen
       header={
-        <LiveHeader title={t('awards.title')} subtitle={model.scope?.name} />
+        <LiveHeader
+          title={t('awards.title')}
+          subtitle={viewModel.scope?.name}
+        />
       }
-      footer={model.step && <StepControls model={model} />}>
-      {model.scope && (
+      footer={viewModel.step && <StepControls viewModel={viewModel} />}>
+      {viewModel.scope && (
         <ApparatusPicker
-          scope={model.scope}
-          value={model.apparatusId}
-          onChange={model.selectApparatus}
+          scope={viewModel.scope}
+          value={viewModel.apparatusId}
+          onChange={viewModel.selectApparatus}
         />
       )}
-      <AwardsContent model={model} />
+      <AwardsContent viewModel={viewModel} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
@@ -39,7 +40,7 @@ function UnlockRequestButton({
     (slotField.unlockRequest === 'denied' && t('markEntry.unlockDenied'));
   return (
     <>
-      {message ? <Banner tone="error" message={message} /> : null}
+      <ErrorBanner message={message} />
       <Button
         icon={LockOpen}
         label={t('markEntry.requestUnlock')}

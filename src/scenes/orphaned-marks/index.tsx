@@ -7,13 +7,11 @@ import {Screen} from 'components/Screen';
 import {useTranslation} from 'i18n';
 import {OrphanedQueueSection} from 'scenes/shared/judging/OrphanedQueueSection';
 import {QueryFallback} from 'scenes/shared/QueryFallback';
-import {useGoBack} from 'scenes/shared/useGoBack';
-import {useOrphanedQueues} from 'scenes/shared/useOrphanedQueues';
+import {useOrphanedMarksViewModel} from './useOrphanedMarksViewModel';
 
 export function OrphanedMarksScene(): ReactElement {
   const {t} = useTranslation();
-  const goBack = useGoBack();
-  const query = useOrphanedQueues();
+  const {query, goBack} = useOrphanedMarksViewModel();
   const queues = query.data;
   return (
     <Screen

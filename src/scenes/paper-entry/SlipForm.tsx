@@ -26,9 +26,9 @@ export function SlipForm(props: SlipFormProps): ReactElement {
   const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
   const program = useProgram();
-  const form = useSlipFormViewModel(props);
-  const {setup, routine, error, confirmation} = form;
-  const {draft} = props.batch;
+  const viewModel = useSlipFormViewModel(props);
+  const {setup, routine, error, confirmation} = viewModel;
+  const {draft} = props.paperEntry;
   const isSuggested = draft.startNo === null;
 
   function formatSentMark(field: Field): string | undefined {
@@ -42,13 +42,13 @@ export function SlipForm(props: SlipFormProps): ReactElement {
     <Card variant="accent" gap="lg">
       <Row canWrap align="flex-start" gap="lg">
         <NumberField
-          ref={form.getInputRef('startNo')}
+          ref={viewModel.getInputRef('startNo')}
           label={t('terms.columns.startNumber')}
           placeholder={setup ? String(setup.gymnast.startNo) : undefined}
           value={draft.startNo}
           aria-invalid={error?.inputName === 'startNo'}
-          onChange={form.changeStartNo}
-          onSubmitEditing={() => form.submitInput('startNo')}
+          onChange={viewModel.changeStartNo}
+          onSubmitEditing={() => viewModel.submitInput('startNo')}
           enterKeyHint="next"
           submitBehavior="submit"
           style={styles.startNo}
@@ -85,22 +85,22 @@ export function SlipForm(props: SlipFormProps): ReactElement {
         <SegmentedControl
           label={t('terms.columns.attempt')}
           options={[1, 2].map(value => ({value, label: String(value)}))}
-          value={form.attempt}
-          onChange={form.changeAttempt}
+          value={viewModel.attempt}
+          onChange={viewModel.changeAttempt}
         />
       )}
       <Row canWrap align="flex-start">
-        {form.fields.map(field => (
+        {viewModel.fields.map(field => (
           <NumberField
             key={field}
-            ref={form.getInputRef(field)}
+            ref={viewModel.getInputRef(field)}
             format="mark"
             label={field}
             hint={formatSentMark(field)}
             value={draft.values[field] ?? null}
             aria-invalid={error?.inputName === field}
-            onChange={value => form.changeValue(field, value)}
-            onSubmitEditing={() => form.submitInput(field)}
+            onChange={value => viewModel.changeValue(field, value)}
+            onSubmitEditing={() => viewModel.submitInput(field)}
             enterKeyHint="next"
             submitBehavior="submit"
             style={styles.field}
@@ -118,16 +118,16 @@ export function SlipForm(props: SlipFormProps): ReactElement {
       <Button
         variant="primary"
         label={t('paperEntry.save')}
-        isDisabled={!form.canSave}
-        onPress={form.submitSlip}
+        isDisabled={!viewModel.canSave}
+        onPress={viewModel.submitSlip}
       />
       {confirmation && (
         <ConfirmDialog
           title={t('paperEntry.check.title')}
           subtitle={formatRoutineLabel(t, program, confirmation.content)}
           confirmLabel={t('paperEntry.check.confirm')}
-          onConfirm={() => form.closeConfirmation(true)}
-          onClose={() => form.closeConfirmation(false)}>
+          onConfirm={() => viewModel.closeConfirmation(true)}
+          onClose={() => viewModel.closeConfirmation(false)}>
           {confirmation.warnings.map(warning => (
             <Banner key={warning} tone="warning" message={warning} />
           ))}

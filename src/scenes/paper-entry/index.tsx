@@ -26,7 +26,7 @@ import {usePaperEntryViewModel} from './usePaperEntryViewModel';
 import type {SlipFormProps} from './useSlipFormViewModel';
 
 function PaperEntry({
-  batch,
+  paperEntry,
   apparatusId,
 }: Omit<SlipFormProps, 'routines'>): ReactElement {
   const {t} = useTranslation();
@@ -43,11 +43,11 @@ function PaperEntry({
           isScrollable={isPhone}
           options={toOptions(apparatus)}
           value={apparatusId}
-          onChange={batch.selectApparatus}
+          onChange={paperEntry.selectApparatus}
         />
         {routinesQuery.data ? (
           <SlipForm
-            batch={batch}
+            paperEntry={paperEntry}
             apparatusId={apparatusId}
             routines={routinesQuery.data}
           />
@@ -58,11 +58,13 @@ function PaperEntry({
           label={t('paperEntry.reason')}
           hint={t('common.reason.hint')}
           maxLength={MAX_REASON_LENGTH}
-          value={batch.reason}
+          value={paperEntry.reason}
           error={
-            batch.isReasonValid ? undefined : t('common.validation.required')
+            paperEntry.isReasonValid
+              ? undefined
+              : t('common.validation.required')
           }
-          onChange={batch.setReason}
+          onChange={paperEntry.setReason}
         />
       </Stack>
       <View
@@ -71,15 +73,15 @@ function PaperEntry({
         style={styles.sideColumn}>
         <Section title={t('paperEntry.typed')}>
           <Stack gap="sm">
-            {batch.slips.map(slip => (
+            {paperEntry.slips.map(slip => (
               <SlipCard
                 key={slip.id}
                 slip={slip}
-                onReview={() => batch.reviewSlip(slip)}
-                onDiscard={() => batch.discardSlip(slip.id)}
+                onReview={() => paperEntry.reviewSlip(slip)}
+                onDiscard={() => paperEntry.discardSlip(slip.id)}
               />
             ))}
-            {batch.slips.length === 0 && (
+            {paperEntry.slips.length === 0 && (
               <Text tone="secondary">{t('paperEntry.noneTyped')}</Text>
             )}
           </Stack>
@@ -93,17 +95,20 @@ export function PaperEntryScene({
   route,
 }: SceneProps<'PaperEntry'>): ReactElement {
   const {t} = useTranslation();
-  const batch = usePaperEntryViewModel(route.params.apparatusId);
+  const paperEntry = usePaperEntryViewModel(route.params.apparatusId);
   return (
     <Screen
       width="wide"
       header={<CompetitionHeader title={t('paperEntry.title')} />}>
-      {batch.apparatusId ? (
-        <PaperEntry batch={batch} apparatusId={batch.apparatusId} />
+      {paperEntry.apparatusId ? (
+        <PaperEntry
+          paperEntry={paperEntry}
+          apparatusId={paperEntry.apparatusId}
+        />
       ) : (
         <EmptyState icon={LayoutGrid} title={t('progress.noApparatus.title')} />
       )}
-      <UnsavedInputGuard isDirty={hasTypedMarks(batch.draft)} />
+      <UnsavedInputGuard isDirty={hasTypedMarks(paperEntry.draft)} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ import {useUnfinishedRoutines} from './useUnfinishedRoutines';
 type InputName = Field | 'startNo';
 
 export interface SlipFormProps {
-  batch: PaperEntryViewModel;
+  paperEntry: PaperEntryViewModel;
   apparatusId: string;
   routines: RoutineIndex<Routine>;
 }
@@ -58,7 +58,7 @@ interface SlipFormViewModel {
 }
 
 export function useSlipFormViewModel({
-  batch,
+  paperEntry,
   apparatusId,
   routines,
 }: SlipFormProps): SlipFormViewModel {
@@ -71,10 +71,10 @@ export function useSlipFormViewModel({
   const unfinishedKeys = useUnfinishedRoutines(
     apparatusId,
     routines,
-    batch.lastSlip,
+    paperEntry.lastSlip,
   );
 
-  const {draft} = batch;
+  const {draft} = paperEntry;
   const suggestedKey = draft.startNo === null ? unfinishedKeys[0] : undefined;
   const gymnast = suggestedKey
     ? program.gymnastsById.get(suggestedKey.gymnastId)
@@ -86,7 +86,7 @@ export function useSlipFormViewModel({
   const fields = setup ? (routine?.panelFields ?? setup.panel.fields) : [];
   const inputNames: InputName[] = ['startNo', ...fields];
   const canSave =
-    batch.isReasonValid && isCorrectable(program, routineKey.gymnastId);
+    paperEntry.isReasonValid && isCorrectable(program, routineKey.gymnastId);
 
   useEffect(() => {
     if (!confirmation) {
@@ -97,7 +97,7 @@ export function useSlipFormViewModel({
   /** Any edit adopts the suggestion, so that a live event cannot change the gymnast under a half-typed slip. */
   function updateDraft(changes: Partial<SlipDraft>): void {
     setError(null);
-    batch.setDraft({
+    paperEntry.setDraft({
       ...draft,
       startNo: gymnast?.startNo ?? draft.startNo,
       attempt,
@@ -146,7 +146,7 @@ export function useSlipFormViewModel({
     } else if (warnings.length > 0) {
       setConfirmation({content, warnings});
     } else {
-      batch.enqueueSlip(content);
+      paperEntry.enqueueSlip(content);
       inputs.current.startNo?.focus();
     }
   }
@@ -187,7 +187,7 @@ export function useSlipFormViewModel({
     submitSlip,
     closeConfirmation: isConfirmed => {
       if (confirmation && isConfirmed) {
-        batch.enqueueSlip(confirmation.content);
+        paperEntry.enqueueSlip(confirmation.content);
       }
       setConfirmation(null);
     },

@@ -28,11 +28,11 @@ import {
 } from './useRankingsViewModel';
 
 interface RankingProps {
-  model: RankingsViewModel;
+  viewModel: RankingsViewModel;
   scope: RankingScope;
 }
 
-function RankingPickers({model, scope}: RankingProps): ReactElement {
+function RankingPickers({viewModel, scope}: RankingProps): ReactElement {
   const {t} = useTranslation();
   const {isLandscape, isPhone} = useTheme();
   const styles = useStyles(createStyles);
@@ -40,8 +40,8 @@ function RankingPickers({model, scope}: RankingProps): ReactElement {
   const apparatusPicker = (
     <ApparatusPicker
       scope={scope}
-      value={model.apparatusId}
-      onChange={model.selectApparatus}
+      value={viewModel.apparatusId}
+      onChange={viewModel.selectApparatus}
     />
   );
   return (
@@ -50,29 +50,29 @@ function RankingPickers({model, scope}: RankingProps): ReactElement {
         <Select
           label={t('terms.columns.category')}
           isLabelHidden
-          options={model.scopes.map(({id, name, teamRanking}) => ({
+          options={viewModel.scopes.map(({id, name, teamRanking}) => ({
             value: id,
             label: name,
             hint: teamRanking ? t('rankings.teamRanking') : undefined,
           }))}
           value={scope.id}
-          onChange={model.selectRanking}
+          onChange={viewModel.selectRanking}
           style={styles.rankingPicker}
         />
         {isSingleRow && (
           <View style={styles.apparatusPicker}>{apparatusPicker}</View>
         )}
-        <StatusPill status={model.isFinal ? 'final' : 'provisional'} />
+        <StatusPill status={viewModel.isFinal ? 'final' : 'provisional'} />
       </Row>
       {!isSingleRow && apparatusPicker}
     </>
   );
 }
 
-function RankingContent({model, scope}: RankingProps): ReactElement {
+function RankingContent({viewModel, scope}: RankingProps): ReactElement {
   const {t} = useTranslation();
-  const {apparatusId, query, rows} = model;
-  if (model.isWithheld) {
+  const {apparatusId, query, rows} = viewModel;
+  if (viewModel.isWithheld) {
     return (
       <EmptyState
         icon={EyeOff}
@@ -118,7 +118,7 @@ function RankingContent({model, scope}: RankingProps): ReactElement {
 export function RankingsScene(props: SceneProps<'Rankings'>): ReactElement {
   const {t} = useTranslation();
   const {isWide} = useTheme();
-  const model = useRankingsViewModel(props);
+  const viewModel = useRankingsViewModel(props);
   const HallScreenButton = isWide ? Button : IconButton;
   return (
     <Screen
@@ -127,14 +127,14 @@ export function RankingsScene(props: SceneProps<'Rankings'>): ReactElement {
       header={
         <LiveHeader
           title={t('rankings.title')}
-          subtitle={model.competitionName}
+          subtitle={viewModel.competitionName}
           actions={
             <>
-              {model.canOpenHallScreen && (
+              {viewModel.canOpenHallScreen && (
                 <HallScreenButton
                   icon={Tv}
                   label={t('hall.title')}
-                  onPress={model.openHallScreen}
+                  onPress={viewModel.openHallScreen}
                 />
               )}
               <SettingsButton />
@@ -142,10 +142,10 @@ export function RankingsScene(props: SceneProps<'Rankings'>): ReactElement {
           }
         />
       }>
-      {model.scope ? (
+      {viewModel.scope ? (
         <>
-          <RankingPickers model={model} scope={model.scope} />
-          <RankingContent model={model} scope={model.scope} />
+          <RankingPickers viewModel={viewModel} scope={viewModel.scope} />
+          <RankingContent viewModel={viewModel} scope={viewModel.scope} />
         </>
       ) : (
         <EmptyState

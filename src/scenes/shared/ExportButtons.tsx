@@ -2,8 +2,8 @@ import type {IssuedPass} from '@chalkmark/contract';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
-import {Banner} from 'components/Banner';
 import {Button, type ButtonProps} from 'components/Button';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
 import {useFileExport, type FileRequest} from './useFileExport';
@@ -23,7 +23,7 @@ function ExportButton({
         isLoading={isPending}
         onPress={() => shareFile(request)}
       />
-      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
     </Stack>
   );
 }

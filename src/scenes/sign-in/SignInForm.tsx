@@ -2,9 +2,9 @@ import Hash from 'lucide-react-native/icons/hash';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
-import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {FormTextField} from 'components/Form';
 import {Row} from 'components/Row';
 import {SegmentedControl} from 'components/SegmentedControl';
@@ -101,9 +101,7 @@ export function SignInForm({viewModel}: SignInFormProps): ReactElement {
       ) : (
         <AdminFields viewModel={viewModel} />
       )}
-      {viewModel.errorMessage ? (
-        <Banner tone="error" message={viewModel.errorMessage} />
-      ) : null}
+      <ErrorBanner message={viewModel.errorMessage} />
       <Button
         variant="primary"
         label={t('signIn.submit')}

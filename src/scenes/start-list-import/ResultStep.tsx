@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
@@ -30,7 +31,7 @@ export function ResultStep({
   const {undoImport, isPending, errorMessage} = useImportUndo(onUndone);
   const footer = (
     <>
-      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Row canWrap justify="flex-end">
         <Button
           label={t('startList.imports.undo')}

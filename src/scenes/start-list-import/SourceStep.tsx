@@ -1,8 +1,8 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type {ReactElement, ReactNode} from 'react';
-import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {LoadingState} from 'components/LoadingState';
 import {ProgressBar} from 'components/ProgressBar';
 import {Screen} from 'components/Screen';
@@ -47,9 +47,7 @@ export function SourceStep({
   }
   return (
     <Screen header={header}>
-      {viewModel.errorMessage ? (
-        <Banner tone="error" message={viewModel.errorMessage} />
-      ) : null}
+      <ErrorBanner message={viewModel.errorMessage} />
       <Card variant="accent">
         <Section
           title={t('startListImport.source.fileTitle')}

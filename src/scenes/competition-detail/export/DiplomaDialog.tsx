@@ -12,7 +12,11 @@ const PODIUM_RANK_COUNT = 3;
 const MAX_RANK = 50;
 
 /** Stays open until the file is shared, because iOS cannot present the share sheet over a dialog that is closing. */
-export function DiplomaDialog({model}: {model: ExportViewModel}): ReactElement {
+export function DiplomaDialog({
+  viewModel,
+}: {
+  viewModel: ExportViewModel;
+}): ReactElement {
   const {t} = useTranslation();
   const [recipients, setRecipients] =
     useState<(typeof RECIPIENTS)[number]>('top');
@@ -21,18 +25,20 @@ export function DiplomaDialog({model}: {model: ExportViewModel}): ReactElement {
     <Dialog
       title={t('exports.items.diplomas.title')}
       width="narrow"
-      onClose={() => model.setIsDiplomaDialogOpen(false)}
+      onClose={() => viewModel.setIsDiplomaDialogOpen(false)}
       primaryAction={{
         label: t('exports.diplomas.share'),
-        isLoading: model.isPending,
+        isLoading: viewModel.isPending,
         onPress: () =>
-          model.shareExport({
+          viewModel.shareExport({
             kind: 'diplomas',
             format: 'pdf',
             maxRank: recipients === 'top' ? maxRank : undefined,
           }),
       }}>
-      {model.selection?.kind === 'diplomas' && <ExportProgress model={model} />}
+      {viewModel.selection?.kind === 'diplomas' && (
+        <ExportProgress viewModel={viewModel} />
+      )}
       <SegmentedControl
         label={t('exports.diplomas.recipients')}
         options={RECIPIENTS.map(value => ({
@@ -51,7 +57,7 @@ export function DiplomaDialog({model}: {model: ExportViewModel}): ReactElement {
           max={MAX_RANK}
         />
       )}
-      {model.finality !== 'final' && (
+      {viewModel.finality !== 'final' && (
         <Banner tone="warning" message={t('awards.provisional')} />
       )}
     </Dialog>

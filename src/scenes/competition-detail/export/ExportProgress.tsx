@@ -6,25 +6,25 @@ import type {ExportViewModel} from './useExportViewModel';
 
 /** The state of the latest export, shown beside the button that started it. */
 export function ExportProgress({
-  model,
+  viewModel,
 }: {
-  model: ExportViewModel;
+  viewModel: ExportViewModel;
 }): ReactElement | null {
   const {t} = useTranslation();
-  if (model.errorMessage) {
-    return <Banner tone="error" message={model.errorMessage} />;
+  if (viewModel.errorMessage) {
+    return <Banner tone="error" message={viewModel.errorMessage} />;
   }
-  if (!model.isPending) {
+  if (!viewModel.isPending) {
     return null;
   }
-  return model.percentage === undefined ? (
+  return viewModel.percentage === undefined ? (
     <Banner message={t('exports.preparing')} />
   ) : (
     <ProgressBar
       label={t('exports.building')}
-      value={model.percentage}
+      value={viewModel.percentage}
       max={100}
-      valueText={t('exports.percentage', {percentage: model.percentage})}
+      valueText={t('exports.percentage', {percentage: viewModel.percentage})}
     />
   );
 }

@@ -14,16 +14,16 @@ import type {ExportViewModel} from './useExportViewModel';
 
 export function ExportRow({
   kind,
-  model,
+  viewModel,
 }: {
   kind: ExportKind;
-  model: ExportViewModel;
+  viewModel: ExportViewModel;
 }): ReactElement {
   const {t} = useTranslation();
   const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
   const {icon, formats} = EXPORT_ITEMS[kind];
-  const {selection, isPending} = model;
+  const {selection, isPending} = viewModel;
   const title = t(`exports.items.${kind}.title`);
   const selectedFormat = formats.find(
     format => selection?.kind === kind && selection.format === format,
@@ -49,15 +49,15 @@ export function ExportRow({
               isDisabled={isPending && format !== selectedFormat}
               onPress={() =>
                 kind === 'diplomas'
-                  ? model.setIsDiplomaDialogOpen(true)
-                  : model.shareExport({kind, format})
+                  ? viewModel.setIsDiplomaDialogOpen(true)
+                  : viewModel.shareExport({kind, format})
               }
             />
           ))}
         </Stack>
       </Row>
-      {selectedFormat && !model.isDiplomaDialogOpen && (
-        <ExportProgress model={model} />
+      {selectedFormat && !viewModel.isDiplomaDialogOpen && (
+        <ExportProgress viewModel={viewModel} />
       )}
     </Card>
   );

@@ -21,10 +21,14 @@ import {ExportRow} from './ExportRow';
 import {createStyles} from './styles';
 import {useExportViewModel, type ExportViewModel} from './useExportViewModel';
 
-function ResultsAction({model}: {model: ExportViewModel}): ReactElement {
+function ResultsAction({
+  viewModel,
+}: {
+  viewModel: ExportViewModel;
+}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {finality, selection, isPending} = model;
+  const {finality, selection, isPending} = viewModel;
   const isCsvSelected =
     selection?.kind === 'results' && selection.format === 'csv';
   return (
@@ -35,10 +39,10 @@ function ResultsAction({model}: {model: ExportViewModel}): ReactElement {
         label={t('exports.shareResults')}
         isLoading={isPending && isCsvSelected}
         isDisabled={isPending && !isCsvSelected}
-        onPress={() => model.shareExport({kind: 'results', format: 'csv'})}
+        onPress={() => viewModel.shareExport({kind: 'results', format: 'csv'})}
         style={styles.mainAction}
       />
-      {isCsvSelected && <ExportProgress model={model} />}
+      {isCsvSelected && <ExportProgress viewModel={viewModel} />}
       {finality && (
         <Row canWrap gap="sm">
           <StatusPill status={finality === 'final' ? 'final' : 'provisional'} />
@@ -54,10 +58,10 @@ function ResultsAction({model}: {model: ExportViewModel}): ReactElement {
 export function ExportTab(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const model = useExportViewModel();
-  const {apparatusSelect} = model;
+  const viewModel = useExportViewModel();
+  const {apparatusSelect} = viewModel;
   const isDraft = useProgram().competition.status === 'draft';
-  if (!model.hasGymnasts) {
+  if (!viewModel.hasGymnasts) {
     return (
       <EmptyState
         icon={Download}
@@ -77,7 +81,10 @@ export function ExportTab(): ReactElement {
           <Card variant="accent">
             <Row canWrap align="flex-start">
               <View style={styles.wrappingItem}>
-                <Select label={t('exports.scope')} {...model.rankingSelect} />
+                <Select
+                  label={t('exports.scope')}
+                  {...viewModel.rankingSelect}
+                />
               </View>
               <View style={styles.wrappingItem}>
                 <Select
@@ -87,18 +94,18 @@ export function ExportTab(): ReactElement {
                 />
               </View>
             </Row>
-            {!isDraft && <ResultsAction model={model} />}
+            {!isDraft && <ResultsAction viewModel={viewModel} />}
           </Card>
         </Section>
         {groups.map(({name, kinds}) => (
           <Section key={name} title={t(`exports.groups.${name}`)}>
             {kinds.map(kind => (
-              <ExportRow key={kind} kind={kind} model={model} />
+              <ExportRow key={kind} kind={kind} viewModel={viewModel} />
             ))}
           </Section>
         ))}
       </ScrollArea>
-      {model.isDiplomaDialogOpen && <DiplomaDialog model={model} />}
+      {viewModel.isDiplomaDialogOpen && <DiplomaDialog viewModel={viewModel} />}
     </>
   );
 }

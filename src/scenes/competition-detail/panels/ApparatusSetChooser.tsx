@@ -3,9 +3,9 @@ import Mars from 'lucide-react-native/icons/mars';
 import Plus from 'lucide-react-native/icons/plus';
 import Venus from 'lucide-react-native/icons/venus';
 import type {ReactElement} from 'react';
-import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {ListRow} from 'components/ListRow';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
@@ -32,9 +32,7 @@ export function ApparatusSetChooser({
       title={t('panels.empty.title')}
       message={t('panels.empty.message')}>
       <Stack gap="sm" style={styles.sets}>
-        {mutation.errorMessage ? (
-          <Banner tone="error" message={mutation.errorMessage} />
-        ) : null}
+        <ErrorBanner message={mutation.errorMessage} />
         {APPARATUS_SET_NAMES.map(setName => (
           <ListRow
             key={setName}

@@ -26,22 +26,22 @@ interface FinaliseDialogProps {
 }
 
 function FinaliseWarnings({
-  model,
+  viewModel,
   onOpenRoutine,
 }: Pick<FinaliseDialogProps, 'onOpenRoutine'> & {
-  model: FinaliseViewModel;
+  viewModel: FinaliseViewModel;
 }): ReactElement {
   const {t} = useTranslation();
   const {apparatusById} = useProgram();
-  if (model.pendingQuery) {
-    return <QueryFallback query={model.pendingQuery} />;
+  if (viewModel.pendingQuery) {
+    return <QueryFallback query={viewModel.pendingQuery} />;
   }
   return (
     <>
-      {model.unlockRequests.length > 0 && (
+      {viewModel.unlockRequests.length > 0 && (
         <Banner tone="warning" message={t('results.finalise.unlockRequests')} />
       )}
-      {model.unlockRequests.map(request => (
+      {viewModel.unlockRequests.map(request => (
         <RoutineLink
           key={request.id}
           routine={request}
@@ -49,10 +49,10 @@ function FinaliseWarnings({
           onOpenRoutine={onOpenRoutine}
         />
       ))}
-      {model.offlinePasses.length > 0 && (
+      {viewModel.offlinePasses.length > 0 && (
         <Banner tone="warning" message={t('results.finalise.offlineJudges')} />
       )}
-      {model.offlinePasses.map(pass => (
+      {viewModel.offlinePasses.map(pass => (
         <ListRow
           key={pass.id}
           variant="plain"
@@ -72,7 +72,7 @@ export function FinaliseDialog({
   onClose,
 }: FinaliseDialogProps): ReactElement {
   const {t} = useTranslation();
-  const model = useFinaliseViewModel(category, onClose);
+  const viewModel = useFinaliseViewModel(category, onClose);
   const isBlocked = unfinishedRoutines.length > 0;
   const unlistedCount = unfinishedRoutines.length - MAX_LISTED_ROUTINE_COUNT;
   const notStartedCount = unfinishedRoutines.filter(
@@ -83,13 +83,13 @@ export function FinaliseDialog({
       ? {
           label: t('results.didNotStart.action'),
           variant: 'secondary',
-          onPress: () => model.setIsConfirmingDidNotStart(true),
+          onPress: () => viewModel.setIsConfirmingDidNotStart(true),
         }
       : {
           label: t('results.finalise.action'),
-          isDisabled: isBlocked || model.pendingQuery !== undefined,
-          isLoading: model.isSaving,
-          onPress: model.finaliseCategory,
+          isDisabled: isBlocked || viewModel.pendingQuery !== undefined,
+          isLoading: viewModel.isSaving,
+          onPress: viewModel.finaliseCategory,
         };
   return (
     <Dialog
@@ -98,7 +98,7 @@ export function FinaliseDialog({
       )}
       subtitle={category.name}
       primaryAction={primaryAction}
-      error={model.isConfirmingDidNotStart ? null : model.errorMessage}
+      error={viewModel.isConfirmingDidNotStart ? null : viewModel.errorMessage}
       onClose={onClose}>
       <Text>
         {isBlocked
@@ -111,25 +111,28 @@ export function FinaliseDialog({
           onOpenRoutine={onOpenRoutine}
         />
       ) : (
-        <FinaliseWarnings model={model} onOpenRoutine={onOpenRoutine} />
+        <FinaliseWarnings viewModel={viewModel} onOpenRoutine={onOpenRoutine} />
       )}
       {unlistedCount > 0 && (
         <Text tone="secondary">
           {t('results.unfinished.more', {count: unlistedCount})}
         </Text>
       )}
-      {model.isConfirmingDidNotStart && (
+      {viewModel.isConfirmingDidNotStart && (
         <ConfirmDialog
           title={t('results.didNotStart.title')}
           subtitle={category.name}
           message={t('results.didNotStart.message', {count: notStartedCount})}
           confirmLabel={t('results.didNotStart.confirm')}
           isDestructive
-          isLoading={model.isSaving}
-          error={model.errorMessage}
-          onConfirm={model.setRemainingDidNotStart}
-          onClose={() => model.setIsConfirmingDidNotStart(false)}>
-          <FinaliseWarnings model={model} onOpenRoutine={onOpenRoutine} />
+          isLoading={viewModel.isSaving}
+          error={viewModel.errorMessage}
+          onConfirm={viewModel.setRemainingDidNotStart}
+          onClose={() => viewModel.setIsConfirmingDidNotStart(false)}>
+          <FinaliseWarnings
+            viewModel={viewModel}
+            onOpenRoutine={onOpenRoutine}
+          />
         </ConfirmDialog>
       )}
     </Dialog>

@@ -23,7 +23,7 @@ import type {ResultsViewModel} from './useResultsViewModel';
 const MAX_PREVIEW_COUNT = 3;
 
 interface CardProps {
-  model: ResultsViewModel;
+  viewModel: ResultsViewModel;
 }
 
 function CardHeading({
@@ -49,12 +49,12 @@ function CardHeading({
 
 function CardActions({
   rankingId,
-  model,
+  viewModel,
   children,
 }: PropsWithChildren<CardProps & {rankingId: string}>): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  if (model.status === 'draft') {
+  if (viewModel.status === 'draft') {
     return null;
   }
   return (
@@ -63,14 +63,14 @@ function CardActions({
         isCompact
         icon={ListOrdered}
         label={t('rankings.title')}
-        onPress={() => model.openRankings(rankingId)}
+        onPress={() => viewModel.openRankings(rankingId)}
         style={styles.link}
       />
       <Button
         isCompact
         icon={Medal}
         label={t('awards.title')}
-        onPress={() => model.openAwards(rankingId)}
+        onPress={() => viewModel.openAwards(rankingId)}
         style={styles.link}
       />
       {children}
@@ -80,7 +80,7 @@ function CardActions({
 
 export function CategoryCard({
   progress,
-  model,
+  viewModel,
 }: CardProps & {progress: CategoryProgress}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
@@ -90,8 +90,8 @@ export function CategoryCard({
   const isUnderReview = unfinishedRoutines.some(
     ({cause}) => cause === 'underReview',
   );
-  const isLive = model.status === 'live';
-  const isClosed = model.status === 'closed';
+  const isLive = viewModel.status === 'live';
+  const isClosed = viewModel.status === 'closed';
   // Routines that have not started are normal during the competition, so only the last few are named.
   const previewRoutines = unfinishedRoutines
     .slice(0, MAX_PREVIEW_COUNT)
@@ -99,7 +99,8 @@ export function CategoryCard({
       ({cause}) =>
         cause !== 'notStarted' || unfinishedCount <= MAX_PREVIEW_COUNT,
     );
-  const openFinalise = (): void => model.openDialog('finalise', category.id);
+  const openFinalise = (): void =>
+    viewModel.openDialog('finalise', category.id);
   return (
     <Card
       role="group"
@@ -110,7 +111,7 @@ export function CategoryCard({
         subtitle={t('common.gymnastCount', {count: gymnastCount})}>
         <StatusPill
           status={
-            areResultsFinal(model.status, [category], isUnderReview)
+            areResultsFinal(viewModel.status, [category], isUnderReview)
               ? 'final'
               : 'provisional'
           }
@@ -125,7 +126,7 @@ export function CategoryCard({
         <Card variant="raised" padding="none" gap="none">
           <UnfinishedRoutines
             routines={previewRoutines}
-            onOpenRoutine={model.openRoutine}
+            onOpenRoutine={viewModel.openRoutine}
           />
           {unfinishedCount > previewRoutines.length && (
             <ListRow
@@ -141,17 +142,19 @@ export function CategoryCard({
           label={t('results.holdBack.label')}
           hint={category.isHeldBack ? t('results.holdBack.hint') : undefined}
           value={category.isHeldBack}
-          onChange={isHeldBack => model.setHeldBack(category.id, isHeldBack)}
+          onChange={isHeldBack =>
+            viewModel.setHeldBack(category.id, isHeldBack)
+          }
         />
       )}
-      <CardActions rankingId={category.id} model={model}>
+      <CardActions rankingId={category.id} viewModel={viewModel}>
         {isLive &&
           (category.isFinal ? (
             <Button
               isCompact
               icon={LockOpen}
               label={t('results.reopen.action')}
-              onPress={() => model.openDialog('reopen', category.id)}
+              onPress={() => viewModel.openDialog('reopen', category.id)}
               style={styles.mainAction}
             />
           ) : (
@@ -171,7 +174,7 @@ export function CategoryCard({
 
 export function TeamRankingCard({
   teamRanking,
-  model,
+  viewModel,
 }: CardProps & {teamRanking: TeamRanking}): ReactElement {
   const {t} = useTranslation();
   return (
@@ -180,7 +183,7 @@ export function TeamRankingCard({
         title={teamRanking.name}
         subtitle={t('rankings.teamRanking')}
       />
-      <CardActions rankingId={teamRanking.id} model={model} />
+      <CardActions rankingId={teamRanking.id} viewModel={viewModel} />
     </Card>
   );
 }

@@ -19,10 +19,10 @@ export function ResultsTab(): ReactElement {
   const {t} = useTranslation();
   const {isPhone} = useTheme();
   const styles = useStyles(createStyles);
-  const model = useResultsViewModel();
-  const {dialog, progressList} = model;
+  const viewModel = useResultsViewModel();
+  const {dialog, progressList} = viewModel;
   if (!progressList) {
-    return <QueryFallback query={model.query} />;
+    return <QueryFallback query={viewModel.query} />;
   }
   if (progressList.length === 0) {
     return (
@@ -36,13 +36,13 @@ export function ResultsTab(): ReactElement {
   return (
     <>
       <List
-        data={[...progressList, ...model.teamRankings]}
+        data={[...progressList, ...viewModel.teamRankings]}
         keyExtractor={item => ('category' in item ? item.category.id : item.id)}
         renderItem={({item}) =>
           'category' in item ? (
-            <CategoryCard progress={item} model={model} />
+            <CategoryCard progress={item} viewModel={viewModel} />
           ) : (
-            <TeamRankingCard teamRanking={item} model={model} />
+            <TeamRankingCard teamRanking={item} viewModel={viewModel} />
           )
         }
         ListHeaderComponent={
@@ -50,7 +50,7 @@ export function ResultsTab(): ReactElement {
             <Section
               title={t('results.title')}
               description={
-                model.status === 'live' && !isPhone
+                viewModel.status === 'live' && !isPhone
                   ? t('results.description')
                   : undefined
               }
@@ -59,7 +59,7 @@ export function ResultsTab(): ReactElement {
                   isCompact
                   icon={Tv}
                   label={t('hall.title')}
-                  onPress={model.openHallScreen}
+                  onPress={viewModel.openHallScreen}
                 />
               }
             />
@@ -69,14 +69,14 @@ export function ResultsTab(): ReactElement {
       {dialog?.name === 'finalise' && (
         <FinaliseDialog
           progress={dialog.progress}
-          onOpenRoutine={model.openRoutine}
-          onClose={model.closeDialog}
+          onOpenRoutine={viewModel.openRoutine}
+          onClose={viewModel.closeDialog}
         />
       )}
       {dialog?.name === 'reopen' && (
         <ReopenCategoryDialog
           category={dialog.progress.category}
-          onClose={model.closeDialog}
+          onClose={viewModel.closeDialog}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {TapGuard} from 'components/TapGuard';
@@ -37,7 +37,7 @@ export function UnlockRequestCard({
             </Text>
           )}
         </Row>
-        {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+        <ErrorBanner message={errorMessage} />
         <Row justify="flex-end" canWrap>
           {(['denyUnlockRequest', 'unlockField'] as const).map(routeName => (
             <Button

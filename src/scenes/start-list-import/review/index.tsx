@@ -4,6 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {ErrorBanner} from 'components/ErrorBanner';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
@@ -101,9 +102,7 @@ export function ReviewStep({
   const table = <PreviewTable preview={preview} />;
   const footer = (
     <>
-      {viewModel.errorMessage ? (
-        <Banner tone="error" message={viewModel.errorMessage} />
-      ) : null}
+      <ErrorBanner message={viewModel.errorMessage} />
       <Button
         variant="primary"
         label={t('startListImport.importRows', {

@@ -11,25 +11,30 @@ export interface Clock {
 
 export const systemClock: Clock = {getNow: () => new Date()};
 
-// The conversion is slow and runs for every request and socket. A local date changes only on a full minute.
-const localDateByTimeZone = new Map<
+// The conversion is slow and runs for every request and socket. A zone's offset is a whole number of minutes.
+const localMinuteByTimeZone = new Map<
   string,
-  {epochMinute: number; localDate: string}
+  {epochMinute: number; localMinute: string}
 >();
+
+/** Returns YYYY-MM-DDTHH:mm. */
+function getLocalMinute(instant: Date, timeZone: string): string {
+  const epochMinute = Math.floor(instant.getTime() / 60_000);
+  const cached = localMinuteByTimeZone.get(timeZone);
+  if (cached?.epochMinute === epochMinute) {
+    return cached.localMinute;
+  }
+  const localMinute = dayjs(instant).tz(timeZone).format('YYYY-MM-DDTHH:mm');
+  localMinuteByTimeZone.set(timeZone, {epochMinute, localMinute});
+  return localMinute;
+}
 
 /** Returns the date, as YYYY-MM-DD, in `timeZone` at `instant`. */
 export function getLocalDate(instant: Date, timeZone: string): string {
-  const epochMinute = Math.floor(instant.getTime() / 60_000);
-  const cached = localDateByTimeZone.get(timeZone);
-  if (cached?.epochMinute === epochMinute) {
-    return cached.localDate;
-  }
-  const localDate = dayjs(instant).tz(timeZone).format('YYYY-MM-DD');
-  localDateByTimeZone.set(timeZone, {epochMinute, localDate});
-  return localDate;
+  return getLocalMinute(instant, timeZone).slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the date and time, as YYYY-MM-DDTHH:mm:ss, in `timeZone` at `instant`. */
 export function getLocalTime(instant: Date, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format('YYYY-MM-DDTHH:mm:ss');
+  return `${getLocalMinute(instant, timeZone)}:${String(instant.getUTCSeconds()).padStart(2, '0')}`;
 }

@@ -29,6 +29,8 @@ export interface ServerContext {
   workerPool: WorkerPool;
   exportQueue: LimitFunction;
   fontsDirectory: string;
+  /** Reads and subscriptions await this, so that marks overtake a burst of them. */
+  waitForTurn(): Promise<void>;
   /** False while the connection that listens for events is down. */
   isListening(): boolean;
 }

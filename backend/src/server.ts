@@ -12,6 +12,7 @@ import type {ServerContext} from './context';
 import {openDatabase} from './database/database';
 import {migrateDatabase} from './database/migrate';
 import {startCleanupJob} from './deletion/cleanupJob';
+import {createTurnQueue} from './eventLoop';
 import {MAX_RUNNING_EXPORT_COUNT} from './exports/exportLimits';
 import {createApp, type AppOptions} from './http/app';
 import {NotificationListener} from './live/NotificationListener';
@@ -87,6 +88,7 @@ export async function startServer(
     workerPool: createWorkerPool(paths.workerFile, logger),
     exportQueue: pLimit(MAX_RUNNING_EXPORT_COUNT),
     fontsDirectory: paths.fontsDirectory,
+    waitForTurn: createTurnQueue(),
     isListening: () => listener.isConnected,
   };
 

@@ -23,7 +23,7 @@ import {buildMarkTable} from './tables/markTable';
 import {buildResultTables} from './tables/resultTables';
 import {writeSpreadsheet} from './writeSpreadsheet';
 
-function writeFile(
+async function writeFile(
   context: ExportContext,
   content: ExportContent,
   {scores, marks, auditEntries}: ExportData,
@@ -36,7 +36,7 @@ function writeFile(
   } = context;
   switch (content.kind) {
     case 'results': {
-      const results = buildResults(context, scores);
+      const results = await buildResults(context, scores);
       const label = {title: titles.results, isFinal: results.isFinal};
       return content.format === 'pdf'
         ? writePdf(context, label, buildProtocol(context, results))
@@ -48,7 +48,7 @@ function writeFile(
           );
     }
     case 'diplomas': {
-      const results = buildResults(context, scores);
+      const results = await buildResults(context, scores);
       return writePdf(
         context,
         {title: titles.diplomas, isFinal: results.isFinal},

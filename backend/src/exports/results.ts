@@ -51,12 +51,16 @@ export interface Results {
   isFinal: boolean;
 }
 
-function buildCategoryResults(
+async function buildCategoryResults(
   {program, scope: {apparatusId}}: ExportContext,
   category: Category,
   scores: RoutineScore[],
-): CategoryResults {
-  const {ranking, standings} = buildRankingState(program, category.id, scores);
+): Promise<CategoryResults> {
+  const {ranking, standings} = await buildRankingState(
+    program,
+    category.id,
+    scores,
+  );
   const tables = keyBy(ranking.tables, table => table.apparatusId ?? '');
   const rowIndexes = mapValues(tables, table =>
     keyBy(table.rows, row => row.id),
@@ -74,12 +78,12 @@ function buildCategoryResults(
   };
 }
 
-function buildTeamRankingResults(
+async function buildTeamRankingResults(
   {program}: ExportContext,
   teamRanking: TeamRanking,
   scores: RoutineScore[],
-): TeamRankingResults {
-  const {ranking, standings} = buildRankingState(
+): Promise<TeamRankingResults> {
+  const {ranking, standings} = await buildRankingState(
     program,
     teamRanking.id,
     scores,
@@ -101,11 +105,11 @@ function buildTeamRankingResults(
 }
 
 /** Ranks with the function that serves the screens, so a file cannot differ from them. */
-export function buildResults(
-  job: ExportContext,
+export async function buildResults(
+  context: ExportContext,
   scores: RoutineScore[],
-): Results {
-  const {program, scope} = job;
+): Promise<Results> {
+  const {program, scope} = context;
   const scoresByCategoryId = groupBy(
     scores,
     score => program.gymnastsById.get(score.gymnastId)?.categoryId ?? '',
@@ -115,20 +119,24 @@ export function buildResults(
   const isSelected = ({id}: {id: string}): boolean =>
     !scope.rankingId || id === scope.rankingId;
   return {
-    categories: listScopeCategories(program, scope)
-      .filter(isSelected)
-      .map(category =>
-        buildCategoryResults(job, category, listScores(category.id)),
-      ),
-    teamRankings: (scope.apparatusId ? [] : program.teamRankings)
-      .filter(ranking => isSelected(ranking) && ranking.teams.length > 0)
-      .map(ranking =>
-        buildTeamRankingResults(
-          job,
-          ranking,
-          ranking.categoryIds.flatMap(listScores),
+    categories: await Promise.all(
+      listScopeCategories(program, scope)
+        .filter(isSelected)
+        .map(category =>
+          buildCategoryResults(context, category, listScores(category.id)),
         ),
-      ),
+    ),
+    teamRankings: await Promise.all(
+      (scope.apparatusId ? [] : program.teamRankings)
+        .filter(ranking => isSelected(ranking) && ranking.teams.length > 0)
+        .map(ranking =>
+          buildTeamRankingResults(
+            context,
+            ranking,
+            ranking.categoryIds.flatMap(listScores),
+          ),
+        ),
+    ),
     isFinal: isScopeFinal(program, scope, scores),
   };
 }

@@ -67,8 +67,12 @@ function createRouteHandler(
   );
   const bodySchema = route.body && z.compile(route.body);
   const sendResult = createResultSender(route);
+  const isRead = route.method === 'GET';
 
   return async (request, response) => {
+    if (isRead) {
+      await context.waitForTurn();
+    }
     // The body is read after authorisation, so only a signed-in user can make the server parse a large one.
     const principal = await authorizeRequest(context, route, request);
     if (route.body) {
@@ -85,6 +89,9 @@ function createRouteHandler(
       },
       context,
     );
+    if (isRead) {
+      await context.waitForTurn();
+    }
     await sendResult(response.set('cache-control', 'no-store'), result);
   };
 }

@@ -1,6 +1,5 @@
-import {chunk} from 'es-toolkit';
-import {setImmediate} from 'node:timers/promises';
 import * as z from 'zod';
+import {flatMapChunks} from '../eventLoop';
 import {compileEncoder} from './compileEncoder';
 
 const ITEMS_PER_CHUNK = 250;
@@ -18,14 +17,14 @@ export function createSerializer(
     if (!isLongArray) {
       return Buffer.from(JSON.stringify(encode(value)));
     }
-    const buffers: Buffer[] = [];
-    for (const items of chunk(value, ITEMS_PER_CHUNK)) {
-      const prefix = buffers.length === 0 ? '[' : ',';
-      buffers.push(
-        Buffer.from(prefix + JSON.stringify(encode(items)).slice(1, -1)),
-      );
-      await setImmediate();
-    }
+    const buffers = await flatMapChunks(
+      value,
+      ITEMS_PER_CHUNK,
+      (items, chunkIndex) => [
+        Buffer.from(chunkIndex === 0 ? '[' : ','),
+        Buffer.from(JSON.stringify(encode(items)).slice(1, -1)),
+      ],
+    );
     return Buffer.concat([...buffers, Buffer.from(']')]);
   };
 }

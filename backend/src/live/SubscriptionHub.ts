@@ -47,7 +47,8 @@ export class SubscriptionHub {
     tokenHash: string,
     competitionId: string,
   ): Promise<void> {
-    const {database} = this.context;
+    const {database, waitForTurn} = this.context;
+    await waitForTurn();
     const changeCountBefore = this.changeCount;
     try {
       const principal = await authenticateClient(this.context, tokenHash);

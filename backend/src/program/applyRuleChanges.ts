@@ -201,7 +201,7 @@ export async function applyRuleChanges(
         field: 'reason',
         impact: {
           scores: scoreChanges,
-          ranks: listRankChanges(
+          ranks: await listRankChanges(
             {program: programBefore, scores: scoresBefore},
             {program: programAfter, scores: scoresAfter},
           ),

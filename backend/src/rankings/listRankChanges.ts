@@ -1,5 +1,10 @@
 import type {IndexedProgram, RuleImpact} from '@chalkmark/contract';
-import type {KeyedRoutineResult, RankingRow} from '@chalkmark/scoring';
+import type {
+  KeyedRoutineResult,
+  RankingRow,
+  RankingTable,
+} from '@chalkmark/scoring';
+import {setImmediate} from 'node:timers/promises';
 import {buildRankingState} from './rankingState';
 
 interface CompetitionState {
@@ -13,10 +18,16 @@ interface TableRow {
 }
 
 /** Maps row id and apparatus to the row, over every ranking of the competition. */
-function indexRows({program, scores}: CompetitionState): Map<string, TableRow> {
-  const tables = [...program.categories, ...program.teamRankings].flatMap(
-    ({id}) => buildRankingState(program, id, scores).ranking.tables,
-  );
+async function indexRows({
+  program,
+  scores,
+}: CompetitionState): Promise<Map<string, TableRow>> {
+  const tables: RankingTable[] = [];
+  for (const {id} of [...program.categories, ...program.teamRankings]) {
+    const {ranking} = await buildRankingState(program, id, scores);
+    tables.push(...ranking.tables);
+    await setImmediate();
+  }
   return new Map(
     tables.flatMap(({apparatusId, rows}) =>
       rows.map(
@@ -27,12 +38,12 @@ function indexRows({program, scores}: CompetitionState): Map<string, TableRow> {
 }
 
 /** Lists the rows whose rank or total differs between two states of a competition. */
-export function listRankChanges(
+export async function listRankChanges(
   before: CompetitionState,
   after: CompetitionState,
-): RuleImpact['ranks'] {
-  const rowsBefore = indexRows(before);
-  const rowsAfter = indexRows(after);
+): Promise<RuleImpact['ranks']> {
+  const rowsBefore = await indexRows(before);
+  const rowsAfter = await indexRows(after);
   return [...new Map([...rowsAfter, ...rowsBefore])]
     .map(([key, {apparatusId, row}]) => ({
       id: row.id,

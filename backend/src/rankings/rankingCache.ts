@@ -63,7 +63,7 @@ export function createRankingCache(): RankingCache {
       const categoryIds = listRankingCategories(program, rankingId).map(
         category => category.id,
       );
-      const state = buildRankingState(
+      const state = await buildRankingState(
         program,
         rankingId,
         await loadCategoryScores(database, categoryIds),

@@ -15,8 +15,12 @@ import {
   type TeamRules,
 } from '@chalkmark/scoring';
 import {groupBy, uniq} from 'es-toolkit';
+import {flatMapChunks} from '../eventLoop';
 import {requireFound} from '../http/ApiError';
 import {requireCategory, requireGymnast} from '../program/requireRecords';
+
+const STANDINGS_PER_CHUNK = 100;
+const TABLE_ROWS_PER_CHUNK = 300;
 
 /** A ranking with the standings that it was computed from, keyed by gymnast id. It is never mutated. */
 export interface RankingState {
@@ -77,12 +81,12 @@ function computeTable(
 }
 
 /** Computes a ranking from an empty cache. `scores` may include other categories' routines. */
-export function buildRankingState(
+export async function buildRankingState(
   program: IndexedProgram,
   rankingId: string,
   scores: KeyedRoutineResult[],
   version = 0,
-): RankingState {
+): Promise<RankingState> {
   const categoriesById = new Map(
     listRankingCategories(program, rankingId).map(category => [
       category.id,
@@ -97,17 +101,30 @@ export function buildRankingState(
     scores.filter(score => gymnastIds.has(score.gymnastId)),
     score => score.gymnastId,
   );
-  const standings = gymnasts.map(gymnast =>
-    computeStanding(
-      gymnast,
-      scoresByGymnastId[gymnast.id] ?? [],
-      requireFound(categoriesById.get(gymnast.categoryId), 'categoryId'),
-    ),
+  const standings = await flatMapChunks(
+    gymnasts,
+    STANDINGS_PER_CHUNK,
+    chunkGymnasts =>
+      chunkGymnasts.map(gymnast =>
+        computeStanding(
+          gymnast,
+          scoresByGymnastId[gymnast.id] ?? [],
+          requireFound(categoriesById.get(gymnast.categoryId), 'categoryId'),
+        ),
+      ),
   );
   const apparatusIds =
     program.categoriesById
       .get(rankingId)
       ?.panels.map(panel => panel.apparatusId) ?? [];
+  const tables = await flatMapChunks(
+    [null, ...apparatusIds],
+    Math.ceil(TABLE_ROWS_PER_CHUNK / (standings.length + 1)),
+    chunkIds =>
+      chunkIds.map(apparatusId =>
+        computeTable(program, rankingId, standings, apparatusId),
+      ),
+  );
   return {
     standings: new Map(
       standings.map(standing => [standing.competitor.id, standing]),
@@ -117,9 +134,7 @@ export function buildRankingState(
       programVersion: program.version,
       version,
       isWithheld: false,
-      tables: [null, ...apparatusIds].map(apparatusId =>
-        computeTable(program, rankingId, standings, apparatusId),
-      ),
+      tables,
     },
   };
 }

@@ -1,12 +1,12 @@
 import type {TableCell} from 'pdfmake/interfaces';
 
-/** Three figure spaces and a space. */
-const SCORE_GAP = '\u2007\u2007\u2007 ';
+/** Three figure spaces and two spaces. */
+const SCORE_GAP = '\u2007\u2007\u2007\u00A0 ';
 /** Nunito's digits have one width, so all matching texts have one width too. */
 const PACKABLE_PATTERN = /^\d[.,]\d{3}$/;
 
 /** The width of `0.000` and `SCORE_GAP` in the default style, less a cell's padding. */
-export const PACKED_SCORE_WIDTH = 36.174;
+export const PACKED_SCORE_WIDTH = 38.496;
 
 /**
  * Returns one spanning cell and its placeholders, which look like `texts` in adjacent columns of `PACKED_SCORE_WIDTH`.

@@ -8,6 +8,7 @@ import {FakeDevice} from '../fakes/FakeDevice';
 import {insertClub} from '../fixtures/insertClub';
 import {insertCompetition} from '../fixtures/insertCompetition';
 import {insertPass, type PassOptions} from '../fixtures/insertPass';
+import {WOMENS_APPARATUS} from '../fixtures/names';
 import {
   createScratchDeployment,
   type ScratchDeployment,
@@ -17,9 +18,8 @@ import type {ServerProcess} from '../serverProcess';
 import {FaultProxy} from './FaultProxy';
 import {SimulatedJudge} from './SimulatedJudge';
 
-const APPARATUS_NAMES = ['Vault', 'Uneven bars', 'Beam', 'Floor'];
 const CATEGORY_NAMES = ['Junior', 'Senior'];
-const JUDGE_COUNT = APPARATUS_NAMES.length * FIELDS.length;
+const JUDGE_COUNT = WOMENS_APPARATUS.length * FIELDS.length;
 const SCREEN_COUNT = 10;
 const REQUEST_TIMEOUT_MS = 3000;
 const STORAGE_WRITE_DELAY_MS = 15;
@@ -61,7 +61,7 @@ export async function startFaultEnvironment(
 
   const club = await insertClub(database);
   const program = await insertCompetition(database, club, {
-    apparatusNames: APPARATUS_NAMES,
+    apparatusNames: WOMENS_APPARATUS,
     categoryNames: CATEGORY_NAMES,
     gymnastsPerCategory: Math.ceil(
       fieldCount / JUDGE_COUNT / CATEGORY_NAMES.length,

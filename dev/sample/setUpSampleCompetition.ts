@@ -4,7 +4,11 @@ import {range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {requireFound} from '../../backend/src/http/ApiError';
 import type {ApiClient} from '../apiClient';
-import {createGymnastDetails, MENS_APPARATUS} from '../fixtures/names';
+import {
+  createGymnastDetails,
+  MENS_APPARATUS,
+  WOMENS_APPARATUS,
+} from '../fixtures/names';
 
 export const SAMPLE_COMPETITION_NAME = 'Riverside Open';
 
@@ -100,7 +104,7 @@ export async function setUpSampleCompetition(
     params,
     body: {
       categoryIds: girlsIds,
-      names: ['Vault', 'Uneven bars', 'Beam', 'Floor'],
+      names: WOMENS_APPARATUS,
     },
   });
   const {apparatus} = await api.applyApparatusSet({

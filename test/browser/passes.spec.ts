@@ -1,7 +1,7 @@
 import {expect, signInPass, test} from '../support/browserTest';
 import {clickButton} from '../support/buttonSteps';
 import {
-  choosePassAction,
+  chooseRowAction,
   dropNextPostResponse,
   getPassRow,
   openCompetition,
@@ -67,7 +67,7 @@ test("a failed phone is replaced with a new password, and the judge's marks stay
   await expect(getPassRow(adminPage, 'Alex Moor')).toContainText(
     /Offline.*Last contact/,
   );
-  await choosePassAction(adminPage, 'Alex Moor', 'New password');
+  await chooseRowAction(adminPage, 'Alex Moor', 'New password');
   await submitDialog(adminPage, 'New password');
   const sparePhone = await openPage('phone');
   await signInPass(sparePhone, await readCredentials(adminPage, 'Alex Moor'));
@@ -84,7 +84,7 @@ test("an open console follows an edit of the pass's fields", async ({
     fields: ['E1'],
   });
   const adminPage = await openCompetition(openPage, competition, 'access');
-  await choosePassAction(adminPage, 'Alex Moor', 'Edit');
+  await chooseRowAction(adminPage, 'Alex Moor', 'Edit');
   await adminPage.getByRole('checkbox', {name: 'E1'}).uncheck();
   await adminPage.getByRole('checkbox', {name: 'E3'}).check();
   await submitDialog(adminPage, 'Save');

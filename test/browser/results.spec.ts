@@ -1,17 +1,8 @@
-import {expect, signInAdmin, test} from '../support/browserTest';
+import {expect, test} from '../support/browserTest';
+import {openAdminPage} from '../support/competitionSteps';
 import {openViewerPage} from '../support/rankingSteps';
 import {createResultsCompetition} from '../support/testResults';
 import {openTestSocket} from '../support/testSocket';
-
-async function openAdminPage(openPage, competition, path) {
-  const page = await openPage();
-  await signInAdmin(
-    page,
-    competition.club.admin,
-    `competitions/${competition.id}/${path}`,
-  );
-  return page;
-}
 
 async function openAwards(server, openPage) {
   const competition = await createResultsCompetition(server, {

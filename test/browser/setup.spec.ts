@@ -1,25 +1,14 @@
 import {omit} from 'es-toolkit';
 import {WOMENS_APPARATUS} from '../../dev/fixtures/names';
-import {expect, signInAdmin, test} from '../support/browserTest';
+import {expect, test} from '../support/browserTest';
 import {clickButton} from '../support/buttonSteps';
-import {getCard} from '../support/competitionSteps';
+import {
+  chooseRowAction,
+  getCard,
+  openAdminPage,
+} from '../support/competitionSteps';
 import {createSetupCompetition} from '../support/setupSteps';
 import {EXAMPLE_MARKS} from '../support/testCompetition';
-
-async function openScene(openPage, competition, path, size = 'desktop') {
-  const page = await openPage(size);
-  await signInAdmin(
-    page,
-    competition.club.admin,
-    `competitions/${competition.id}/${path}`,
-  );
-  return page;
-}
-
-async function chooseAction(page, subject, name) {
-  await clickButton(page, `More actions: ${subject}`);
-  await page.getByRole('dialog').getByRole('button', {name}).click();
-}
 
 test("one tap gives everyone the women's apparatus, and the boys then get the men's", async ({
   server,
@@ -30,7 +19,7 @@ test("one tap gives everyone the women's apparatus, and the boys then get the me
     apparatusNames: [],
     categoryNames: ['Girls', 'Boys'],
   });
-  const page = await openScene(openPage, competition, 'panels', 'phone');
+  const page = await openAdminPage(openPage, competition, 'panels', 'phone');
   await clickButton(page, /Women’s apparatus/);
   await clickButton(page, 'Apparatus set');
   await page.getByRole('checkbox', {name: 'Boys'}).click();
@@ -46,7 +35,7 @@ test('a field with no judge is given to a pass of its apparatus', async ({
 }) => {
   const competition = await createSetupCompetition(server);
   await competition.createPass({label: 'Jana', fields: ['D']});
-  const page = await openScene(openPage, competition, 'panels');
+  const page = await openAdminPage(openPage, competition, 'panels');
   await clickButton(getCard(page, 'Beam'), 'NS, No judge');
   await page.getByRole('switch', {name: 'Jana'}).click();
   await clickButton(page, 'Done');
@@ -62,8 +51,8 @@ test('a judge leaves, and the routine that waited for her mark is complete', asy
     competition.getRoutineKey(),
     omit(EXAMPLE_MARKS, ['E2']),
   );
-  const page = await openScene(openPage, competition, 'panels');
-  await chooseAction(page, 'Beam', 'A judge leaves');
+  const page = await openAdminPage(openPage, competition, 'panels');
+  await chooseRowAction(page, 'Beam', 'A judge leaves');
   await page.getByRole('radio', {name: 'E2'}).click();
   await clickButton(page, 'Remove field');
   await expect(getCard(page, 'Beam')).toContainText('3 E judges');
@@ -85,7 +74,7 @@ test('new rules after marks show the scores that move and ask for a reason', asy
     E3: 2500,
     D: 4000,
   });
-  const page = await openScene(openPage, competition, 'categories');
+  const page = await openAdminPage(openPage, competition, 'categories');
   await clickButton(page, 'Rules');
   await page.getByRole('radio', {name: 'Club'}).click();
   await clickButton(page, 'Save');
@@ -101,12 +90,12 @@ test('a split suggests names for the chosen birth year and keeps a typed one', a
   server,
   openPage,
 }) => {
-  const page = await openScene(
+  const page = await openAdminPage(
     openPage,
     await createSetupCompetition(server),
     'categories',
   );
-  await chooseAction(page, 'Under 12', 'Split by birth year');
+  await chooseRowAction(page, 'Under 12', 'Split by birth year');
   await page.getByLabel('Older category').fill('Juniors');
   await page.getByRole('radio', {name: '2016'}).click();
   await clickButton(page, 'Split');
@@ -122,7 +111,7 @@ test('the rotation plan shows the rests of five squads, and flags two on one app
     apparatusNames: WOMENS_APPARATUS,
     gymnastsPerCategory: 20,
   });
-  const page = await openScene(openPage, competition, 'rounds');
+  const page = await openAdminPage(openPage, competition, 'rounds');
   await clickButton(page, 'Add round');
   await page.getByLabel('Start time').fill('930');
   await clickButton(page, 'Save');
@@ -132,7 +121,7 @@ test('the rotation plan shows the rests of five squads, and flags two on one app
   await clickButton(page, 'Fill squads');
   await expect(page.getByRole('cell', {name: 'Rest'})).toHaveCount(5);
 
-  await chooseAction(page, 'Squad 2', 'Edit squad');
+  await chooseRowAction(page, 'Squad 2', 'Edit squad');
   await page.getByRole('radio', {name: 'Vault'}).click();
   await clickButton(page, 'Save');
   await expect(page.getByRole('cell', {name: 'Vault Clash'})).toHaveCount(2);
@@ -142,7 +131,7 @@ test('teams are made from clubs, and a penalty can be undone', async ({
   server,
   openPage,
 }) => {
-  const page = await openScene(
+  const page = await openAdminPage(
     openPage,
     await createSetupCompetition(server),
     'teams',
@@ -151,13 +140,13 @@ test('teams are made from clubs, and a penalty can be undone', async ({
   await clickButton(page, 'Save');
   await clickButton(page, 'Make teams from clubs');
   await clickButton(page, 'Make teams');
-  await chooseAction(page, 'Sokol Březinka', 'Team penalty');
+  await chooseRowAction(page, 'Sokol Březinka', 'Team penalty');
   await page.getByLabel('Penalty', {exact: true}).fill('0,3');
   await page.getByText('Attire not uniform').click();
   await clickButton(page, 'Save');
   await expect(getCard(page, 'Sokol Březinka')).toContainText('Penalty 0.300');
 
-  await chooseAction(page, 'Sokol Březinka', 'Undo penalty');
+  await chooseRowAction(page, 'Sokol Březinka', 'Undo penalty');
   await clickButton(page, 'Undo penalty');
   await expect(getCard(page, 'Sokol Březinka')).not.toContainText('Penalty');
 });
@@ -170,7 +159,7 @@ test('the E judges that are chosen before any category exists apply to the first
     status: 'draft',
     categoryNames: [],
   });
-  const page = await openScene(openPage, competition, 'panels');
+  const page = await openAdminPage(openPage, competition, 'panels');
   await clickButton(page, 'Edit all panels');
   await page.getByRole('radio', {name: '3'}).click();
   await clickButton(page, 'Save');

@@ -81,3 +81,9 @@ export async function signInPass(page, pass) {
 export async function waitUntilConnected(page) {
   await expect(page.getByRole('img', {name: 'Connected'})).toBeVisible();
 }
+
+export async function waitForServiceWorker(page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+}

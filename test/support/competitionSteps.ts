@@ -1,19 +1,30 @@
 import {expect, signInAdmin, waitUntilConnected} from './browserTest';
 import {clickButton} from './buttonSteps';
 
-/** Opens a competition as its administrator, in a browser context of its own. */
-export async function openCompetition(
+/** Opens `path` of a competition as its administrator, in a browser context of its own. */
+export async function openAdminPage(
   openPage,
   competition,
-  tab = '',
+  path,
   size = 'desktop',
 ) {
   const page = await openPage(size);
   await signInAdmin(
     page,
     competition.club.admin,
-    `competitions/${competition.id}/${tab}`,
+    `competitions/${competition.id}/${path}`,
   );
+  return page;
+}
+
+/** Like `openAdminPage`, and also waits for the live connection. */
+export async function openCompetition(
+  openPage,
+  competition,
+  tab = '',
+  size = 'desktop',
+) {
+  const page = await openAdminPage(openPage, competition, tab, size);
   await waitUntilConnected(page);
   return page;
 }
@@ -29,8 +40,8 @@ export async function chooseCompetitionAction(page, actionName) {
   await clickButton(page.getByRole('dialog'), actionName);
 }
 
-export async function choosePassAction(page, passLabel, actionName) {
-  await clickButton(page, `More actions: ${passLabel}`);
+export async function chooseRowAction(page, rowLabel, actionName) {
+  await clickButton(page, `More actions: ${rowLabel}`);
   await page
     .getByRole('dialog')
     .getByRole('button', {name: actionName})

@@ -1,16 +1,10 @@
-import {expect, signInAdmin, waitUntilConnected} from './browserTest';
+import {expect} from './browserTest';
 import {getButton} from './buttonSteps';
+import {openCompetition} from './competitionSteps';
 
 /** Opens the Progress tab as the administrator, in a browser context of its own. */
-export async function openProgress(openPage, competition, size = 'desktop') {
-  const page = await openPage(size);
-  await signInAdmin(
-    page,
-    competition.club.admin,
-    `competitions/${competition.id}/progress`,
-  );
-  await waitUntilConnected(page);
-  return page;
+export function openProgress(openPage, competition, size = 'desktop') {
+  return openCompetition(openPage, competition, 'progress', size);
 }
 
 /** With two attempts, `apparatusName` ends with the attempt: "Vault 2". */

@@ -6,7 +6,13 @@ import {
   type PanelUpdate,
   type Program,
 } from '@chalkmark/contract';
-import {FIELDS, isEField, type Field, type Panel} from '@chalkmark/scoring';
+import {
+  FIELDS,
+  findPanel,
+  isEField,
+  type Field,
+  type Panel,
+} from '@chalkmark/scoring';
 import {and, eq} from 'drizzle-orm';
 import {isEqual, omit, without} from 'es-toolkit';
 import {formatNames} from '../audit/formatNames';
@@ -26,10 +32,6 @@ function createPanel(
   fields: readonly Field[] = FIELDS,
 ): Panel {
   return {apparatusId, fields: [...fields], attemptCount: 1};
-}
-
-function findPanel(category: Category, apparatusId: string): Panel | undefined {
-  return category.panels.find(panel => panel.apparatusId === apparatusId);
 }
 
 /** A new panel gets the fields that the apparatus has in another category, or else those of the category's first panel. */

@@ -6,6 +6,7 @@ import {
 } from '@chalkmark/contract';
 import {
   deriveRoutineResult,
+  findPanel,
   formatDecimal,
   pickRoutineKey,
   resolvePanelFields,
@@ -36,9 +37,7 @@ function classifyRuleChange(before: Category, after: Category): RuleChangeKind {
   }
   let kind: RuleChangeKind = 'none';
   for (const panelAfter of after.panels) {
-    const panelBefore = before.panels.find(
-      panel => panel.apparatusId === panelAfter.apparatusId,
-    );
+    const panelBefore = findPanel(before, panelAfter.apparatusId);
     if (
       panelBefore?.attemptCount !== panelAfter.attemptCount ||
       !isSubset(panelBefore.fields, panelAfter.fields)

@@ -1,3 +1,4 @@
+import {findPanel} from '@chalkmark/scoring';
 import type {ExportScope} from './exports';
 import type {Category} from './program';
 import type {IndexedProgram} from './programIndex';
@@ -19,9 +20,7 @@ export function listScopeCategories(
       if (!apparatusId) {
         return category;
       }
-      const panel = category.panels.find(
-        item => item.apparatusId === apparatusId,
-      );
+      const panel = findPanel(category, apparatusId);
       return panel ? {...category, panels: [panel]} : [];
     });
 }

@@ -1,4 +1,4 @@
-import {E_FIELDS, FIELDS, type Field} from '@chalkmark/scoring';
+import {E_FIELDS, FIELDS, findPanel, type Field} from '@chalkmark/scoring';
 import {range} from 'es-toolkit';
 import {isInPassScope} from './auth';
 import type {Pass, PassDetails} from './passes';
@@ -18,10 +18,7 @@ export interface PassPlanOptions {
 const ASSIGNMENT_ORDER: readonly Field[] = [...E_FIELDS, 'NS', 'D'];
 
 function getPanelFields(category: Category, apparatusId: string): Field[] {
-  return (
-    category.panels.find(panel => panel.apparatusId === apparatusId)?.fields ??
-    []
-  );
+  return findPanel(category, apparatusId)?.fields ?? [];
 }
 
 /** Returns the fields of the category's panel on `apparatusId` that no active pass can send. */

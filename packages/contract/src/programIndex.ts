@@ -1,4 +1,4 @@
-import type {Panel, RoutineKey} from '@chalkmark/scoring';
+import {findPanel, type Panel, type RoutineKey} from '@chalkmark/scoring';
 import {range} from 'es-toolkit';
 import type {
   Apparatus,
@@ -56,9 +56,7 @@ export function findRoutineSetup(
 ): RoutineSetup | null {
   const gymnast = program.gymnastsById.get(key.gymnastId);
   const category = gymnast && program.categoriesById.get(gymnast.categoryId);
-  const panel = category?.panels.find(
-    candidate => candidate.apparatusId === key.apparatusId,
-  );
+  const panel = findPanel(category, key.apparatusId);
   return gymnast && category && panel && key.attempt <= panel.attemptCount
     ? {gymnast, category, panel}
     : null;

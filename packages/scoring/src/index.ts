@@ -5,6 +5,7 @@ export * from './fields';
 export * from './judgeStatistics';
 export * from './fillSquads';
 export * from './limits';
+export * from './panels';
 export * from './rankingPatch';
 export * from './rankingTypes';
 export * from './rotationProgress';

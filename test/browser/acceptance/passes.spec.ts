@@ -3,7 +3,7 @@ import {formatDay} from '@chalkmark/terms';
 import {expect, submitPassSignIn, test} from '../../support/browserTest';
 import {clickButton} from '../../support/buttonSteps';
 import {
-  choosePassAction,
+  chooseRowAction,
   getPassRow,
   openCompetition,
   readCredentials,
@@ -53,7 +53,7 @@ test('acceptance 10: revoking a pass signs its judge out', async ({
     label: 'Alex Moor',
   });
   const adminPage = await openCompetition(openPage, competition, 'access');
-  await choosePassAction(adminPage, 'Alex Moor', 'Revoke');
+  await chooseRowAction(adminPage, 'Alex Moor', 'Revoke');
   await expect(adminPage.getByText('It is connected now')).toBeVisible();
   await submitDialog(adminPage, 'Revoke');
 

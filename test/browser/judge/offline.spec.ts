@@ -1,4 +1,9 @@
-import {expect, signInPass, test} from '../../support/browserTest';
+import {
+  expect,
+  signInPass,
+  test,
+  waitForServiceWorker,
+} from '../../support/browserTest';
 import {getButton} from '../../support/buttonSteps';
 import {
   getMarkEntry,
@@ -12,12 +17,6 @@ import {
 import {createTestCompetition} from '../../support/testCompetition';
 
 const START_NUMBERS = [1, 2, 3, 4];
-
-async function waitForServiceWorker(page) {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
-}
 
 /** Gives gymnast N the deduction 0.N, with a reload before the last one. */
 async function sendMarksAcrossReload(page, field) {

@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {expect, test, type Page} from '@playwright/test';
 import {createStaticWebHandler} from '../../../backend/src/http/staticWebHandler';
+import {waitForServiceWorker} from '../../support/browserTest';
 import {startTestServer, TEST_WEB_DIRECTORY} from '../../support/testServer';
 
 let webDirectory;
@@ -34,9 +35,7 @@ async function waitForApp(page: Page) {
 async function openApp(page: Page) {
   await page.goto(appUrl);
   await waitForApp(page);
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
+  await waitForServiceWorker(page);
 }
 
 function hasPendingUpdate(page: Page) {

@@ -1,5 +1,5 @@
 import {listScopeCategories} from '@chalkmark/contract';
-import {FIELDS, type Panel} from '@chalkmark/scoring';
+import {listUsedFields, type Panel} from '@chalkmark/scoring';
 import {groupBy, range} from 'es-toolkit';
 import type {Content} from 'pdfmake/interfaces';
 import type {ExportContext} from '../exportJob';
@@ -36,9 +36,7 @@ function renderSlip(
   apparatusName: string,
   panels: Panel[],
 ): Content {
-  const fields = FIELDS.filter(field =>
-    panels.some(panel => panel.fields.includes(field)),
-  );
+  const fields = listUsedFields(panels);
   const hasAttempts = panels.some(panel => panel.attemptCount > 1);
   return [
     {text: apparatusName, ...STYLES.subheading},

@@ -1,5 +1,5 @@
 import type {FieldRemoval} from '@chalkmark/contract';
-import {FIELDS} from '@chalkmark/scoring';
+import {listUsedFields} from '@chalkmark/scoring';
 import {useState, type ReactElement} from 'react';
 import {MultiChipGroup} from 'components/ChipGroup';
 import {RadioGroup} from 'components/RadioGroup';
@@ -25,8 +25,8 @@ export function RemoveFieldDialog({
   const [field, setField] = useState<FieldRemoval['field'] | null>(null);
   const [categoryIds, setCategoryIds] = useState(categories.map(({id}) => id));
   const panels = listPanels(categories, [apparatus.id]);
-  const options = FIELDS.filter(value => value !== 'D')
-    .filter(value => panels.some(panel => panel.fields.includes(value)))
+  const options = listUsedFields(panels)
+    .filter(value => value !== 'D')
     .map(value => ({
       value,
       label: value,

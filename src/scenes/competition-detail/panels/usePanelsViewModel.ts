@@ -5,7 +5,7 @@ import {
   type Category,
   type Pass,
 } from '@chalkmark/contract';
-import {FIELDS, type Field} from '@chalkmark/scoring';
+import {listUsedFields, type Field} from '@chalkmark/scoring';
 import {useState} from 'react';
 import {useTranslation} from 'i18n';
 import {useProgram} from 'scenes/shared/ProgramProvider';
@@ -70,9 +70,7 @@ function listAssignments(
   const unassignedFields = categories.flatMap(category =>
     listUnassignedFields(category, apparatusId, panelPasses),
   );
-  return FIELDS.filter(field =>
-    panels.some(panel => panel.fields.includes(field)),
-  ).map(field => ({
+  return listUsedFields(panels).map(field => ({
     field,
     passes: panelPasses.filter(pass => pass.fields.includes(field)),
     isUnassigned: unassignedFields.includes(field),

@@ -3,7 +3,7 @@ import {findChromium} from './dev/findChromium';
 
 export default defineConfig({
   testDir: 'test/browser',
-  globalSetup: './test/support/buildTestWeb.ts',
+  globalSetup: './test/support/browser/buildTestWeb.ts',
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   forbidOnly: true,

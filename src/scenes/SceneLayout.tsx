@@ -5,8 +5,8 @@ import {LoadingState} from 'components/LoadingState';
 import {Screen} from 'components/Screen';
 import {useAppSelector} from 'data/redux/store';
 import type {SceneName, SceneParams} from './routes';
-import {ProgramProvider} from './shared/ProgramProvider';
-import {useGoBack} from './shared/useGoBack';
+import {useGoBack} from './shared/navigation/useGoBack';
+import {ProgramProvider} from './shared/program/ProgramProvider';
 
 /** These scenes show the competition of the signed-in pass, which is not in their path. */
 const PASS_COMPETITION_SCENES: SceneName[] = ['JudgeConsole', 'MarkEntry'];

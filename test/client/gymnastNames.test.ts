@@ -1,7 +1,7 @@
 import type {Gymnast} from '@chalkmark/contract';
 import {expect, test} from 'vitest';
 import {createTranslator} from 'i18n/createTranslator';
-import {formatShortName} from 'scenes/shared/formatGymnast';
+import {formatShortName} from 'scenes/shared/formatting/formatGymnast';
 
 const {t} = createTranslator('en');
 

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {searchGymnasts} from 'scenes/shared/searchGymnasts';
+import {searchGymnasts} from 'scenes/shared/forms/searchGymnasts';
 
 const GYMNASTS = [
   {startNo: 120, firstName: 'Žofie', lastName: 'Černá', clubName: 'Sokol Brno'},

@@ -10,9 +10,12 @@ import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
-import {GeneratedPassword} from 'scenes/shared/GeneratedPassword';
-import {CODE_INPUT_PROPS, EMAIL_INPUT_PROPS} from 'scenes/shared/inputProps';
-import {useGoBack} from 'scenes/shared/useGoBack';
+import {GeneratedPassword} from 'scenes/shared/account/GeneratedPassword';
+import {
+  CODE_INPUT_PROPS,
+  EMAIL_INPUT_PROPS,
+} from 'scenes/shared/forms/inputProps';
+import {useGoBack} from 'scenes/shared/navigation/useGoBack';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 import {

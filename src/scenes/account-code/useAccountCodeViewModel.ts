@@ -11,7 +11,7 @@ import type {UseFormReturn} from 'react-hook-form';
 import {useZodForm} from 'components/Form';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
 import {useClient} from 'services/ClientProvider';
 
 export interface AccountCodeViewModel {

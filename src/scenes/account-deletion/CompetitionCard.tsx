@@ -8,7 +8,7 @@ import {Stack} from 'components/Stack';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {ExportResultsButton} from 'scenes/shared/ExportButtons';
+import {ExportResultsButton} from 'scenes/shared/exports/ExportButtons';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 import type {

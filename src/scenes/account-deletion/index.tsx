@@ -11,8 +11,8 @@ import {Section} from 'components/Section';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
-import {useGoBack} from 'scenes/shared/useGoBack';
+import {useGoBack} from 'scenes/shared/navigation/useGoBack';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {CompetitionCard, CompetitionOutcome} from './CompetitionCard';
 import {
   useAccountDeletionViewModel,

@@ -13,9 +13,9 @@ import {
 import {selectStoredMarks} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
 import {useTranslation} from 'i18n';
-import type {QueryProgress} from 'scenes/shared/QueryFallback';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
-import {useIdentity} from 'scenes/shared/useIdentity';
+import {useIdentity} from 'scenes/shared/account/useIdentity';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import type {QueryProgress} from 'scenes/shared/queries/QueryFallback';
 import {useClient} from 'services/ClientProvider';
 
 export interface CompetitionPlan extends OwnedCompetition {

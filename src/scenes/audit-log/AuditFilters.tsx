@@ -4,10 +4,10 @@ import type {ReactElement} from 'react';
 import {Row} from 'components/Row';
 import {Select} from 'components/Select';
 import {useTranslation} from 'i18n';
-import {formatPassLabel} from 'scenes/shared/formatPassLabel';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {usePasses} from 'scenes/shared/usePasses';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
+import {formatPassLabel} from 'scenes/shared/formatting/formatPassLabel';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 

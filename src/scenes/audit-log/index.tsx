@@ -10,8 +10,8 @@ import {Screen} from 'components/Screen';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {AuditEntryRow} from 'scenes/shared/AuditEntryRow';
-import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {CompetitionHeader} from 'scenes/shared/navigation/CompetitionHeader';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {AuditFilters} from './AuditFilters';
 import {useAuditLogViewModel} from './useAuditLogViewModel';
 

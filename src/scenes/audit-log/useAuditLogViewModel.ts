@@ -7,8 +7,8 @@ import {
 import {useMemo, useState} from 'react';
 import {createAuditLogQuery} from 'data/queries/auditQueries';
 import {useTranslation} from 'i18n';
-import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {formatRoutineApparatus} from 'scenes/shared/formatting/formatRoutine';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 
 interface AuditLogViewModel {

@@ -3,7 +3,10 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {useDevice} from 'platform/DeviceContext';
 import type {SceneProps} from 'scenes/routes';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {
   getTableRows,
   listRankingScopes,

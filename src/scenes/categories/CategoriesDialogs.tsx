@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {DeleteDialog} from 'scenes/shared/setup/DeleteDialog';
 import {NameDialog} from 'scenes/shared/setup/NameDialog';
 import {PanelDialog} from 'scenes/shared/setup/PanelDialog';

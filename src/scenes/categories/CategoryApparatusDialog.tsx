@@ -4,11 +4,11 @@ import {useState, type ReactElement} from 'react';
 import {MultiChipGroup} from 'components/ChipGroup';
 import {Field} from 'components/Field';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {ReorderList} from 'scenes/shared/setup/ReorderList';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {toOptions} from 'scenes/shared/toOptions';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 export function CategoryApparatusDialog({
   category,

@@ -11,7 +11,7 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {formatPanel} from 'scenes/shared/setup/panelSettings';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';

@@ -3,10 +3,10 @@ import {useState, type ReactElement} from 'react';
 import {Select} from 'components/Select';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {toOptions} from 'scenes/shared/toOptions';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 export function MergeDialog({
   category,

@@ -14,9 +14,9 @@ import {Checkbox} from 'components/Checkbox';
 import {Disclosure} from 'components/Disclosure';
 import {RadioGroup} from 'components/RadioGroup';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import {findPresetName} from './findPresetName';
 import {RuleSummary} from './RuleSummary';
 

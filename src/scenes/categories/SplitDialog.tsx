@@ -10,9 +10,9 @@ import {Banner} from 'components/Banner';
 import {ChipGroup} from 'components/ChipGroup';
 import {FormTextField, useZodForm} from 'components/Form';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 /** Names each part after its birth years. `years` is ascending. */
 function suggestSplit(

@@ -1,7 +1,7 @@
 import type {Apparatus, Category} from '@chalkmark/contract';
 import {countBy} from 'es-toolkit';
 import {useMemo, useState} from 'react';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 export type CategoriesDialog =
   | {type: 'add' | 'reorder'}

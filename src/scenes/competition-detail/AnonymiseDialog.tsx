@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {useTranslation} from 'i18n';
-import {ExportResultsButton} from 'scenes/shared/ExportButtons';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
+import {ExportResultsButton} from 'scenes/shared/exports/ExportButtons';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import type {CompetitionDialogProps} from './dialogProps';
 
 export function AnonymiseDialog({

@@ -7,8 +7,8 @@ import {COMPETITION_LIST_KEY} from 'data/queries/competitionQueries';
 import {getCompetitionKey} from 'data/queries/queryKeys';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 import type {CompetitionDialogProps} from './dialogProps';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {CompetitionFormDialog} from 'scenes/shared/competition-form';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 export function EditCompetitionDialog({
   onClose,

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ReasonDialog} from 'components/ReasonDialog';
 import {useTranslation} from 'i18n';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import type {CompetitionDialogProps} from './dialogProps';
 
 export function ReopenDialog({

@@ -4,7 +4,7 @@ import {Screen} from 'components/Screen';
 import {TabLayout} from 'components/TabLayout';
 import {useTranslation} from 'i18n';
 import {COMPETITION_TABS, type SceneProps} from 'scenes/routes';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {LiveHeader} from 'scenes/shared/navigation/LiveHeader';
 import {useTheme} from 'theme';
 import {AnonymiseDialog} from './AnonymiseDialog';
 import {CloseDialog} from './close';

@@ -16,8 +16,8 @@ import {
   type CompetitionTab,
   type SceneProps,
 } from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {usePasses} from 'scenes/shared/usePasses';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import {useFinishedCategoryCount} from './useFinishedCategoryCount';
 import {useOpenItemCount} from './useOpenItemCount';
 

@@ -6,7 +6,10 @@ import {useQuery} from '@tanstack/react-query';
 import {groupBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 
 /** Counts the categories that are ready to be made final. It renders only when the count changes. */
 export function useFinishedCategoryCount(): number {

@@ -4,8 +4,11 @@ import {sumBy} from 'es-toolkit';
 import {useCallback} from 'react';
 import type {RoutineIndex} from 'data/queries/routineIndex';
 import type {CompetitionTab} from 'scenes/routes';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import {useDashboard} from 'scenes/shared/useDashboard';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
+import {useDashboard} from 'scenes/shared/queries/useDashboard';
 import {listApparatusProgress} from './apparatusProgress';
 
 /** Counts what needs action on the Progress tab. It keeps the scores loaded, and renders only when the count changes. */

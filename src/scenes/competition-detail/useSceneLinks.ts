@@ -9,7 +9,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type {IconComponent} from 'components/types';
 import {useTranslation, type TranslationKey} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 export const SETUP_SCENES = ['Categories', 'Schedule', 'Teams'] as const;
 

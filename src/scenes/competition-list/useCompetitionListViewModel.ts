@@ -5,9 +5,9 @@ import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 import {createCompetitionsQuery} from 'data/queries/competitionQueries';
 import {useSceneNavigation} from 'scenes/routes';
-import type {QueryProgress} from 'scenes/shared/QueryFallback';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
-import {useAdminIdentity} from 'scenes/shared/useIdentity';
+import {useAdminIdentity} from 'scenes/shared/account/useIdentity';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import type {QueryProgress} from 'scenes/shared/queries/QueryFallback';
 import {useClient} from 'services/ClientProvider';
 
 const STATUS_ORDER: CompetitionStatus[] = ['live', 'draft', 'closed'];

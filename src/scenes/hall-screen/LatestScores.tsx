@@ -4,8 +4,11 @@ import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState, type ReactElement} from 'react';
 import {Animated, View} from 'react-native';
 import {useTranslation} from 'i18n';
-import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {formatRoutineApparatus} from 'scenes/shared/formatting/formatRoutine';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {
   formatOptionalScore,
   SCORE_COMPONENTS,

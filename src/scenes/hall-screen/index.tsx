@@ -9,7 +9,7 @@ import {BackgroundGlow} from 'components/Screen/BackgroundGlow';
 import {Text} from 'components/Text';
 import {useAppSelector} from 'data/redux/store';
 import {useTranslation} from 'i18n';
-import {useGoBack} from 'scenes/shared/useGoBack';
+import {useGoBack} from 'scenes/shared/navigation/useGoBack';
 import {HallText} from './HallText';
 import {LatestScores} from './LatestScores';
 import {computeRowLayout} from './layout';

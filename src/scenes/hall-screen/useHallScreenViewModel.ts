@@ -6,7 +6,10 @@ import {compact, maxBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {selectToday} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {
   getTableRows,
   listRankingScopes,

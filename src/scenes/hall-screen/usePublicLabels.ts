@@ -1,6 +1,6 @@
 import {useTranslation} from 'i18n';
-import {formatShortName} from 'scenes/shared/formatGymnast';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {formatShortName} from 'scenes/shared/formatting/formatGymnast';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {
   getAnonymousLabels,
   getRowLabels,

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {setHallScreenIdentityId} from 'data/redux/preferencesSlice';
 import {useDevice} from 'platform/DeviceContext';
 import {useSceneNavigation} from 'scenes/routes';
-import {useIdentity} from 'scenes/shared/useIdentity';
+import {useIdentity} from 'scenes/shared/account/useIdentity';
 import {useClient} from 'services/ClientProvider';
 
 /** Keeps the display on, and makes the app launch into the hall screen until the user leaves it. */

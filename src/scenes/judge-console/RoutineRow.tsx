@@ -9,7 +9,7 @@ import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {formatShortName} from 'scenes/shared/formatGymnast';
+import {formatShortName} from 'scenes/shared/formatting/formatGymnast';
 import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
 import {describeStatus} from 'scenes/shared/judging/judgeStatus';
@@ -18,7 +18,7 @@ import {
   listMissingFields,
   type RoutineView,
 } from 'scenes/shared/judging/routineView';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 

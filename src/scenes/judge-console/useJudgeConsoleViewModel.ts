@@ -10,6 +10,7 @@ import {selectToday} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
 import type {DiscardGuardHandle} from 'scenes/mark-entry/DiscardGuard';
 import {useSceneNavigation} from 'scenes/routes';
+import {searchGymnasts} from 'scenes/shared/forms/searchGymnasts';
 import {
   findRotation,
   type JudgeRotation,
@@ -23,8 +24,7 @@ import {
   findNextRotation,
   findNextSlot,
 } from 'scenes/shared/judging/startOrder';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {searchGymnasts} from 'scenes/shared/searchGymnasts';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useTheme} from 'theme';
 
 export interface JudgeConsoleViewModel {

@@ -7,8 +7,8 @@ import {Screen} from 'components/Screen';
 import {Table} from 'components/Table';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {CompetitionHeader} from 'scenes/shared/navigation/CompetitionHeader';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {useTheme} from 'theme';
 import {useJudgeReportViewModel} from './useJudgeReportViewModel';
 

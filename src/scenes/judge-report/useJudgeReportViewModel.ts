@@ -6,7 +6,7 @@ import {useMemo} from 'react';
 import type {Column} from 'components/Table';
 import {createJudgeReportQuery} from 'data/queries/auditQueries';
 import {useTranslation, type Translator} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 
 type FigureKey = Exclude<

@@ -6,11 +6,14 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatGymnastName, formatShortName} from 'scenes/shared/formatGymnast';
+import {usePassIdentity} from 'scenes/shared/account/useIdentity';
+import {
+  formatGymnastName,
+  formatShortName,
+} from 'scenes/shared/formatting/formatGymnast';
 import {formatAttempt} from 'scenes/shared/judging/formatJudging';
 import type {RoutineSlot} from 'scenes/shared/judging/judgeSchedule';
-import {usePassIdentity} from 'scenes/shared/useIdentity';
-import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
+import {useOpenScoreDetail} from 'scenes/shared/navigation/useOpenScoreDetail';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 

@@ -8,6 +8,7 @@ import {ErrorBanner} from 'components/ErrorBanner';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
 import {
   useJudging,
   type SlotField,
@@ -18,9 +19,8 @@ import {
   type RoutineView,
 } from 'scenes/shared/judging/routineView';
 import {useUnlockMutation} from 'scenes/shared/judging/useUnlockMutation';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
-import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
+import {useOpenScoreDetail} from 'scenes/shared/navigation/useOpenScoreDetail';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {ScorePreview} from './ScorePreview';
 import type {MarkEntryViewModel} from './useMarkEntryViewModel';
 

@@ -6,6 +6,7 @@ import {Row} from 'components/Row';
 import {StatusPill} from 'components/StatusPill';
 import {Text, type TextTone} from 'components/Text';
 import {useTranslation, type Translator} from 'i18n';
+import {usePassIdentity} from 'scenes/shared/account/useIdentity';
 import {
   formatField,
   formatRejection,
@@ -16,7 +17,6 @@ import {
   describeStatus,
 } from 'scenes/shared/judging/judgeStatus';
 import type {FieldView, RoutineView} from 'scenes/shared/judging/routineView';
-import {usePassIdentity} from 'scenes/shared/useIdentity';
 import {useStyles, useTheme} from 'theme';
 import {
   getDecimalPadding,

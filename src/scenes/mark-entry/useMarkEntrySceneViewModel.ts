@@ -8,7 +8,7 @@ import {
 import {useJudging} from 'scenes/shared/judging/JudgingProvider';
 import type {RoutineView} from 'scenes/shared/judging/routineView';
 import {findNextSlot} from 'scenes/shared/judging/startOrder';
-import {useGoBack} from 'scenes/shared/useGoBack';
+import {useGoBack} from 'scenes/shared/navigation/useGoBack';
 
 interface MarkEntrySceneViewModel {
   rotation: JudgeRotation | undefined;

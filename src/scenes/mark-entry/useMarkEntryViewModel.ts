@@ -17,10 +17,13 @@ import {
 import type {TextInput} from 'react-native';
 import type {KeypadKey} from 'components/Keypad';
 import {useTranslation, type Translator} from 'i18n';
+import {
+  formatValueError,
+  formatValueWarning,
+} from 'scenes/shared/formatting/markChecks';
+import {formatError} from 'scenes/shared/formatting/useErrorMessage';
 import {useJudging} from 'scenes/shared/judging/JudgingProvider';
 import type {FieldView, RoutineView} from 'scenes/shared/judging/routineView';
-import {formatValueError, formatValueWarning} from 'scenes/shared/markChecks';
-import {formatError} from 'scenes/shared/useErrorMessage';
 import {useClient} from 'services/ClientProvider';
 import {isMarkTextIncomplete} from './markText';
 import {useDrafts, type Draft} from './useDrafts';

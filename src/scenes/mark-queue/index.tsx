@@ -7,10 +7,10 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import type {QueuedMark} from 'data/redux/storedProfile';
 import {useTranslation} from 'i18n';
-import {formatGymnastName} from 'scenes/shared/formatGymnast';
+import {formatGymnastName} from 'scenes/shared/formatting/formatGymnast';
 import {OrphanedQueueSection} from 'scenes/shared/judging/OrphanedQueueSection';
 import {StoredMarkCard} from 'scenes/shared/judging/StoredMarkCard';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {LiveHeader} from 'scenes/shared/navigation/LiveHeader';
 import {canEditMark} from 'services/MarkQueue';
 import {
   useMarkQueueViewModel,

@@ -13,11 +13,11 @@ import {useAppSelector} from 'data/redux/store';
 import type {QueuedMark} from 'data/redux/storedProfile';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
+import {usePassIdentity} from 'scenes/shared/account/useIdentity';
+import {formatError} from 'scenes/shared/formatting/useErrorMessage';
 import {useAdoptableQueues} from 'scenes/shared/judging/useAdoptableQueues';
 import {useMarkAnnouncements} from 'scenes/shared/judging/useJudgeAnnouncements';
-import {useCompetitionQueries} from 'scenes/shared/ProgramProvider';
-import {formatError} from 'scenes/shared/useErrorMessage';
-import {usePassIdentity} from 'scenes/shared/useIdentity';
+import {useCompetitionQueries} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 import type {OrphanedQueue} from 'services/MarkQueue';
 

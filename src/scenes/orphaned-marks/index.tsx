@@ -6,7 +6,7 @@ import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {useTranslation} from 'i18n';
 import {OrphanedQueueSection} from 'scenes/shared/judging/OrphanedQueueSection';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {useOrphanedMarksViewModel} from './useOrphanedMarksViewModel';
 
 export function OrphanedMarksScene(): ReactElement {

@@ -1,6 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useGoBack} from 'scenes/shared/useGoBack';
-import {useOrphanedQueues} from 'scenes/shared/useOrphanedQueues';
+import {useGoBack} from 'scenes/shared/navigation/useGoBack';
+import {useOrphanedQueues} from 'scenes/shared/queries/useOrphanedQueues';
 import type {OrphanedQueue} from 'services/MarkQueue';
 
 interface OrphanedMarksViewModel {

@@ -12,16 +12,19 @@ import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
-import {CompetitionHeader} from 'scenes/shared/CompetitionHeader';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
-import {toOptions} from 'scenes/shared/toOptions';
-import {UnsavedInputGuard} from 'scenes/shared/UnsavedInputGuard';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {CompetitionHeader} from 'scenes/shared/navigation/CompetitionHeader';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {useStyles, useTheme} from 'theme';
 import {SlipCard} from './SlipCard';
 import {hasTypedMarks} from './slipDraft';
 import {SlipForm} from './SlipForm';
 import {createStyles} from './styles';
+import {UnsavedInputGuard} from './UnsavedInputGuard';
 import {usePaperEntryViewModel} from './usePaperEntryViewModel';
 import type {SlipFormProps} from './useSlipFormViewModel';
 

@@ -7,7 +7,7 @@ import type {Field, Thousandths} from '@chalkmark/scoring';
 import {compact} from 'es-toolkit';
 import type {PaperSlip} from 'data/redux/storedProfile';
 import type {Translator} from 'i18n';
-import {formatValueWarning} from 'scenes/shared/markChecks';
+import {formatValueWarning} from 'scenes/shared/formatting/markChecks';
 
 /** The slip that is being typed. Numbers are null while empty, and NaN while they are not numbers. */
 export interface SlipDraft {

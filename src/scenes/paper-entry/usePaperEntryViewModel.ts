@@ -7,8 +7,8 @@ import {useToast} from 'components/Toast';
 import type {PaperSlip} from 'data/redux/storedProfile';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {usePaperSlips} from 'scenes/shared/usePaperSlips';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {usePaperSlips} from 'scenes/shared/queries/usePaperSlips';
 import {useClient} from 'services/ClientProvider';
 import {
   EMPTY_DRAFT,

@@ -10,7 +10,7 @@ import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
 import {useTranslation, type TranslationKey} from 'i18n';
 import {formatMarkError} from 'scenes/shared/corrections/formatMarkError';
 import {isCorrectable} from 'scenes/shared/corrections/isCorrectable';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {
   listSlipMarks,
   listSlipWarnings,

@@ -10,9 +10,9 @@ import {
 } from '@chalkmark/scoring';
 import {useMemo} from 'react';
 import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useDashboard} from 'scenes/shared/useDashboard';
-import {usePaperSlips} from 'scenes/shared/usePaperSlips';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useDashboard} from 'scenes/shared/queries/useDashboard';
+import {usePaperSlips} from 'scenes/shared/queries/usePaperSlips';
 
 /**
  * Lists the routines on `apparatusId` that have neither a score nor an unsaved slip, in start order.

@@ -4,7 +4,7 @@ import {compact} from 'es-toolkit';
 import {useMemo, type ReactElement} from 'react';
 import type {Column} from 'components/Table';
 import {useTranslation, type Translator} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {
   formatOptionalScore,
   getRowLabels,

@@ -3,13 +3,16 @@ import type {RankingRow} from '@chalkmark/scoring';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {SceneProps} from 'scenes/routes';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {useIdentity} from 'scenes/shared/account/useIdentity';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {
   getTableRows,
   listRankingScopes,
   type RankingScope,
 } from 'scenes/shared/rankings/rankingScopes';
-import {useIdentity} from 'scenes/shared/useIdentity';
 
 export interface RankingsViewModel {
   competitionName: string;

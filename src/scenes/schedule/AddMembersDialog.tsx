@@ -2,10 +2,10 @@ import type {Squad} from '@chalkmark/contract';
 import {sortBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {GymnastPicker} from 'scenes/shared/setup/GymnastPicker';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 export function AddMembersDialog({
   squad,

@@ -10,10 +10,10 @@ import {Banner} from 'components/Banner';
 import {Stepper} from 'components/Stepper';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {CategoryPicker} from 'scenes/shared/setup/CategoryPicker';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 export function FillRoundDialog({
   round,

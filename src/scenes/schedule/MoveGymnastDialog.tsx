@@ -3,10 +3,10 @@ import {countBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {RadioGroup} from 'components/RadioGroup';
 import {useTranslation} from 'i18n';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 export function MoveGymnastDialog({
   gymnast,

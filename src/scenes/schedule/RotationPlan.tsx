@@ -10,7 +10,7 @@ import {Section} from 'components/Section';
 import {Table, type Column} from 'components/Table';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 import type {SquadOverview} from './useScheduleViewModel';

@@ -2,9 +2,9 @@ import {listDates, type Round} from '@chalkmark/contract';
 import type {ReactElement} from 'react';
 import {FormChipGroup, FormTextField, useZodForm} from 'components/Form';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import {roundFormSchema} from './roundFormSchema';
 import {suggestName} from './suggestName';
 

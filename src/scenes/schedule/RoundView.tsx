@@ -11,7 +11,7 @@ import {Section} from 'components/Section';
 import {Switch} from 'components/Switch';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';
 import {useStyles} from 'theme';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'i18n';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
 import {DeleteDialog} from 'scenes/shared/setup/DeleteDialog';
 import {ReorderDialog} from 'scenes/shared/setup/ReorderDialog';
 import {AddMembersDialog} from './AddMembersDialog';

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {SquadMembers} from './SquadMembers';
 import type {ScheduleDialog, SquadOverview} from './useScheduleViewModel';

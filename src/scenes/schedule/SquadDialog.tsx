@@ -3,10 +3,10 @@ import {createCircuitLookup, findMainCircuit} from '@chalkmark/scoring';
 import type {ReactElement} from 'react';
 import {FormChipGroup, FormTextField, useZodForm} from 'components/Form';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {toOptions} from 'scenes/shared/toOptions';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import {suggestName} from './suggestName';
 import type {SquadOverview} from './useScheduleViewModel';
 

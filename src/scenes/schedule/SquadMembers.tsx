@@ -3,7 +3,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type {ReactElement} from 'react';
 import {IconButton} from 'components/IconButton';
 import {useTranslation} from 'i18n';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
 import {MemberList} from 'scenes/shared/setup/MemberList';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';
 import type {ScheduleDialog} from './useScheduleViewModel';

@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type {ReactElement} from 'react';
 import {EmptyState} from 'components/EmptyState';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {RecordSwitcher} from 'scenes/shared/setup/RecordSwitcher';
 import {SetupScreen} from 'scenes/shared/setup/SetupScreen';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';

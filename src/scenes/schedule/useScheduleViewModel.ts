@@ -6,8 +6,8 @@ import {
 } from '@chalkmark/scoring';
 import {groupBy} from 'es-toolkit';
 import {useMemo, useState} from 'react';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 
 export interface SquadOverview {
   squad: Squad;

@@ -6,7 +6,7 @@ import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {AuditEntryRow} from 'scenes/shared/AuditEntryRow';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 
 export function RoutineHistory({
   query,

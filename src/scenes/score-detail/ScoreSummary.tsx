@@ -10,10 +10,10 @@ import {Stat} from 'components/Stat';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatGymnastName} from 'scenes/shared/formatGymnast';
-import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {getRoutineStatus} from 'scenes/shared/routineStatus';
+import {formatGymnastName} from 'scenes/shared/formatting/formatGymnast';
+import {formatRoutineApparatus} from 'scenes/shared/formatting/formatRoutine';
+import {getRoutineStatus} from 'scenes/shared/formatting/routineStatus';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 

@@ -16,10 +16,13 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {createRoutineDetailQuery} from 'data/queries/dashboardQueries';
 import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
+import {useIdentity} from 'scenes/shared/account/useIdentity';
 import type {CorrectionDraft} from 'scenes/shared/corrections/corrections';
 import {isCorrectable} from 'scenes/shared/corrections/isCorrectable';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import {useIdentity} from 'scenes/shared/useIdentity';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 
 export interface FieldDetail {

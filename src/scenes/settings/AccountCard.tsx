@@ -13,7 +13,7 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatIdentityName} from 'scenes/shared/formatIdentityName';
+import {formatIdentityName} from 'scenes/shared/formatting/formatIdentityName';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {Dialog} from 'components/Dialog';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {GeneratedPassword} from 'scenes/shared/GeneratedPassword';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {GeneratedPassword} from 'scenes/shared/account/GeneratedPassword';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
 import {useClient} from 'services/ClientProvider';
 
 export function NewPasswordDialog({onClose}: {onClose(): void}): ReactElement {

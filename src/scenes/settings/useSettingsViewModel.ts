@@ -6,7 +6,7 @@ import {selectStoredMarks} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
 import {useDevice} from 'platform/DeviceContext';
 import {useSceneNavigation} from 'scenes/routes';
-import {useIdentity} from 'scenes/shared/useIdentity';
+import {useIdentity} from 'scenes/shared/account/useIdentity';
 import {useClient} from 'services/ClientProvider';
 
 type ExitAction = 'signOut' | 'switchUser';

@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {SelectDialog} from 'components/Select';
 import {LANGUAGE_NAMES, useTranslation} from 'i18n';
-import {useLanguageSetting} from 'scenes/shared/useLanguageSetting';
+import {useLanguageSetting} from 'scenes/shared/account/useLanguageSetting';
 
 export function LanguageButton(): ReactElement {
   const {t} = useTranslation();

@@ -10,7 +10,10 @@ import {Row} from 'components/Row';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {CODE_INPUT_PROPS, EMAIL_INPUT_PROPS} from 'scenes/shared/inputProps';
+import {
+  CODE_INPUT_PROPS,
+  EMAIL_INPUT_PROPS,
+} from 'scenes/shared/forms/inputProps';
 import {useTheme} from 'theme';
 import type {SignInViewModel} from './useSignInViewModel';
 

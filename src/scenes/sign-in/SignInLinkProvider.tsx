@@ -9,7 +9,7 @@ import {Banner} from 'components/Banner';
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatIdentityName} from 'scenes/shared/formatIdentityName';
+import {formatIdentityName} from 'scenes/shared/formatting/formatIdentityName';
 import {
   useSignInLinkViewModel,
   type LinkPrompt,

@@ -12,7 +12,7 @@ import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
-import {formatIdentityName} from 'scenes/shared/formatIdentityName';
+import {formatIdentityName} from 'scenes/shared/formatting/formatIdentityName';
 import {useStyles, useTheme} from 'theme';
 import {Introduction} from './Introduction';
 import {LanguageButton} from './LanguageButton';

@@ -6,7 +6,7 @@ import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {useTranslation} from 'i18n';
-import {useImportUndo} from 'scenes/shared/useImportUndo';
+import {useImportUndo} from 'scenes/shared/program/useImportUndo';
 import {useStyles} from 'theme';
 import {PagedItems} from './PagedItems';
 import {RowErrorItem} from './RowErrorItem';

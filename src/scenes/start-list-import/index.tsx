@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'i18n';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {LiveHeader} from 'scenes/shared/navigation/LiveHeader';
 import {ResultStep} from './ResultStep';
 import {ReviewStep} from './review';
 import {SourceStep} from './SourceStep';

@@ -7,8 +7,8 @@ import {useTranslation} from 'i18n';
 import {useDevice} from 'platform/DeviceContext';
 import {AppError} from 'repositories/AppError';
 import {useSceneNavigation} from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 import type {FinishedImport, LoadedList} from './types';
 

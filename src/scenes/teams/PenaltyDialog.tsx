@@ -7,7 +7,7 @@ import {useState, type ReactElement} from 'react';
 import {NumberField} from 'components/NumberField';
 import {ReasonDialog} from 'components/ReasonDialog';
 import {useTranslation} from 'i18n';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 
 export function PenaltyDialog({
   team,

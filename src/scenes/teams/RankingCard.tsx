@@ -8,7 +8,7 @@ import type {ReactElement} from 'react';
 import type {ButtonProps} from 'components/Button';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import type {TeamsViewModel} from './useTeamsViewModel';
 

@@ -10,10 +10,10 @@ import {useController, useWatch} from 'react-hook-form';
 import {Banner} from 'components/Banner';
 import {FormStepper, FormTextField, useZodForm} from 'components/Form';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {CategoryPicker} from 'scenes/shared/setup/CategoryPicker';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 interface RankingDialogProps {
   /** Null adds a team ranking. */

@@ -8,10 +8,10 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {FormTextField, useZodForm} from 'components/Form';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {GymnastPicker} from 'scenes/shared/setup/GymnastPicker';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 
 interface TeamDialogProps {
   ranking: TeamRanking;

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {EmptyState} from 'components/EmptyState';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {RecordSwitcher} from 'scenes/shared/setup/RecordSwitcher';
 import {SetupScreen} from 'scenes/shared/setup/SetupScreen';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';

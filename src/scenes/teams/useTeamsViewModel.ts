@@ -7,7 +7,7 @@ import {
 } from '@chalkmark/contract';
 import {groupBy, sortBy} from 'es-toolkit';
 import {useMemo, useState} from 'react';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 export interface TeamOverview {
   team: Team;

@@ -1,5 +1,5 @@
 import {insertClub} from '../../../dev/fixtures/insertClub';
-import {expect, signInAdmin, test} from '../../support/browserTest';
+import {expect, signInAdmin, test} from '../../support/browser/browserTest';
 
 test('acceptance 1: a new administrator sees the empty competition list', async ({
   server,

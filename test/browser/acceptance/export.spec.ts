@@ -1,7 +1,7 @@
-import {expect, test} from '../../support/browserTest';
+import {expect, test} from '../../support/browser/browserTest';
+import {downloadFile, openExportTab} from '../../support/browser/exportSteps';
 import {createExportCompetition} from '../../support/exportCompetition';
 import {readCsvRows} from '../../support/exportFiles';
-import {downloadFile, openExportTab} from '../../support/exportSteps';
 
 test('acceptance 11: a closed competition exports a CSV with rank, start number, name, club, category and each apparatus total', async ({
   server,

@@ -1,11 +1,11 @@
 import {range} from 'es-toolkit';
-import {expect, test} from '../../support/browserTest';
-import {clickButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {clickButton} from '../../support/browser/buttonSteps';
 import {
   chooseImportFile,
   fetchGymnasts,
   openStartList,
-} from '../../support/startListPageSteps';
+} from '../../support/browser/startListSteps';
 
 test('acceptance 2: a CSV with 50 valid rows and 2 duplicate start numbers adds 50 gymnasts and lists 2 errors', async ({
   server,

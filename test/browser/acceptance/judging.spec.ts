@@ -1,5 +1,5 @@
-import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   getFieldButton,
   getMarkDisplay,
@@ -8,8 +8,11 @@ import {
   openRoutine,
   pressKeys,
   sendMarks,
-} from '../../support/judgeSteps';
-import {expectProgress, openProgress} from '../../support/progressSteps';
+} from '../../support/browser/judgeSteps';
+import {
+  expectProgress,
+  openProgress,
+} from '../../support/browser/progressSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 const GREEN_TEXT = 'rgb(86, 223, 166)';

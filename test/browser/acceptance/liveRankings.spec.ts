@@ -1,9 +1,9 @@
-import {test} from '../../support/browserTest';
+import {test} from '../../support/browser/browserTest';
 import {
   expectRowOrder,
   getRankingRows,
   openViewerPage,
-} from '../../support/rankingSteps';
+} from '../../support/browser/rankingSteps';
 import {createSubmission} from '../../support/testCompetition';
 import {createResultsCompetition} from '../../support/testResults';
 

@@ -1,15 +1,19 @@
 import {addDays} from '@chalkmark/contract';
 import {formatDay} from '@chalkmark/terms';
-import {expect, submitPassSignIn, test} from '../../support/browserTest';
-import {clickButton} from '../../support/buttonSteps';
+import {
+  expect,
+  submitPassSignIn,
+  test,
+} from '../../support/browser/browserTest';
+import {clickButton} from '../../support/browser/buttonSteps';
 import {
   chooseRowAction,
   getPassRow,
   openCompetition,
   readCredentials,
   submitDialog,
-} from '../../support/competitionSteps';
-import {openConsole} from '../../support/judgeSteps';
+} from '../../support/browser/competitionSteps';
+import {openConsole} from '../../support/browser/judgeSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 test('acceptance 3: a pass that is valid only tomorrow gets "Password not valid today"', async ({

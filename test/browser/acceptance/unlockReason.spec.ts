@@ -1,10 +1,10 @@
-import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   getAuditEntries,
   getProgressCell,
   openProgress,
-} from '../../support/progressSteps';
+} from '../../support/browser/progressSteps';
 import {
   createSubmission,
   createTestCompetition,

@@ -1,10 +1,10 @@
 import {setTextScale} from '../../../dev/screens/browserSteps';
-import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   expectSelectedTab,
   openCompetition,
-} from '../../support/competitionSteps';
+} from '../../support/browser/competitionSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 async function openSignIn(openPage) {

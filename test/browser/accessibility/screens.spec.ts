@@ -7,7 +7,7 @@ import {
 } from '../../../dev/screens/browserSteps';
 import {SCREEN_ROLES, SCREENS} from '../../../dev/screens/catalogue';
 import {fetchSampleIds} from '../../../dev/screens/sampleIds';
-import {test as browserTest, expect} from '../../support/browserTest';
+import {test as browserTest, expect} from '../../support/browser/browserTest';
 import {listAxeFaults, listClippedTexts, listControlFaults} from './pageChecks';
 
 const test = browserTest.extend({

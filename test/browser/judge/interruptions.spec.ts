@@ -1,6 +1,6 @@
 import {EventEmitter, once} from 'node:events';
-import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   getConfirmation,
   getFieldButton,
@@ -11,7 +11,7 @@ import {
   sendAndConfirm,
   sendOpenMarks,
   startJudging,
-} from '../../support/judgeSteps';
+} from '../../support/browser/judgeSteps';
 
 /** Lets marks reach the server, and holds every response until the returned function is called. */
 async function holdMarkResponses(page) {

@@ -1,5 +1,5 @@
-import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   getConfirmation,
   getFieldButton,
@@ -11,7 +11,7 @@ import {
   pressKeys,
   sendOpenMarks,
   startJudging,
-} from '../../support/judgeSteps';
+} from '../../support/browser/judgeSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 for (const [keys, value] of [

@@ -3,8 +3,8 @@ import {
   signInPass,
   test,
   waitForServiceWorker,
-} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   getMarkEntry,
   getRoutineRow,
@@ -13,7 +13,7 @@ import {
   sendOpenMarks,
   showStartOrder,
   startJudging,
-} from '../../support/judgeSteps';
+} from '../../support/browser/judgeSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 const START_NUMBERS = [1, 2, 3, 4];

@@ -1,5 +1,5 @@
-import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   getConfirmation,
   getRoutineRow,
@@ -7,8 +7,8 @@ import {
   pressKeys,
   sendOpenMarks,
   startJudging,
-} from '../../support/judgeSteps';
-import {getScoreSummary} from '../../support/progressSteps';
+} from '../../support/browser/judgeSteps';
+import {getScoreSummary} from '../../support/browser/progressSteps';
 
 const PANEL_HEAD = {role: 'panelHead', fields: ['D', 'NS']};
 

@@ -1,12 +1,12 @@
 import {buildRotations} from '@chalkmark/scoring';
-import {expect, test} from '../../support/browserTest';
-import {getButton} from '../../support/buttonSteps';
+import {expect, test} from '../../support/browser/browserTest';
+import {getButton} from '../../support/browser/buttonSteps';
 import {
   getMarkEntry,
   getRoutineRow,
   openConsole,
   sendOpenMarks,
-} from '../../support/judgeSteps';
+} from '../../support/browser/judgeSteps';
 import {createTestCompetition} from '../../support/testCompetition';
 
 /** Opens the console for two squads of two. `rotations` lists the gymnasts of each on the judge's apparatus. */

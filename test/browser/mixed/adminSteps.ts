@@ -1,7 +1,7 @@
 import {range, union} from 'es-toolkit';
 import {MENS_APPARATUS, WOMENS_APPARATUS} from '../../../dev/fixtures/names';
-import {expect} from '../../support/browserTest';
-import {clickButton} from '../../support/buttonSteps';
+import {expect} from '../../support/browser/browserTest';
+import {clickButton} from '../../support/browser/buttonSteps';
 import {
   chooseCompetitionAction,
   chooseOption,
@@ -9,8 +9,8 @@ import {
   openTab,
   readCredentials,
   submitDialog,
-} from '../../support/competitionSteps';
-import {chooseImportFile} from '../../support/startListPageSteps';
+} from '../../support/browser/competitionSteps';
+import {chooseImportFile} from '../../support/browser/startListSteps';
 
 const APPARATUS_NAMES = union(WOMENS_APPARATUS, MENS_APPARATUS);
 export const TEAM_NAMES = ['Alder', 'Birch', 'Cedar', 'Elm', 'Hazel'];

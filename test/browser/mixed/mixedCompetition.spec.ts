@@ -1,16 +1,24 @@
 import {buildRotations} from '@chalkmark/scoring';
 import {signInAdminClient} from '../../../dev/apiClient';
 import {insertClub} from '../../../dev/fixtures/insertClub';
-import {expect, signInAdmin, signInPass, test} from '../../support/browserTest';
-import {clickButton} from '../../support/buttonSteps';
+import {
+  expect,
+  signInAdmin,
+  signInPass,
+  test,
+} from '../../support/browser/browserTest';
+import {clickButton} from '../../support/browser/buttonSteps';
 import {
   chooseOption,
   getCard,
   openTab,
   submitDialog,
-} from '../../support/competitionSteps';
-import {getOpenItems} from '../../support/progressSteps';
-import {expectRowOrder, getRankingRows} from '../../support/rankingSteps';
+} from '../../support/browser/competitionSteps';
+import {getOpenItems} from '../../support/browser/progressSteps';
+import {
+  expectRowOrder,
+  getRankingRows,
+} from '../../support/browser/rankingSteps';
 import {
   countBestTotalPerTeam,
   createCompetition,

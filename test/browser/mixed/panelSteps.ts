@@ -1,11 +1,11 @@
 import {signInPassClient} from '../../../dev/apiClient';
-import {expect, signInPass} from '../../support/browserTest';
-import {clickButton} from '../../support/buttonSteps';
+import {expect, signInPass} from '../../support/browser/browserTest';
+import {clickButton} from '../../support/browser/buttonSteps';
 import {
   getMarkEntry,
   pressKeys,
   sendAndConfirm,
-} from '../../support/judgeSteps';
+} from '../../support/browser/judgeSteps';
 import {createSubmission} from '../../support/testCompetition';
 
 const CONSOLE_APPARATUS_NAMES = ['Vault', 'Floor'];

@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {expect, test, type Page} from '@playwright/test';
 import {createStaticWebHandler} from '../../../backend/src/http/staticWebHandler';
-import {waitForServiceWorker} from '../../support/browserTest';
+import {waitForServiceWorker} from '../../support/browser/browserTest';
 import {startTestServer, TEST_WEB_DIRECTORY} from '../../support/testServer';
 
 let webDirectory;

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {MultiChipGroup} from 'components/ChipGroup';
 import {Disclosure} from 'components/Disclosure';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {toOptions} from 'scenes/shared/toOptions';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 interface CategoryRestrictionProps {
   /** Null means every category. */

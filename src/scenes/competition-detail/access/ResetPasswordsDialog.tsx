@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatPassLabel} from 'scenes/shared/formatPassLabel';
+import {formatPassLabel} from 'scenes/shared/formatting/formatPassLabel';
 import {usePassMutation} from './usePassMutation';
 
 export function ResetPasswordsDialog({

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {List} from 'components/List';
 import {ScrollArea} from 'components/ScrollArea';
 import {Text} from 'components/Text';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {useStyles} from 'theme';
 import {EditCompetitionDialog} from '../EditCompetitionDialog';
 import {AccessHeader} from './AccessHeader';

@@ -11,10 +11,10 @@ import {groupBy, partition, sumBy} from 'es-toolkit';
 import {useState} from 'react';
 import {createIssuedPassesQuery} from 'data/queries/passQueries';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import type {QueryProgress} from 'scenes/shared/QueryFallback';
-import {useDashboard} from 'scenes/shared/useDashboard';
-import {usePasses} from 'scenes/shared/usePasses';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import type {QueryProgress} from 'scenes/shared/queries/QueryFallback';
+import {useDashboard} from 'scenes/shared/queries/useDashboard';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 
 export type AccessDialog =
   | {name: 'create' | 'issueAll' | 'editDates'}

@@ -2,8 +2,8 @@ import type {IssuedPass, Pass} from '@chalkmark/contract';
 import {useMutation} from '@tanstack/react-query';
 import {storeIssuedPasses, storeUpdatedPass} from 'data/queries/passQueries';
 import type {Repositories} from 'repositories/createRepositories';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 
 /** Resolves to the passes that received passwords, or to the one pass that was edited or revoked. */

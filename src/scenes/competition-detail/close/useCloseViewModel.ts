@@ -9,14 +9,17 @@ import {countBy} from 'es-toolkit';
 import {useToast} from 'components/Toast';
 import {listRoutines, type RoutineIndex} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
-import {formatPassLabel} from 'scenes/shared/formatPassLabel';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import type {QueryProgress} from 'scenes/shared/QueryFallback';
-import {usePasses} from 'scenes/shared/usePasses';
+import {formatPassLabel} from 'scenes/shared/formatting/formatPassLabel';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {
   useProgramMutation,
   type ProgramMutation,
-} from 'scenes/shared/useProgramMutation';
+} from 'scenes/shared/program/useProgramMutation';
+import type {QueryProgress} from 'scenes/shared/queries/QueryFallback';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import {canHoldQueuedMarks} from '../access/passState';
 import type {CompetitionDialogProps} from '../dialogProps';
 import type {Issue} from '../IssueRow';

@@ -12,7 +12,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import Table from 'lucide-react-native/icons/table';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type {IconComponent} from 'components/types';
-import type {FileRequest} from 'scenes/shared/useFileExport';
+import type {FileRequest} from 'scenes/shared/exports/useFileExport';
 
 export const EXPORT_GROUPS = [
   {

@@ -12,7 +12,7 @@ import {Select} from 'components/Select';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useStyles} from 'theme';
 import {DiplomaDialog} from './DiplomaDialog';
 import {EXPORT_GROUPS} from './exportItems';

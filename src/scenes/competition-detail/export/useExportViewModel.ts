@@ -4,10 +4,13 @@ import {useMemo, useState} from 'react';
 import type {Option} from 'components/types';
 import {listRoutines} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {useFileExport} from 'scenes/shared/exports/useFileExport';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {listRankingScopes} from 'scenes/shared/rankings/rankingScopes';
-import {toOptions} from 'scenes/shared/toOptions';
-import {useFileExport} from 'scenes/shared/useFileExport';
 import {createFileRequest, type ExportSelection} from './exportItems';
 
 interface ScopeSelect {

@@ -4,7 +4,7 @@ import {Dialog} from 'components/Dialog';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import type {CompetitionDialogProps} from '../dialogProps';
 import {IssueRow} from '../IssueRow';
 import {useGoLiveViewModel} from './useGoLiveViewModel';

@@ -7,15 +7,15 @@ import {
 import {useToast} from 'components/Toast';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
-import {formatPassLabel} from 'scenes/shared/formatPassLabel';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import type {QueryProgress} from 'scenes/shared/QueryFallback';
-import {useAdminIdentity} from 'scenes/shared/useIdentity';
-import {usePasses} from 'scenes/shared/usePasses';
+import {useAdminIdentity} from 'scenes/shared/account/useIdentity';
+import {formatPassLabel} from 'scenes/shared/formatting/formatPassLabel';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {
   useProgramMutation,
   type ProgramMutation,
-} from 'scenes/shared/useProgramMutation';
+} from 'scenes/shared/program/useProgramMutation';
+import type {QueryProgress} from 'scenes/shared/queries/QueryFallback';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import type {CompetitionDialogProps} from '../dialogProps';
 import {formatUnstaffedPanel} from '../formatUnstaffedPanel';
 import type {Issue} from '../IssueRow';

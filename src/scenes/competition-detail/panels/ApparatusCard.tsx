@@ -7,7 +7,7 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type {ReactElement} from 'react';
 import {Row} from 'components/Row';
 import {useTranslation, type Translate} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {formatPanel, listPanels} from 'scenes/shared/setup/panelSettings';
 import {SetupCard} from 'scenes/shared/setup/SetupCard';
 import {FieldTile} from './FieldTile';

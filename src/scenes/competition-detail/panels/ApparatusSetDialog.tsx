@@ -2,10 +2,10 @@ import {useState, type ReactElement} from 'react';
 import {RadioGroup} from 'components/RadioGroup';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {CategoryPicker} from 'scenes/shared/setup/CategoryPicker';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import {
   APPARATUS_SET_NAMES,
   listApparatusNames,

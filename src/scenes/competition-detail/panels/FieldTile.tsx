@@ -5,7 +5,7 @@ import {NumberTile} from 'components/NumberTile';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {formatPassLabel} from 'scenes/shared/formatPassLabel';
+import {formatPassLabel} from 'scenes/shared/formatting/formatPassLabel';
 import {useIsEditable} from 'scenes/shared/setup/useIsEditable';
 import {useStyles} from 'theme';
 import {removeApparatusPrefix} from '../passLabels';

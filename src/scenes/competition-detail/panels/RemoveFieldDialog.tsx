@@ -5,10 +5,10 @@ import {MultiChipGroup} from 'components/ChipGroup';
 import {RadioGroup} from 'components/RadioGroup';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {listPanels} from 'scenes/shared/setup/panelSettings';
 import {SetupDialog} from 'scenes/shared/setup/SetupDialog';
-import {toOptions} from 'scenes/shared/toOptions';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
 import type {ApparatusOverview} from './usePanelsViewModel';
 
 interface RemoveFieldDialogProps {

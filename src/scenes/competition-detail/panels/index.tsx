@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ScrollArea} from 'components/ScrollArea';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {ApparatusSection} from './ApparatusSection';
 import {ApparatusSetChooser} from './ApparatusSetChooser';
 import {PanelsDialogs} from './PanelsDialogs';

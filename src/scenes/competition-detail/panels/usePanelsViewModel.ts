@@ -8,14 +8,14 @@ import {
 import {listUsedFields, type Field} from '@chalkmark/scoring';
 import {useState} from 'react';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {listPanels} from 'scenes/shared/setup/panelSettings';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
-import {usePasses} from 'scenes/shared/usePasses';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {
   useProgramMutation,
   type ProgramMutation,
-} from 'scenes/shared/useProgramMutation';
+} from 'scenes/shared/program/useProgramMutation';
+import {usePasses} from 'scenes/shared/queries/usePasses';
+import {listPanels} from 'scenes/shared/setup/panelSettings';
 import {listApparatusNames, type ApparatusSetName} from './apparatusSets';
 
 export type PanelsDialog =

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Row} from 'components/Row';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useStyles} from 'theme';
 import {createStyles} from './styles';
 

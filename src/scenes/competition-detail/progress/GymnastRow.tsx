@@ -14,10 +14,10 @@ import {STATUS_APPEARANCES} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {formatGymnastName} from 'scenes/shared/formatGymnast';
-import {formatRoutineLabel} from 'scenes/shared/formatRoutine';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {getRoutineStatus} from 'scenes/shared/routineStatus';
+import {formatGymnastName} from 'scenes/shared/formatting/formatGymnast';
+import {formatRoutineLabel} from 'scenes/shared/formatting/formatRoutine';
+import {getRoutineStatus} from 'scenes/shared/formatting/routineStatus';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 

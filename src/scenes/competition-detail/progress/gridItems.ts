@@ -10,8 +10,8 @@ import {findRoutine, type RoutineIndex} from 'data/queries/routineIndex';
 import {
   getRoutineStatus,
   type RoutineStatus,
-} from 'scenes/shared/routineStatus';
-import {searchGymnasts} from 'scenes/shared/searchGymnasts';
+} from 'scenes/shared/formatting/routineStatus';
+import {searchGymnasts} from 'scenes/shared/forms/searchGymnasts';
 
 export interface GridFilter {
   searchText: string;

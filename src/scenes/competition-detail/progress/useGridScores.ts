@@ -7,7 +7,10 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {createScorePreviewQuery} from 'data/queries/dashboardQueries';
 import type {RoutineIndex} from 'data/queries/routineIndex';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 
 export interface GridScores {

@@ -2,7 +2,7 @@ import type {RoutineScore} from '@chalkmark/contract';
 import {useMemo, useState} from 'react';
 import type {RoutineIndex} from 'data/queries/routineIndex';
 import {useSceneNavigation, type CompetitionTab} from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {
   buildGridItems,
   EMPTY_FILTER,

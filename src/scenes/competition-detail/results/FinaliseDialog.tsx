@@ -8,8 +8,8 @@ import {Dialog} from 'components/Dialog';
 import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import type {CategoryProgress} from './categoryProgress';
 import {RoutineLink, UnfinishedRoutines} from './UnfinishedRoutines';
 import {

@@ -5,9 +5,9 @@ import {ListRow, type ListRowProps} from 'components/ListRow';
 import {Stack} from 'components/Stack';
 import {StatusPill} from 'components/StatusPill';
 import {useTranslation} from 'i18n';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
-import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
+import {formatRoutineApparatus} from 'scenes/shared/formatting/formatRoutine';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 interface RoutineLinkProps extends Pick<ListRowProps, 'trailing'> {
   routine: RoutineKey;

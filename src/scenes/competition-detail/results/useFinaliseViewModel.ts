@@ -5,11 +5,11 @@ import {
   type Pass,
 } from '@chalkmark/contract';
 import {useState} from 'react';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import type {QueryProgress} from 'scenes/shared/QueryFallback';
-import {useDashboard} from 'scenes/shared/useDashboard';
-import {usePasses} from 'scenes/shared/usePasses';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
+import type {QueryProgress} from 'scenes/shared/queries/QueryFallback';
+import {useDashboard} from 'scenes/shared/queries/useDashboard';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import {useClient} from 'services/ClientProvider';
 
 export interface FinaliseViewModel {

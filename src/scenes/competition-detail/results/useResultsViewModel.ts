@@ -4,10 +4,13 @@ import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {listRoutines} from 'data/queries/routineIndex';
 import {useSceneNavigation} from 'scenes/routes';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import type {QueryProgress} from 'scenes/shared/QueryFallback';
+import {useOpenScoreDetail} from 'scenes/shared/navigation/useOpenScoreDetail';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
+import type {QueryProgress} from 'scenes/shared/queries/QueryFallback';
 import {useHoldBack} from 'scenes/shared/rankings/useHoldBack';
-import {useOpenScoreDetail} from 'scenes/shared/useOpenScoreDetail';
 import {listCategoryProgress, type CategoryProgress} from './categoryProgress';
 
 type DialogName = 'finalise' | 'reopen';

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {useToast} from 'components/Toast';
 import {useTranslation} from 'i18n';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
 import {
   useProgramMutation,
   type ProgramRequest,
-} from 'scenes/shared/useProgramMutation';
+} from 'scenes/shared/program/useProgramMutation';
 
 export type Removal = 'withdraw' | 'delete' | 'erase';
 

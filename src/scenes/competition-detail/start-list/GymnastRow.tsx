@@ -18,8 +18,8 @@ import {useTranslation} from 'i18n';
 import {
   formatGymnastLabel,
   formatGymnastName,
-} from 'scenes/shared/formatGymnast';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+} from 'scenes/shared/formatting/formatGymnast';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import type {GymnastAction} from './useStartListViewModel';
 
 const ACTION_ICONS: Record<GymnastAction, IconComponent> = {

@@ -6,8 +6,8 @@ import {RadioGroup} from 'components/RadioGroup';
 import {Text} from 'components/Text';
 import {createImportsQuery} from 'data/queries/importQueries';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useImportUndo} from 'scenes/shared/useImportUndo';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useImportUndo} from 'scenes/shared/program/useImportUndo';
 import {useClient} from 'services/ClientProvider';
 
 export function ImportUndoDialog({

@@ -1,6 +1,6 @@
 import type {Category, Gymnast, IndexedProgram} from '@chalkmark/contract';
 import {groupBy} from 'es-toolkit';
-import {searchGymnasts} from 'scenes/shared/searchGymnasts';
+import {searchGymnasts} from 'scenes/shared/forms/searchGymnasts';
 
 export type StartListItem =
   | {type: 'category'; id: string; category: Category; gymnastCount: number}

@@ -5,8 +5,8 @@ import {Dialog} from 'components/Dialog';
 import {FormTextField, useZodForm} from 'components/Form';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {EMAIL_INPUT_PROPS} from 'scenes/shared/inputProps';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import {EMAIL_INPUT_PROPS} from 'scenes/shared/forms/inputProps';
 
 interface InvitationDialogProps {
   onInvite(details: AdminDetails): Promise<void>;

@@ -10,7 +10,7 @@ import {ListRow} from 'components/ListRow';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {InvitationDialog} from './InvitationDialog';
 import {useColleaguesViewModel} from './useColleaguesViewModel';
 

@@ -8,7 +8,7 @@ import {useState} from 'react';
 import {useToast} from 'components/Toast';
 import {createColleaguesQuery} from 'data/queries/accountQueries';
 import {useTranslation} from 'i18n';
-import {formatError} from 'scenes/shared/useErrorMessage';
+import {formatError} from 'scenes/shared/formatting/useErrorMessage';
 import {useClient} from 'services/ClientProvider';
 
 interface ColleaguesViewModel {

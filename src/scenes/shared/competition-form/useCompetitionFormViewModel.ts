@@ -20,10 +20,10 @@ import {
 import {storeProgram} from 'data/queries/liveQueries';
 import {useTranslation} from 'i18n';
 import {useDevice} from 'platform/DeviceContext';
+import {useAdminIdentity} from 'scenes/shared/account/useIdentity';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
+import {useRecordIds} from 'scenes/shared/forms/useRecordIds';
 import {useClient} from 'services/ClientProvider';
-import {useErrorMessage} from '../useErrorMessage';
-import {useAdminIdentity} from '../useIdentity';
-import {useRecordIds} from '../useRecordIds';
 
 export interface CompetitionFormOptions {
   /** The competition to edit. Without it, the form creates one. */

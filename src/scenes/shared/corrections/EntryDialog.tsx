@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {NumberField} from 'components/NumberField';
 import {useTranslation} from 'i18n';
-import {formatValueWarning} from 'scenes/shared/markChecks';
+import {formatValueWarning} from 'scenes/shared/formatting/markChecks';
 import {CorrectionForm, type CorrectionDialogProps} from './CorrectionForm';
 import type {EntryDraft} from './corrections';
 import {formatMarkError} from './formatMarkError';

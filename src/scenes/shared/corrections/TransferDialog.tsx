@@ -6,10 +6,13 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {Select} from 'components/Select';
 import {findRoutine} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
-import {formatRoutineApparatus} from 'scenes/shared/formatRoutine';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import {getRoutineStatus} from 'scenes/shared/routineStatus';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
+import {formatRoutineApparatus} from 'scenes/shared/formatting/formatRoutine';
+import {getRoutineStatus} from 'scenes/shared/formatting/routineStatus';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {CorrectionForm, type CorrectionDialogProps} from './CorrectionForm';
 import type {TransferDraft} from './corrections';
 import {UncorrectableBanner} from './UncorrectableBanner';

@@ -3,9 +3,9 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import {useState, type ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {ReopenCategoryDialog} from 'scenes/shared/ReopenCategoryDialog';
-import {useIdentity} from 'scenes/shared/useIdentity';
+import {useIdentity} from 'scenes/shared/account/useIdentity';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {ReopenCategoryDialog} from 'scenes/shared/program/ReopenCategoryDialog';
 import {findGymnastCategory} from './isCorrectable';
 
 function FinalBanner({category}: {category: Category}): ReactElement {

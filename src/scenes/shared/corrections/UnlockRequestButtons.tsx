@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {useToast} from 'components/Toast';
 import {useTranslation} from 'i18n';
-import {formatError} from 'scenes/shared/useErrorMessage';
+import {formatError} from 'scenes/shared/formatting/useErrorMessage';
 import type {CorrectionDraft, FieldTarget} from './corrections';
 import {useCorrectionMutation} from './useCorrectionMutation';
 

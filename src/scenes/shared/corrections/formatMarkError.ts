@@ -1,6 +1,6 @@
 import type {Field, Thousandths} from '@chalkmark/scoring';
 import type {Translator} from 'i18n';
-import {formatValueError} from 'scenes/shared/markChecks';
+import {formatValueError} from 'scenes/shared/formatting/markChecks';
 
 /** Returns what is wrong with the `value` of a NumberField, or undefined if it is valid or empty. */
 export function formatMarkError(

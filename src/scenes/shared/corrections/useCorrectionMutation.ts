@@ -5,7 +5,10 @@ import {useToast} from 'components/Toast';
 import {getDashboardKey} from 'data/queries/queryKeys';
 import {storeRoutine} from 'data/queries/storeRoutine';
 import {useTranslation} from 'i18n';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 import {sendCorrection, type Correction} from './corrections';
 

@@ -12,7 +12,7 @@ import {selectStoredMarks} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
 import {useTranslation} from 'i18n';
 import {useSceneNavigation} from 'scenes/routes';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
+import {LiveHeader} from 'scenes/shared/navigation/LiveHeader';
 import {formatRotation} from './formatJudging';
 import type {JudgeRotation} from './judgeSchedule';
 import {describeStatus} from './judgeStatus';

@@ -16,11 +16,14 @@ import {selectStoredMarks} from 'data/redux/profileSlice';
 import {useAppSelector} from 'data/redux/store';
 import {useTranslation} from 'i18n';
 import {useDevice} from 'platform/DeviceContext';
-import {LiveHeader} from 'scenes/shared/LiveHeader';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import {QueryFallback} from 'scenes/shared/QueryFallback';
-import {SettingsButton} from 'scenes/shared/SettingsButton';
-import {usePassIdentity} from 'scenes/shared/useIdentity';
+import {usePassIdentity} from 'scenes/shared/account/useIdentity';
+import {LiveHeader} from 'scenes/shared/navigation/LiveHeader';
+import {SettingsButton} from 'scenes/shared/navigation/SettingsButton';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
+import {QueryFallback} from 'scenes/shared/queries/QueryFallback';
 import {
   buildJudgeSchedule,
   type JudgeSchedule,

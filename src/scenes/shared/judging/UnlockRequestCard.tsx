@@ -7,7 +7,7 @@ import {Stack} from 'components/Stack';
 import {TapGuard} from 'components/TapGuard';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useErrorMessage} from 'scenes/shared/useErrorMessage';
+import {useErrorMessage} from 'scenes/shared/formatting/useErrorMessage';
 import {formatSlotLabel} from './formatJudging';
 import type {SlotField} from './JudgingProvider';
 import {useUnlockMutation} from './useUnlockMutation';

@@ -2,7 +2,7 @@ import {isEField, type Field} from '@chalkmark/scoring';
 import {joinDetails} from '@chalkmark/terms';
 import type {QueuedMark} from 'data/redux/storedProfile';
 import {isTranslationKey, type Translate} from 'i18n';
-import {formatGymnastLabel} from 'scenes/shared/formatGymnast';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
 import type {JudgeRotation, RoutineSlot} from './judgeSchedule';
 
 /** Returns undefined on an apparatus with one attempt. */

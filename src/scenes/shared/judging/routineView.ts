@@ -17,7 +17,7 @@ import type {QueuedMark} from 'data/redux/storedProfile';
 import {
   getRoutineStatus,
   type RoutineStatus,
-} from 'scenes/shared/routineStatus';
+} from 'scenes/shared/formatting/routineStatus';
 import {canEditMark} from 'services/MarkQueue';
 import type {RoutineSlot} from './judgeSchedule';
 

@@ -1,5 +1,5 @@
 import {useAppSelector} from 'data/redux/store';
-import {useOrphanedQueues} from 'scenes/shared/useOrphanedQueues';
+import {useOrphanedQueues} from 'scenes/shared/queries/useOrphanedQueues';
 import type {OrphanedQueue} from 'services/MarkQueue';
 
 /** Returns the queues that other passes left on this device for the signed-in server and competition. */

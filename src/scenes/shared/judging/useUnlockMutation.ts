@@ -2,7 +2,10 @@ import type {Routine} from '@chalkmark/contract';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {storeRoutine} from 'data/queries/storeRoutine';
 import {useTranslation} from 'i18n';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 import type {SlotField} from './JudgingProvider';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ChipGroup} from 'components/ChipGroup';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useTheme} from 'theme';
 import type {RankingScope} from './rankingScopes';
 

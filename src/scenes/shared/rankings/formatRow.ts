@@ -1,7 +1,7 @@
 import type {IndexedProgram} from '@chalkmark/contract';
 import type {RankingRow, Score} from '@chalkmark/scoring';
 import type {Translate, Translator} from 'i18n';
-import {formatGymnastName} from 'scenes/shared/formatGymnast';
+import {formatGymnastName} from 'scenes/shared/formatting/formatGymnast';
 
 export const NO_VALUE = '–';
 

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useToast} from 'components/Toast';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 
 interface HoldBack {
   setHeldBack(categoryId: string, isHeldBack: boolean): void;

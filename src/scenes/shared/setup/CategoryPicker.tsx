@@ -3,8 +3,8 @@ import {Checkbox} from 'components/Checkbox';
 import {MultiChipGroup} from 'components/ChipGroup';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
-import {toOptions} from 'scenes/shared/toOptions';
-import {useProgram} from '../ProgramProvider';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 interface CategoryPickerProps {
   value: readonly string[];

@@ -1,7 +1,10 @@
 import type {ReactElement} from 'react';
 import {ConfirmDialog, type ConfirmDialogProps} from 'components/ConfirmDialog';
-import {RuleImpactDialog} from '../RuleImpactDialog';
-import {useProgramMutation, type ProgramRequest} from '../useProgramMutation';
+import {RuleImpactDialog} from 'scenes/shared/program/RuleImpactDialog';
+import {
+  useProgramMutation,
+  type ProgramRequest,
+} from 'scenes/shared/program/useProgramMutation';
 
 interface ConfirmChangeDialogProps extends Pick<
   ConfirmDialogProps,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'i18n';
-import type {ProgramRequest} from '../useProgramMutation';
+import type {ProgramRequest} from 'scenes/shared/program/useProgramMutation';
 import {ConfirmChangeDialog} from './ConfirmChangeDialog';
 
 interface DeleteDialogProps {

@@ -9,9 +9,9 @@ import {SearchField} from 'components/SearchField';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatGymnastLabel} from '../formatGymnast';
-import {useProgram} from '../ProgramProvider';
-import {searchGymnasts} from '../searchGymnasts';
+import {formatGymnastLabel} from 'scenes/shared/formatting/formatGymnast';
+import {searchGymnasts} from 'scenes/shared/forms/searchGymnasts';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 const MAX_LISTED_COUNT = 40;
 

@@ -7,8 +7,8 @@ import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatGymnastName} from '../formatGymnast';
-import {useProgram} from '../ProgramProvider';
+import {formatGymnastName} from 'scenes/shared/formatting/formatGymnast';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 const INITIAL_ROW_COUNT = 12;
 const PAGE_ROW_COUNT = 50;

@@ -2,7 +2,10 @@ import {nameBodySchema} from '@chalkmark/contract';
 import type {ReactElement} from 'react';
 import {FormTextField, useZodForm} from 'components/Form';
 import {useTranslation} from 'i18n';
-import {useProgramMutation, type ProgramRequest} from '../useProgramMutation';
+import {
+  useProgramMutation,
+  type ProgramRequest,
+} from 'scenes/shared/program/useProgramMutation';
 import {SetupDialog} from './SetupDialog';
 
 interface NameDialogProps {

@@ -13,9 +13,9 @@ import {FormSegmentedControl, useZodForm} from 'components/Form';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {Select} from 'components/Select';
 import {useTranslation} from 'i18n';
-import {toOptions} from 'scenes/shared/toOptions';
-import {useProgram} from '../ProgramProvider';
-import {useProgramMutation} from '../useProgramMutation';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import {countEFields, listPanels, resizeEPanel} from './panelSettings';
 import {SetupDialog} from './SetupDialog';
 

@@ -5,7 +5,7 @@ import {ChipGroup} from 'components/ChipGroup';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
-import {toOptions} from 'scenes/shared/toOptions';
+import {toOptions} from 'scenes/shared/forms/toOptions';
 import {useTheme} from 'theme';
 import {useIsEditable} from './useIsEditable';
 

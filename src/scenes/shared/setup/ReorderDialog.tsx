@@ -1,6 +1,9 @@
 import {isEqual} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
-import {useProgramMutation, type ProgramRequest} from '../useProgramMutation';
+import {
+  useProgramMutation,
+  type ProgramRequest,
+} from 'scenes/shared/program/useProgramMutation';
 import {ReorderList, type OrderedItem} from './ReorderList';
 import {SetupDialog} from './SetupDialog';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Dialog, type DialogProps} from 'components/Dialog';
 import {useTranslation} from 'i18n';
-import {RuleImpactDialog} from '../RuleImpactDialog';
-import type {ProgramMutation} from '../useProgramMutation';
+import {RuleImpactDialog} from 'scenes/shared/program/RuleImpactDialog';
+import type {ProgramMutation} from 'scenes/shared/program/useProgramMutation';
 
 interface SetupDialogProps extends Omit<
   DialogProps,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Screen, type ScreenProps} from 'components/Screen';
-import {CompetitionHeader} from '../CompetitionHeader';
+import {CompetitionHeader} from 'scenes/shared/navigation/CompetitionHeader';
 import {ReadOnlyBanner} from './ReadOnlyBanner';
 
 /** The frame of a scene that edits one part of the set-up. */

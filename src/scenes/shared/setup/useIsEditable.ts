@@ -1,4 +1,4 @@
-import {useProgram} from '../ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 
 /** The set-up of a closed competition can only be read. */
 export function useIsEditable(): boolean {

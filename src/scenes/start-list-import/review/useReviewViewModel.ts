@@ -17,8 +17,8 @@ import {
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'i18n';
 import {getErrorCode, isRetryableError} from 'repositories/AppError';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useProgramMutation} from 'scenes/shared/useProgramMutation';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useProgramMutation} from 'scenes/shared/program/useProgramMutation';
 import type {FinishedImport, LoadedList} from '../types';
 import {buildPreview, type ImportPreview} from './buildPreview';
 

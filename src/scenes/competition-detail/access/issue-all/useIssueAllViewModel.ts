@@ -9,10 +9,10 @@ import {
 import {groupBy, uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation, type Translate} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useRecordIds} from 'scenes/shared/forms/useRecordIds';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import {countEFields} from 'scenes/shared/setup/panelSettings';
-import {usePasses} from 'scenes/shared/usePasses';
-import {useRecordIds} from 'scenes/shared/useRecordIds';
 import {addApparatusPrefix} from '../../passLabels';
 import {usePassMutation, type PassMutation} from '../usePassMutation';
 

@@ -16,8 +16,8 @@ import {
   FormTextField,
 } from 'components/Form';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {toOptions} from 'scenes/shared/toOptions';
+import {toOptions} from 'scenes/shared/forms/toOptions';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {CategoryRestriction} from '../CategoryRestriction';
 import {usePassFormViewModel} from './usePassFormViewModel';
 

@@ -9,8 +9,8 @@ import {FIELDS, type Field} from '@chalkmark/scoring';
 import {pick, union} from 'es-toolkit';
 import {useWatch, type Control} from 'react-hook-form';
 import {useZodForm} from 'components/Form';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useRecordIds} from 'scenes/shared/useRecordIds';
+import {useRecordIds} from 'scenes/shared/forms/useRecordIds';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {usePassMutation, type PassMutation} from '../usePassMutation';
 
 interface PassFormViewModel {

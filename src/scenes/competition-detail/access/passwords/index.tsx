@@ -7,7 +7,7 @@ import {ConfirmDialog} from 'components/ConfirmDialog';
 import {List} from 'components/List';
 import {Row} from 'components/Row';
 import {useTranslation} from 'i18n';
-import {PassSlipsButton} from 'scenes/shared/ExportButtons';
+import {PassSlipsButton} from 'scenes/shared/exports/ExportButtons';
 import {useStyles} from 'theme';
 import {PasswordCard} from './PasswordCard';
 import {createStyles} from './styles';

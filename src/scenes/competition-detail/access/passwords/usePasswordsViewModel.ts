@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {clearIssuedPasses} from 'data/queries/passQueries';
 import {useAppSelector} from 'data/redux/store';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useClient} from 'services/ClientProvider';
 
 interface PasswordsViewModel {

@@ -2,7 +2,7 @@ import type {Pass} from '@chalkmark/contract';
 import type {ReactElement} from 'react';
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {useTranslation} from 'i18n';
-import {formatPassLabel} from 'scenes/shared/formatPassLabel';
+import {formatPassLabel} from 'scenes/shared/formatting/formatPassLabel';
 import {IssueRow} from '../../IssueRow';
 import {useRevokeViewModel} from './useRevokeViewModel';
 

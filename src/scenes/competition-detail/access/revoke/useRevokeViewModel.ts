@@ -11,8 +11,11 @@ import {intersection} from 'es-toolkit';
 import {useToast} from 'components/Toast';
 import {listRoutines} from 'data/queries/routineIndex';
 import {useTranslation} from 'i18n';
-import {useLiveQueries, useProgram} from 'scenes/shared/ProgramProvider';
-import {usePasses} from 'scenes/shared/usePasses';
+import {
+  useLiveQueries,
+  useProgram,
+} from 'scenes/shared/program/ProgramProvider';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import type {Issue} from '../../IssueRow';
 import {canHoldQueuedMarks} from '../passState';
 import {usePassMutation, type PassMutation} from '../usePassMutation';

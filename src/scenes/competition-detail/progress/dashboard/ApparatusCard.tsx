@@ -8,7 +8,7 @@ import {ProgressBar} from 'components/ProgressBar';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {useStyles} from 'theme';
 import {JudgesDialog} from './JudgesDialog';
 import {createStyles} from './styles';

@@ -9,7 +9,7 @@ import {Stack} from 'components/Stack';
 import {StatusPill} from 'components/StatusPill';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatPassLabel} from 'scenes/shared/formatPassLabel';
+import {formatPassLabel} from 'scenes/shared/formatting/formatPassLabel';
 
 interface JudgesDialogProps {
   apparatusName: string;

@@ -4,10 +4,10 @@ import {groupBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import type {RoutineIndex} from 'data/queries/routineIndex';
 import {useSceneNavigation} from 'scenes/routes';
-import {useProgram} from 'scenes/shared/ProgramProvider';
-import {useDashboard} from 'scenes/shared/useDashboard';
-import {usePaperSlips} from 'scenes/shared/usePaperSlips';
-import {usePasses} from 'scenes/shared/usePasses';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
+import {useDashboard} from 'scenes/shared/queries/useDashboard';
+import {usePaperSlips} from 'scenes/shared/queries/usePaperSlips';
+import {usePasses} from 'scenes/shared/queries/usePasses';
 import {listApparatusProgress} from '../../apparatusProgress';
 import {listOpenItems, type OpenItem} from './openItems';
 

@@ -9,7 +9,7 @@ import {
 import {Row} from 'components/Row';
 import {Stack} from 'components/Stack';
 import {useTranslation} from 'i18n';
-import {RuleImpactDialog} from 'scenes/shared/RuleImpactDialog';
+import {RuleImpactDialog} from 'scenes/shared/program/RuleImpactDialog';
 import {useStyles, useTheme} from 'theme';
 import {createStyles} from './styles';
 import {

@@ -10,12 +10,12 @@ import {useZodForm} from 'components/Form';
 import {useToast} from 'components/Toast';
 import type {Option} from 'components/types';
 import {useTranslation} from 'i18n';
-import {useProgram} from 'scenes/shared/ProgramProvider';
+import {useProgram} from 'scenes/shared/program/ProgramProvider';
 import {
   useProgramMutation,
   type ProgramMutation,
   type ProgramRequest,
-} from 'scenes/shared/useProgramMutation';
+} from 'scenes/shared/program/useProgramMutation';
 import {mapSquadLabels} from '../squadLabels';
 import {
   AUTOMATIC_SQUAD,

@@ -1,1 +1,0 @@
-ALTER TABLE "access_passes" ADD COLUMN "device_replaced_at" timestamp with time zone;

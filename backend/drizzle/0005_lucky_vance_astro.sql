@@ -1,1 +1,0 @@
-ALTER TABLE "apparatus" ADD COLUMN "default_panel" jsonb;

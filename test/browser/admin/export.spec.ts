@@ -46,13 +46,16 @@ test('a running export shows the progress that the server reports', async ({
   const page = await openPage('phone', {serviceWorkers: 'block'});
   await openExportTab(page, competition);
   await expect(page.getByLabel('Connected')).toBeVisible();
-  // The response is never delivered, so the export stays pending.
-  await page.route('**/exports/sign-off-sheets*', route => route.fetch());
+  await page.route('**/exports/sign-off-sheets*', async route => {
+    // The response is withheld, so that the export is still pending.
+    const response = await route.fetch();
+    await expect(
+      page.getByRole('progressbar', {name: 'Preparing the file'}),
+    ).toContainText(/[1-9]\d%/);
+    await route.fulfill({response});
+  });
 
-  await page.getByRole('button', {name: 'Sign-off sheets (PDF)'}).click();
+  await downloadFile(page, 'Sign-off sheets (PDF)');
 
-  await expect(
-    page.getByRole('progressbar', {name: 'Preparing the file'}),
-  ).toContainText(/[1-9]\d%/);
-  await page.unrouteAll({behavior: 'ignoreErrors'});
+  await expect(page.getByText('Preparing the file')).toBeHidden();
 });

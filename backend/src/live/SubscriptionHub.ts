@@ -14,6 +14,7 @@ import {readProgram, readProgramVersion} from '../program/readCompetition';
 import {describeError} from '../utilities/describeError';
 import {getAudienceKey, projectEvent} from './audience';
 import type {Notification, ScopedEvent} from './notifications';
+import {Outbox} from './Outbox';
 import {PresenceTracker} from './PresenceTracker';
 import {sendMessage, serializeMessage} from './sendMessage';
 
@@ -33,6 +34,7 @@ export class SubscriptionHub {
     string,
     Set<Subscription>
   >();
+  private readonly outbox = new Outbox();
   private readonly presence: PresenceTracker;
   /** Counts changes to access rights and programs, so that `subscribe` can detect one that raced with its queries. */
   private changeCount = 0;
@@ -203,9 +205,10 @@ export class SubscriptionHub {
         messagesByAudienceKey.set(audienceKey, message);
       }
       if (message) {
-        sendMessage(socket, message);
+        this.outbox.enqueueMessage(socket, message);
       }
     }
+    this.outbox.flushMessages();
   }
 
   private closeWithError(socket: WebSocket, error: unknown): void {

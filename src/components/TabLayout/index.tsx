@@ -4,7 +4,7 @@ import {useStyles, useTheme} from 'theme';
 import {Sidebar} from './Sidebar';
 import {createStyles} from './styles';
 import {TabBar} from './TabBar';
-import type {Tab, TabListProps} from './types';
+import type {TabListProps} from './types';
 
 interface TabLayoutProps<Value extends string> extends TabListProps<Value> {
   /** The selected tab's content. It scrolls itself: use ScrollArea, List or Table. */

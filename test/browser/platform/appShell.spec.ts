@@ -86,7 +86,7 @@ test("a first visit downloads none of the administrator's scenes", async ({
 test("the precache waits for the app's code", async ({page}) => {
   const appRoute = new Promise(resolve => page.route('**/App-*.js', resolve));
 
-  await page.goto(server.appUrl);
+  await page.goto(appUrl);
   await appRoute;
 
   expect(

@@ -19,16 +19,14 @@ export async function requestUnlock(
   const entry = requireFieldEntry(locked, request, ['sent']);
   if (entry.unlockRequest !== 'open') {
     const key = pickRoutineKey(locked.row);
-    await database
-      .insert(unlockRequests)
-      .values({
-        ...key,
-        competitionId: locked.row.competitionId,
-        field,
-        reason,
-        actorId: requirePassIdentity(identity).id,
-        openedAt: now,
-      });
+    await database.insert(unlockRequests).values({
+      ...key,
+      competitionId: locked.row.competitionId,
+      field,
+      reason,
+      actorId: requirePassIdentity(identity).id,
+      openedAt: now,
+    });
     transaction.recordAudit({
       action: 'unlockRequested',
       targetId: key.gymnastId,

@@ -57,14 +57,12 @@ export function createStandings(
     ) => {
       const routines = Object.entries(results).flatMap(
         ([apparatusId, attempts]) =>
-          [attempts]
-            .flat()
-            .map((result, attemptIndex) => ({
-              ...result,
-              gymnastId: id,
-              apparatusId,
-              attempt: attemptIndex + 1,
-            })),
+          [attempts].flat().map((result, attemptIndex) => ({
+            ...result,
+            gymnastId: id,
+            apparatusId,
+            attempt: attemptIndex + 1,
+          })),
       );
       return computeStanding(
         {id, startNo: index + 1, isGuest, isWithdrawn, teamId},

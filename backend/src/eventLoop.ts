@@ -3,9 +3,9 @@ import {chunk} from 'es-toolkit';
 import {setImmediate} from 'node:timers/promises';
 import pLimit from 'p-limit';
 
-const TURNS_PER_ITERATION = 2;
+const TURNS_PER_ITERATION = 1;
 
-/** Returns a function that resumes only a few of its callers per iteration, in order. It spreads a burst, as when a whole hall reconnects. */
+/** Returns a function that resumes one of its callers per iteration, in order. It spreads a burst, as when a whole hall reconnects. */
 export function createTurnQueue(): () => Promise<void> {
   const limitConcurrency = pLimit(TURNS_PER_ITERATION);
   return () => limitConcurrency(() => setImmediate());

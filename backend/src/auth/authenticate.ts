@@ -7,7 +7,7 @@ import {clubs} from '../clubs/tables';
 import {competitions} from '../competitions/tables';
 import type {ServerContext} from '../context';
 import type {Database, PooledDatabase} from '../database/database';
-import {definePreparedQuery} from '../database/preparedQuery';
+import {definePreparedQuery, matchAnyValue} from '../database/preparedQuery';
 import {ApiError} from '../http/ApiError';
 import {accessPasses} from '../passes/tables';
 import {createBatcher} from '../utilities/createBatcher';
@@ -51,7 +51,7 @@ const selectSessions = definePreparedQuery(database =>
       clubs,
       eq(clubs.id, sql`coalesce(${adminUsers.clubId}, ${competitions.clubId})`),
     )
-    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .where(matchAnyValue(sessions.tokenHash, 'tokenHashes'))
     .prepare('select_sessions'),
 );
 

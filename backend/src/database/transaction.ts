@@ -21,8 +21,11 @@ async function runWithBeginStatement<Result>(
   const client = await pool.$client.connect();
   let isBroken = false;
   try {
-    await client.query(beginStatement);
-    const result = await work(getConnectionDatabase(client));
+    // The first statements of `work` share a round trip with `beginStatement`. They run after it, and fail if it does.
+    const [, result] = await Promise.all([
+      client.query(beginStatement),
+      work(getConnectionDatabase(client)),
+    ]);
     const {command} = await client.query('COMMIT');
     if (command !== 'COMMIT') {
       throw new Error('COMMIT rolled back because an earlier statement failed');

@@ -26,6 +26,12 @@ function invertSchema(schema: z.core.$ZodType): z.ZodType {
         valueType: invertSchema(schema.valueType),
       });
     }
+    if (schema instanceof z.ZodDiscriminatedUnion) {
+      return schema.clone({
+        ...schema.def,
+        options: schema.options.map(invertSchema),
+      });
+    }
     if (schema instanceof z.ZodNullable) {
       return invertSchema(schema.unwrap()).nullable();
     }

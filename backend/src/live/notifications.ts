@@ -4,9 +4,9 @@ import {
   type LiveEvent,
 } from '@chalkmark/contract';
 import {sql} from 'drizzle-orm';
-import * as z from 'zod';
 import type {Database} from '../database/database';
 import {definePreparedQuery} from '../database/preparedQuery';
+import {compileEncoder} from '../http/compileEncoder';
 
 export const NOTIFICATION_CHANNEL = 'chalkmark';
 /** PostgreSQL rejects a payload of 8,000 bytes. This leaves room for the envelope. Events hold only ASCII. */
@@ -56,7 +56,10 @@ async function sendPayloads(
 
 /** A ranking change that is too large for a payload is sent without its rows. */
 function serializeEvent({event, scope}: ScopedEvent): string {
-  const json = JSON.stringify({event: z.encode(liveEventSchema, event), scope});
+  const json = JSON.stringify({
+    event: compileEncoder(liveEventSchema)(event),
+    scope,
+  });
   return json.length > MAX_EVENTS_LENGTH && event.type === 'ranking.changed'
     ? serializeEvent({event: {...event, tables: null}, scope})
     : json;

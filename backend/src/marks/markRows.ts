@@ -1,8 +1,8 @@
 import type {Mark, SupersedeCause} from '@chalkmark/contract';
 import type {Field, RoutineKey} from '@chalkmark/scoring';
-import {and, inArray, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, inArray, isNull, type SQL} from 'drizzle-orm';
 import type {Database} from '../database/database';
-import {definePreparedQuery} from '../database/preparedQuery';
+import {definePreparedQuery, matchAnyValue} from '../database/preparedQuery';
 import {defineRowWriter} from '../database/rowWriter';
 import {matchRoutine} from '../routines/routineRows';
 import {marks} from './tables';
@@ -13,7 +13,7 @@ const selectByIds = definePreparedQuery(database =>
   database
     .select()
     .from(marks)
-    .where(sql`${marks.id} = any(${sql.placeholder('ids')})`)
+    .where(matchAnyValue(marks.id, 'ids'))
     .prepare('select_marks'),
 );
 

@@ -3,7 +3,7 @@ import {
   insertAuditEntries,
   type NewAuditEntry,
 } from '../audit/insertAuditEntries';
-import {authenticateSession} from '../auth/authenticate';
+import {loadSessions, toPrincipal} from '../auth/authenticate';
 import type {Principal} from '../auth/principal';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
@@ -76,12 +76,15 @@ export async function runCompetitionTransaction<Result>(
   const result = await runTransaction(
     context.database,
     async database => {
-      const now = context.clock.getNow();
-      const [programVersion, currentPrincipal] = await Promise.all([
+      const [programVersion, sessions] = await Promise.all([
         loadProgramVersion(database, competitionId),
-        principal && authenticateSession(database, principal.tokenHash, now),
+        principal && loadSessions(database, [principal.tokenHash]),
       ]);
-      const identity = currentPrincipal?.identity ?? null;
+      // The lock is held once those statements have returned.
+      const now = context.clock.getNow();
+      const identity =
+        principal &&
+        toPrincipal(sessions?.get(principal.tokenHash), now).identity;
       const workResult = await work({
         database,
         program: await context.programCache.getProgram(

@@ -1,5 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useState,
@@ -38,7 +39,9 @@ export function DiscardGuard({
   const navigation = useSceneNavigation();
   const {guardAgainstUnload} = useDevice();
   const [request, setRequest] = useState<{leave: () => void} | null>(null);
-  usePreventRemove(isDirty, ({data}) =>
+  // Turning the guard on renders the navigator again, which must not delay the first digit.
+  const isGuardActive = useDeferredValue(isDirty) && isDirty;
+  usePreventRemove(isGuardActive, ({data}) =>
     setRequest({leave: () => navigation.dispatch(data.action)}),
   );
   useEffect(

@@ -14,7 +14,7 @@ import {
   type Standing,
   type TeamRules,
 } from '@chalkmark/scoring';
-import {groupBy, uniq} from 'es-toolkit';
+import {compact, groupBy, uniq} from 'es-toolkit';
 import {flatMapChunks} from '../eventLoop';
 import {requireFound} from '../http/ApiError';
 import {requireCategory, requireGymnast} from '../program/requireRecords';
@@ -159,14 +159,18 @@ export function advanceRankingState(
       computeStanding(gymnast, [...otherRoutines, result], category),
     );
   }
-  const standingList = [...standings.values()];
+  // A category's standings sort fastest from their previous order. A team ranking's rows are teams, not gymnasts.
+  const listStandings = ({rows}: RankingTable): Standing[] =>
+    program.categoriesById.has(ranking.rankingId)
+      ? compact(rows.map(row => standings.get(row.id)))
+      : [...standings.values()];
   const tables = ranking.tables.map(table =>
     table.apparatusId === null ||
     results.some(result => result.apparatusId === table.apparatusId)
       ? computeTable(
           program,
           ranking.rankingId,
-          standingList,
+          listStandings(table),
           table.apparatusId,
         )
       : table,

@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import {
   computeTieValues,
   createRow,
@@ -126,11 +127,14 @@ export function rankCategory(
     );
     return {apparatusId, rows: rankEntries(entries, tieBreaks.allAround)};
   }
-  const entries = standings.flatMap(({competitor, apparatusResults}) => {
+  const entries = standings.map(({competitor, apparatusResults}) => {
     const result = apparatusResults.get(apparatusId);
-    return result
-      ? getEntry(result, () => createApparatusEntry(competitor, result))
-      : [];
+    return (
+      result && getEntry(result, () => createApparatusEntry(competitor, result))
+    );
   });
-  return {apparatusId, rows: rankEntries(entries, tieBreaks.apparatus)};
+  return {
+    apparatusId,
+    rows: rankEntries(compact(entries), tieBreaks.apparatus),
+  };
 }

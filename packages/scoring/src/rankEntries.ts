@@ -24,6 +24,8 @@ export function createRow(
     dScore: components?.dScore ?? null,
     eScore: components?.eScore ?? null,
     nsPenalty: components?.nsPenalty ?? null,
+    // Copying a row is several times faster if the copy adds no member.
+    tieBreak: undefined,
     ...(isUnderReview && {isUnderReview}),
   };
 }
@@ -49,12 +51,14 @@ export function assignRanks(rows: readonly RankingRow[]): RankingRow[] {
   });
 }
 
+type Separator = TieBreak | 'shared' | null;
+
 /** Returns the tie-break that separates two ranked neighbours, `shared` if none does, or null if their totals differ. */
 function findSeparator(
   a: RankingEntry | undefined,
   b: RankingEntry,
   tieBreaks: readonly TieBreak[],
-): TieBreak | 'shared' | null {
+): Separator {
   if (
     a?.row.status !== 'ranked' ||
     b.row.status !== 'ranked' ||
@@ -89,13 +93,20 @@ function compareEntries(
   return a.listOrder - b.listOrder;
 }
 
-/** Rows that share one rank. */
-interface RankGroup {
-  rows: RankingRow[];
-  tieBreak: TieBreak | null;
+/** Returns the tie-break that separates a rank from the next one. `startIndex` follows the rank's first row. */
+function findNextTieBreak(
+  separators: readonly Separator[],
+  startIndex: number,
+): TieBreak | undefined {
+  for (let index = startIndex; ; index++) {
+    const separator = separators[index];
+    if (separator !== 'shared') {
+      return separator ?? undefined;
+    }
+  }
 }
 
-/** Sorts `entries` and annotates each row with its rank and ties. */
+/** Sorts `entries` and annotates each row with its rank and ties. It is fastest if they are almost in order. */
 export function rankEntries(
   entries: readonly RankingEntry[],
   tieBreaks: readonly TieBreak[],
@@ -103,22 +114,21 @@ export function rankEntries(
   const sortedEntries = [...entries].sort((a, b) =>
     compareEntries(a, b, tieBreaks),
   );
-  const groups: RankGroup[] = [];
-  sortedEntries.forEach((entry, index) => {
-    const separator = findSeparator(sortedEntries[index - 1], entry, tieBreaks);
-    const previousGroup = groups[groups.length - 1];
-    if (separator === 'shared') {
-      previousGroup?.rows.push({...entry.row, isTiedWithPrevious: true});
-      return;
-    }
-    if (previousGroup) {
-      previousGroup.tieBreak ??= separator;
-    }
-    groups.push({rows: [entry.row], tieBreak: separator});
-  });
-  return assignRanks(
-    groups.flatMap(({rows, tieBreak}) =>
-      tieBreak ? rows.map(row => ({...row, tieBreak})) : rows,
-    ),
+  const separators = sortedEntries.map((entry, index) =>
+    findSeparator(sortedEntries[index - 1], entry, tieBreaks),
   );
+  let rank = 0;
+  let tieBreak: TieBreak | undefined;
+  return sortedEntries.map(({row}, index) => {
+    if (row.status !== 'ranked') {
+      return row;
+    }
+    const separator = separators[index];
+    if (separator === 'shared') {
+      return {...row, rank, tieBreak, isTiedWithPrevious: true};
+    }
+    rank = index + 1;
+    tieBreak = separator ?? findNextTieBreak(separators, index + 1);
+    return {...row, rank, tieBreak};
+  });
 }

@@ -1,5 +1,6 @@
 import {pickRoutineKey} from '@chalkmark/scoring';
 import {retry} from 'es-toolkit';
+import pLimit from 'p-limit';
 import {getErrorCode} from 'repositories/AppError';
 import type {MarkDraft} from 'services/MarkQueue';
 import {createApiClient} from '../apiClient';
@@ -25,6 +26,7 @@ const PRECONDITION_TIMEOUT_MS = 60_000;
 /** Injects faults into a running environment and counts those that took effect. */
 export class FaultInjector {
   readonly appliedCounts = new Map<FaultKind, number>();
+  private readonly runSerially = pLimit(1);
   private readonly unlockedMarks = new Set<MarkDraft>();
 
   constructor(
@@ -46,9 +48,12 @@ export class FaultInjector {
       case 'killServer':
         return this.replaceServer().then(countFault);
       case 'cutDatabase':
-        return runStatement(
-          databaseUrl,
-          "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()",
+        // Two cuts at once would terminate each other's connection.
+        return this.runSerially(() =>
+          runStatement(
+            databaseUrl,
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()",
+          ),
         ).then(countFault);
       case 'restartClient':
         this.random.drawItem(judges).onNextRestart = countFault;

@@ -2,6 +2,7 @@ import {CLOSE_CODE_UNAUTHORIZED} from '@chalkmark/contract';
 import {afterAll, describe, expect, onTestFinished, test} from 'vitest';
 import {WebSocket, WebSocketServer} from 'ws';
 import {once} from 'node:events';
+import pg from 'pg';
 import {pino} from 'pino';
 import {sendMessage} from '../../../backend/src/live/sendMessage';
 import {createScratchDatabase, runStatement} from '../../../dev/localDatabase';
@@ -82,6 +83,26 @@ describe('after its database connections are cut, a server', () => {
     await competition.enterMarks(competition.getRoutineKey());
     await expect.poll(() => socket.listEvents('score.updated')).toHaveLength(1);
   });
+});
+
+test('a server starts although its connection is cut while it waits to migrate', async () => {
+  const lockHolder = new pg.Client(database.url);
+  await lockHolder.connect();
+  await lockHolder.query(
+    "SELECT pg_advisory_lock(hashtextextended('migrations', 0))",
+  );
+  const startingServer = startTestServer({databaseUrl: database.url});
+  await expect
+    .poll(() =>
+      lockHolder.query(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
+      ),
+    )
+    .toMatchObject({rowCount: 1});
+  await lockHolder.end();
+  const startedServer = await startingServer;
+  onTestFinished(() => startedServer.close());
+  expect(await startedServer.api.checkReadiness()).toEqual({isOk: true});
 });
 
 test('a shutdown closes sockets with code 1001', async () => {

@@ -36,6 +36,7 @@ function LifecycleButton({
   openDialog,
 }: StatusPanelProps): ReactElement {
   const {t} = useTranslation();
+  const {isPhone} = useTheme();
   const {name, icon} = LIFECYCLE_ACTIONS[competition.status];
   return competition.isAnonymised ? (
     <Text variant="label" tone="secondary">
@@ -45,7 +46,8 @@ function LifecycleButton({
     <Button
       isCompact
       variant={isStatusChangeDue ? 'primary' : 'secondary'}
-      icon={icon}
+      // With its icon, the button does not fit beside the code on a phone.
+      icon={isPhone ? undefined : icon}
       label={t(`competitions.${name}.action`)}
       onPress={() => openDialog(name)}
     />
